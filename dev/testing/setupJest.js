@@ -1,0 +1,15 @@
+const { format } = require('node:util');
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+// Messages are collected and thrown after the test, because React swallows an error thrown inside console.error.
+const consoleMessages = [];
+console.warn = (...values) => consoleMessages.push(`console.warn: ${format(...values)}`);
+console.error = (...values) => consoleMessages.push(`console.error: ${format(...values)}`);
+
+afterEach(() => {
+  const messages = consoleMessages.splice(0);
+  if (messages.length > 0) throw new Error(messages.join('\n\n'));
+});
