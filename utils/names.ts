@@ -1,0 +1,28 @@
+function splitWords(text: string): string[] {
+  return text.split(/\s+/).filter((word) => word !== '');
+}
+
+/** Returns the first letters of the first two words: "MS" for "Mateo Silva Rocha". */
+export function getInitials(name: string): string {
+  return splitWords(name)
+    .slice(0, 2)
+    .map(([firstCharacter]) => firstCharacter)
+    .join('')
+    .toUpperCase();
+}
+
+export function getFirstName(name: string): string {
+  return splitWords(name)[0] ?? '';
+}
+
+function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** Reports whether `text` contains every word of `query`, ignoring accents, case and word order. */
+export function matchesQuery(text: string, query: string): boolean {
+  return splitWords(foldText(query)).every((word) => foldText(text).includes(word));
+}
