@@ -26,7 +26,8 @@ type Caller struct {
 	// Location is the company's time zone.
 	Location *time.Location
 	// Plan is the plan in force at the time of the request.
-	Plan api.Plan
+	Plan         api.Plan
+	Subscription entitlement.Subscription
 }
 
 // IsMember reports whether the caller has an active membership.
