@@ -1,0 +1,9 @@
+import type { Route } from './route';
+
+export type PlanningData = object;
+
+export function createPlanningData(): PlanningData {
+  return {};
+}
+
+export const planningRoutes: Route[] = [];

@@ -1,0 +1,31 @@
+import { account } from './account';
+import { alerts } from './alerts';
+import { auth } from './auth';
+import { common } from './common';
+import { errors } from './errors';
+import { history } from './history';
+import { imports } from './imports';
+import { map } from './map';
+import { places } from './places';
+import { plan } from './plan';
+import { routes } from './routes';
+import { team } from './team';
+import { timesheets } from './timesheets';
+import { workday } from './workday';
+
+export const es = {
+  account,
+  alerts,
+  auth,
+  common,
+  errors,
+  history,
+  imports,
+  map,
+  places,
+  plan,
+  routes,
+  team,
+  timesheets,
+  workday,
+};

@@ -1,0 +1,3 @@
+import type { routes as english } from '../en/routes';
+
+export const routes: typeof english = {};

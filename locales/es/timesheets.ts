@@ -1,0 +1,3 @@
+import type { timesheets as english } from '../en/timesheets';
+
+export const timesheets: typeof english = {};

@@ -1,0 +1,3 @@
+import type { workday as english } from '../en/workday';
+
+export const workday: typeof english = {};

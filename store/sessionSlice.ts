@@ -1,0 +1,56 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+
+import type { Account, Company } from '@/types/api.gen';
+
+/** Explains a change of screen that the user did not ask for. */
+export type SessionNotice = { type: 'sessionExpired' } | { type: 'memberRemoved'; companyName: string };
+
+export interface SessionState {
+  status: 'restoring' | 'signedOut' | 'signedIn';
+  /** Absent while signed in only until the first `GET /me` of a session succeeds. */
+  account?: Account;
+  notice?: SessionNotice;
+  /** The code of an opened invite link, kept until the user can join. */
+  pendingInviteCode?: string;
+}
+
+const initialState: SessionState = { status: 'restoring' };
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    sessionStarted(state, { payload: account }: PayloadAction<Account | undefined>) {
+      state.status = 'signedIn';
+      state.account = account;
+      state.notice = undefined;
+    },
+    sessionEnded(state, { payload: notice }: PayloadAction<SessionNotice | undefined>) {
+      state.status = 'signedOut';
+      state.account = undefined;
+      state.notice = notice;
+    },
+    accountReceived(state, { payload: account }: PayloadAction<Account>) {
+      if (state.status !== 'signedIn') return;
+      const previousCompany = state.account?.company;
+      if (account.company) state.notice = undefined;
+      else if (previousCompany) state.notice = { type: 'memberRemoved', companyName: previousCompany.name };
+      // Unchanged parts keep their identity, so a refresh does not rerun the effects that depend on them.
+      state.account = copyWithStructuralSharing(state.account, account);
+    },
+    companyReceived(state, { payload: company }: PayloadAction<Company>) {
+      if (state.account?.company?.id === company.id) state.account.company = company;
+    },
+    companyLeft(state) {
+      if (state.account) state.account = { ...state.account, company: undefined, membership: undefined };
+      state.notice = undefined;
+    },
+    pendingInviteChanged(state, { payload: code }: PayloadAction<string | undefined>) {
+      state.pendingInviteCode = code;
+    },
+  },
+});
+
+export const { accountReceived, companyLeft, companyReceived, pendingInviteChanged, sessionEnded, sessionStarted } =
+  sessionSlice.actions;
