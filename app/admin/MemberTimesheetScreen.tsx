@@ -1,0 +1,3 @@
+export function MemberTimesheetScreen(): null {
+  return null;
+}

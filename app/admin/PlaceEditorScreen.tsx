@@ -1,0 +1,3 @@
+export function PlaceEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RoutePlannerScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShiftEditorScreen(): null {
+  return null;
+}

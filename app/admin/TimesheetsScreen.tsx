@@ -1,0 +1,3 @@
+export function TimesheetsScreen(): null {
+  return null;
+}

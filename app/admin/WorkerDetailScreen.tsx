@@ -1,0 +1,3 @@
+export function WorkerDetailScreen(): null {
+  return null;
+}

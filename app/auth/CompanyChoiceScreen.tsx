@@ -1,0 +1,3 @@
+export function CompanyChoiceScreen(): null {
+  return null;
+}

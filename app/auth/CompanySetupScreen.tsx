@@ -1,0 +1,3 @@
+export function CompanySetupScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function JoinScreen(): null {
+  return null;
+}

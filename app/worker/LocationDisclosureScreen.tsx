@@ -1,0 +1,3 @@
+export function LocationDisclosureScreen(): null {
+  return null;
+}

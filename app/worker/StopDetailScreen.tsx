@@ -1,0 +1,3 @@
+export function StopDetailScreen(): null {
+  return null;
+}

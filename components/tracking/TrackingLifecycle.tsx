@@ -1,0 +1,3 @@
+export function TrackingLifecycle(): null {
+  return null;
+}
