@@ -47,13 +47,15 @@ CREATE TABLE notifications (
     email_due_at            timestamptz,
     delivered_at            timestamptz,
     PRIMARY KEY (company_id, recipient_membership_id, id),
-    FOREIGN KEY (company_id, recipient_membership_id) REFERENCES memberships ON DELETE CASCADE
+    FOREIGN KEY (company_id, recipient_membership_id) REFERENCES memberships ON DELETE CASCADE,
+    FOREIGN KEY (company_id, alert_id) REFERENCES alerts ON DELETE CASCADE
 );
 
 CREATE INDEX notifications_undelivered ON notifications (company_id, recipient_membership_id, created_at)
     WHERE delivered_at IS NULL;
 CREATE INDEX notifications_to_send ON notifications (next_attempt_at) WHERE next_attempt_at IS NOT NULL;
-CREATE INDEX notifications_to_email ON notifications (company_id, alert_id) WHERE email_due_at IS NOT NULL;
+CREATE INDEX notifications_to_email ON notifications (email_due_at) WHERE email_due_at IS NOT NULL;
+CREATE INDEX notifications_by_alert ON notifications (company_id, alert_id);
 CREATE INDEX notifications_by_time ON notifications (created_at);
 
 -- The time of the last late-alert email to each admin.
@@ -65,9 +67,5 @@ CREATE TABLE late_emails (
     FOREIGN KEY (company_id, membership_id) REFERENCES memberships ON DELETE CASCADE
 );
 
--- Finds the recipients of an alert without reading the company's workers.
-CREATE INDEX memberships_alert_recipients ON memberships (company_id) WHERE role = 'admin' AND status = 'active';
-
 -- +goose Down
-DROP INDEX memberships_alert_recipients;
 DROP TABLE late_emails, notifications, alerts;
