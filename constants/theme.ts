@@ -115,7 +115,7 @@ export const lightTheme: Theme = {
   },
 };
 
-export const spacing = { xs: 4, sm: 8, gap: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
+export const spacing = { xs: 4, sm: 8, gap: 12, rowInset: 14, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
 
 export const radii = { badge: 8, input: 12, button: 16, card: 20, sheet: 24, header: 28 } as const;
 
@@ -159,7 +159,12 @@ export function applyOpacity(hexColor: string, opacity: number): string {
   return hexColor + alpha.toString(16).padStart(2, '0');
 }
 
-/** Returns the background for text or an icon in `hexColor` (#rrggbb). */
+/** Returns the background for an icon in `hexColor` (#rrggbb). */
 export function getTint(hexColor: string): string {
   return applyOpacity(hexColor, 0.13);
+}
+
+/** Returns the background for text in `hexColor`. It is lighter than `getTint`, to keep a contrast of 4.5. */
+export function getTextTint(hexColor: string): string {
+  return applyOpacity(hexColor, 0.1);
 }

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, type Tone } from '@/constants/theme';
+
+import type { Action } from './action';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  action?: Action;
+}
+
+export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <IconTile isRound icon={icon} tone={tone} size={76} />
+      <View style={styles.texts}>
+        <Text variant="cardTitle" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+interface ErrorStateProps {
+  message: string;
+  onRetry: () => void;
+}
+
+/** Replaces content that failed to load and has no cached copy. */
+export function ErrorState({ message, onRetry }: ErrorStateProps): ReactElement {
+  const { t } = useTranslation('ui');
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      tone="danger"
+      title={t('loadFailed')}
+      message={message}
+      action={{ label: t('retry'), icon: 'refresh', onPress: onRetry }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.lg },
+  texts: { gap: spacing.xs, maxWidth: 310 },
+  action: { paddingHorizontal: spacing.xl },
+});

@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type ColorName, spacing } from '@/constants/theme';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface RowProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked' | 'disabled'> {
+  title: string;
+  caption?: string;
+  titleColor?: ColorName;
+  /** The line limit of the caption. 0 removes it. */
+  captionLineCount?: number;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Defaults to true for a row with `onPress` and no `trailing`. */
+  showChevron?: boolean;
+  /** Rendered below the caption. */
+  children?: ReactNode;
+}
+
+/** A list row without side padding, which comes from its `RowGroup`, `GroupedList` or sheet. */
+export function Row({
+  title,
+  caption,
+  titleColor,
+  captionLineCount = 3,
+  leading,
+  trailing,
+  onPress,
+  showChevron = onPress !== undefined && !trailing,
+  children,
+  ...controlProps
+}: RowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <Text variant="rowTitle" color={titleColor} numberOfLines={2}>
+          {title}
+        </Text>
+        {caption ? (
+          <Text variant="caption" color="textSecondary" numberOfLines={captionLineCount}>
+            {caption}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {trailing}
+      {showChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+    </>
+  );
+
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row} {...controlProps}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, minHeight: 56, paddingVertical: 11 },
+  texts: { flex: 1, gap: 1 },
+});

@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+import { useBottomInset } from './useBottomInset';
+import { type RefreshProps, useRefreshControl } from './useRefreshControl';
+
+interface ScreenProps extends RefreshProps {
+  header?: ReactNode;
+  /** Pinned below the header. It takes no space while it renders nothing. */
+  banner?: ReactNode;
+  /** Pinned above the keyboard, the tab bar or the home bar. */
+  footer?: ReactNode;
+  /** With `false`, `children` fill the screen without padding and do their own scrolling. */
+  scroll?: boolean;
+  children?: ReactNode;
+}
+
+export function Screen({ header, banner, footer, scroll = true, children, ...refresh }: ScreenProps): ReactElement {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const refreshControl = useRefreshControl(refresh);
+
+  return (
+    // Android draws edge to edge and does not resize the window, so both platforms need padding.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={footer ? -bottomInset : 0}
+      style={[styles.fill, { backgroundColor: colors.background, paddingTop: header ? 0 : top }]}
+    >
+      {header}
+      <View style={styles.banner}>
+        {/* The gap after this empty view exists only when `banner` renders an element. */}
+        <View />
+        {banner}
+      </View>
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={[styles.content, { paddingBottom: spacing.lg + (footer ? 0 : bottomInset) }]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {footer ? <View style={[styles.footer, { paddingBottom: bottomInset + spacing.gap }]}>{footer}</View> : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  banner: { gap: spacing.gap, paddingHorizontal: spacing.gutter },
+  content: { flexGrow: 1, gap: spacing.gap, paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.gap },
+});

@@ -1,0 +1,48 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { PaperProvider, Portal, type ProviderProps } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { createPaperTheme } from '@/constants/themeAdapters';
+import { useTheme } from '@/hooks/useTheme';
+
+import { ConfirmProvider } from './ConfirmProvider';
+import type { IconName } from './Icon';
+import { ToastProvider } from './ToastProvider';
+
+/** The Ionicons equivalent of each Material icon that the date and time pickers request. */
+const ioniconsByMaterialName: Record<string, IconName> = {
+  calendar: 'calendar-outline',
+  'calendar-blank': 'calendar-outline',
+  'chevron-left': 'chevron-back',
+  'chevron-right': 'chevron-forward',
+  'clock-outline': 'time-outline',
+  close: 'close',
+  'keyboard-outline': 'keypad-outline',
+  'menu-down': 'chevron-down',
+  'menu-up': 'chevron-up',
+  'pencil-outline': 'create-outline',
+};
+
+const paperSettings: ProviderProps['settings'] = {
+  icon: ({ name, color, size }) => (
+    <Ionicons aria-hidden name={ioniconsByMaterialName[String(name)]} color={color} size={size} />
+  ),
+};
+
+export function UiProvider({ children }: { children: ReactNode }): ReactElement {
+  const theme = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const paperTheme = useMemo(() => createPaperTheme(theme, isMotionReduced), [theme, isMotionReduced]);
+
+  return (
+    <PaperProvider theme={paperTheme} settings={paperSettings}>
+      <ConfirmProvider>
+        <ToastProvider>
+          {/* Sheets render in this inner host, so they can use toasts and confirmations, and stay below both. */}
+          <Portal.Host>{children}</Portal.Host>
+        </ToastProvider>
+      </ConfirmProvider>
+    </PaperProvider>
+  );
+}

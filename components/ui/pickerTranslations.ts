@@ -1,0 +1,4 @@
+import { en, es, registerTranslation } from 'react-native-paper-dates';
+
+registerTranslation('en', en);
+registerTranslation('es', es);

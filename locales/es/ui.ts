@@ -1,0 +1,19 @@
+import type { ui as en } from '../en/ui';
+
+export const ui: typeof en = {
+  back: 'Volver',
+  cancel: 'Cancelar',
+  clearSearch: 'Borrar búsqueda',
+  close: 'Cerrar',
+  done: 'Listo',
+  loadFailed: 'No se pudo cargar',
+  loading: 'Cargando',
+  retry: 'Reintentar',
+  selectTime: 'Elige la hora',
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'Tus cambios no se guardaron y se perderán.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
+};
