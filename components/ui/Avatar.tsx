@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { avatarGradients, type GradientColors, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { getInitials } from '@/utils/names';
 
 import { Gradient } from './Gradient';
 import { Text } from './Text';
@@ -13,15 +14,6 @@ interface AvatarProps {
   /** Adds a status dot. The row must also give the status as a word. */
   statusTone?: Tone;
   isMuted?: boolean;
-}
-
-/** Returns the first character of the first two words of `name`, in upper case. */
-export function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
-  return words
-    .map(([firstCharacter]) => firstCharacter)
-    .join('')
-    .toUpperCase();
 }
 
 function selectGradient(name: string): GradientColors {

@@ -1,7 +1,9 @@
-import { endOfDay, lightFormat, parseISO } from 'date-fns';
+import { endOfDay } from 'date-fns';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DatePickerModal, type DatePickerModalSingleProps } from 'react-native-paper-dates';
+
+import { fromDeviceDate, toDeviceDate } from '@/utils/dates';
 
 import './pickerTranslations';
 
@@ -18,13 +20,9 @@ type SharedModalProps = Pick<
   'visible' | 'locale' | 'validRange' | 'onDismiss' | 'saveLabel' | 'inputEnabled' | 'startWeekOnMonday'
 >;
 
-function formatCalendarDate(date: Date): string {
-  return lightFormat(date, 'yyyy-MM-dd');
-}
-
 // The modal resets its selection whenever a date prop changes identity, so parsed dates are memoized.
 function useParsedDate(date: string | undefined): Date | undefined {
-  return useMemo(() => (date ? parseISO(date) : undefined), [date]);
+  return useMemo(() => (date ? toDeviceDate(date) : undefined), [date]);
 }
 
 function useModalProps({ visible, minDate, maxDate, onDismiss }: CalendarProps): SharedModalProps {
@@ -59,7 +57,7 @@ export function DatePicker({ value, onConfirm, ...calendarProps }: DatePickerPro
       {...modalProps}
       mode="single"
       date={selectedDate}
-      onConfirm={({ date }) => onConfirm(date ? formatCalendarDate(date) : value)}
+      onConfirm={({ date }) => onConfirm(date ? fromDeviceDate(date) : value)}
     />
   );
 }
@@ -84,8 +82,8 @@ export function DateRangePicker({ from, to, onConfirm, ...calendarProps }: DateR
       startDate={fromDate}
       endDate={toDate}
       onConfirm={({ startDate, endDate }) => {
-        const firstDate = startDate ? formatCalendarDate(startDate) : from;
-        onConfirm({ from: firstDate, to: endDate ? formatCalendarDate(endDate) : firstDate });
+        const firstDate = startDate ? fromDeviceDate(startDate) : from;
+        onConfirm({ from: firstDate, to: endDate ? fromDeviceDate(endDate) : firstDate });
       }}
     />
   );
@@ -99,7 +97,7 @@ interface MultiDatePickerProps extends CalendarProps {
 
 export function MultiDatePicker({ values, onConfirm, ...calendarProps }: MultiDatePickerProps): ReactElement | null {
   const modalProps = useModalProps(calendarProps);
-  const selectedDates = useMemo(() => values.map((date) => parseISO(date)), [values]);
+  const selectedDates = useMemo(() => values.map(toDeviceDate), [values]);
   if (!calendarProps.visible) {
     return null;
   }
@@ -108,7 +106,7 @@ export function MultiDatePicker({ values, onConfirm, ...calendarProps }: MultiDa
       {...modalProps}
       mode="multiple"
       dates={selectedDates}
-      onConfirm={({ dates }) => onConfirm(dates.map(formatCalendarDate).sort())}
+      onConfirm={({ dates }) => onConfirm(dates.map(fromDeviceDate).sort())}
     />
   );
 }

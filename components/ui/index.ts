@@ -1,5 +1,5 @@
 export type { Action } from './action';
-export { Avatar, getInitials } from './Avatar';
+export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { Button, type ButtonProps, ButtonRow } from './Button';
