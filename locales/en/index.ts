@@ -11,6 +11,7 @@ import { plan } from './plan';
 import { routes } from './routes';
 import { team } from './team';
 import { timesheets } from './timesheets';
+import { ui } from './ui';
 import { workday } from './workday';
 
 export const en = {
@@ -27,5 +28,6 @@ export const en = {
   routes,
   team,
   timesheets,
+  ui,
   workday,
 };
