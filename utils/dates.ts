@@ -14,9 +14,20 @@ export function toEpochMs(instant: Instant): number {
   return typeof instant === 'number' ? instant : Date.parse(instant);
 }
 
+// tzOffset is slow with the Intl polyfill that Hermes needs. An offset changes only on a quarter hour.
+const QUARTER_HOUR_MS = 15 * 60_000;
+const offsetCache = new Map<string, number>();
+
+function getOffsetMs(epochMs: number, timeZone: string): number {
+  const key = `${timeZone} ${Math.floor(epochMs / QUARTER_HOUR_MS)}`;
+  const offsetMs = offsetCache.get(key) ?? tzOffset(timeZone, new Date(epochMs)) * 60_000;
+  offsetCache.set(key, offsetMs);
+  return offsetMs;
+}
+
 function toLocalIsoString(instant: Instant, timeZone: string): string {
   const epochMs = toEpochMs(instant);
-  return new Date(epochMs + tzOffset(timeZone, new Date(epochMs)) * 60_000).toISOString();
+  return new Date(epochMs + getOffsetMs(epochMs, timeZone)).toISOString();
 }
 
 export function getLocalDate(instant: Instant, timeZone: string): string {

@@ -63,3 +63,8 @@ export function formatDistance(distanceM: number, unit: DistanceUnit, language: 
   const roundedM = roundToTen(distanceM);
   return roundedM < 1000 ? `${roundedM} m` : `${formatDecimal(distanceM / 1000, language)} km`;
 }
+
+/** The server stops counting at 100. */
+export function formatUnreadCount(count: number): string {
+  return count > 99 ? '99+' : String(count);
+}

@@ -26,3 +26,11 @@ function foldText(text: string): string {
 export function matchesQuery(text: string, query: string): boolean {
   return splitWords(foldText(query)).every((word) => foldText(text).includes(word));
 }
+
+/** Returns a sorted copy, ignoring accents and case. On Hermes each `localeCompare` would be a native call. */
+export function sortByDisplayName<Item extends { displayName: string }>(items: readonly Item[]): Item[] {
+  return items
+    .map((item) => ({ item, key: foldText(item.displayName) }))
+    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .map(({ item }) => item);
+}

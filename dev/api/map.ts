@@ -1,9 +1,40 @@
-import type { Route } from './route';
+import type { Alert, History, MapSnapshot, Notification } from '@/types/api.gen';
 
-export type MapData = object;
+import { alertRoutes } from './alertRoutes';
+import { buildHistory } from './mapFixtures';
+import { notificationRoutes } from './notificationRoutes';
+import { defineRoute, ProblemError, type Route } from './route';
 
-export function createMapData(): MapData {
-  return {};
+export interface MapData {
+  map: Omit<MapSnapshot, 'serverTime'>;
+  /** By `${membershipId}/${date}`. */
+  histories: Partial<Record<string, History>>;
+  /** Newest first. */
+  alerts: Alert[];
+  undeliveredNotifications: Notification[];
 }
 
-export const mapRoutes: Route[] = [];
+export function createMapData(): MapData {
+  return {
+    map: { workers: [], places: [], hasMorePlaces: false },
+    histories: {},
+    alerts: [],
+    undeliveredNotifications: [],
+  };
+}
+
+export const mapRoutes: Route[] = [
+  defineRoute('get', '/map', ({ data }) => ({ ...data.map, serverTime: new Date().toISOString() })),
+  defineRoute('get', '/map/workers/{membershipId}', ({ data, params }) => {
+    const worker = data.map.workers.find(({ membershipId }) => membershipId === params.membershipId);
+    if (!worker) throw new ProblemError(404, 'notFound');
+    return worker;
+  }),
+  defineRoute(
+    'get',
+    '/history',
+    ({ data, query }) => data.histories[`${query.membershipId}/${query.date}`] ?? buildHistory(),
+  ),
+  ...alertRoutes,
+  ...notificationRoutes,
+];

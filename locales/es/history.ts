@@ -1,3 +1,47 @@
 import type { history as english } from '../en/history';
 
-export const history: typeof english = {};
+export const history: typeof english = {
+  days: { yesterday: 'Ayer', today: 'Hoy', tomorrow: 'Mañana' },
+  mapLabel: 'Mapa del recorrido registrado',
+  previousDay: 'Día anterior',
+  nextDay: 'Día siguiente',
+  changeWorker: 'Cambiar de trabajador',
+  replay: {
+    play: 'Reproducir el recorrido',
+    pause: 'Pausar',
+    slider: 'Hora del día',
+    position: '{{name}} a las {{time}}',
+  },
+  worked: 'Trabajado',
+  distance: 'Distancia',
+  onTime: 'A tiempo',
+  timeline: 'Cronología',
+  started: 'Inicio de jornada',
+  ended: 'Fin de jornada',
+  break: 'Pausa',
+  notShared: 'sin compartir ubicación',
+  gap: 'Sin ubicación registrada',
+  timeRange: '{{start}} a {{end}}',
+  since: 'Desde las {{time}}',
+  due: 'Prevista {{time}}',
+  lateBy: '{{duration}} tarde',
+  endReason: {
+    replaced: 'empezó otra jornada',
+    admin: 'la terminó un administrador',
+    memberRemoved: 'dejó el equipo',
+    inactivity: 'cierre automático tras 3 horas sin señal',
+    maxDuration: 'cierre automático a las 14 horas',
+  },
+  empty: { title: 'No hubo jornada en esta fecha', message: 'Usa las flechas o toca la fecha para ver otro día.' },
+  noWorkers: {
+    title: 'Aún no hay recorridos',
+    message: 'Aparecerán aquí cuando tu equipo empiece su jornada.',
+    action: 'Invitar a un trabajador',
+  },
+  window: {
+    title: 'Esta fecha ya no está disponible',
+    message_one: 'El plan guarda {{count}} día de historial.',
+    message_other: 'El plan guarda {{count}} días de historial.',
+    action: 'Ver planes',
+  },
+};

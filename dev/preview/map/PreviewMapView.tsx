@@ -1,0 +1,91 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+
+import type { FeatureCollection } from 'geojson';
+import { Map as MapLibreMap, type LngLatBoundsLike } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+
+import { fontFamilies } from '@/constants/theme';
+import type { MapViewProps } from '@/services/map';
+import type { Bounds } from '@/utils/geo';
+
+import { MapLibreContext } from './MapLibreContext';
+import { createStreetLayers, STREET_SOURCE_ID } from './streetStyle';
+
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- An import makes tsc infer a type for 2 MB of JSON.
+const streets = require('./montevideo.gen.json') as FeatureCollection;
+
+function toLngLatBounds({ south, west, north, east }: Bounds): LngLatBoundsLike {
+  return [west, south, east, north];
+}
+
+function getPaddedBounds(map: MapLibreMap): Bounds {
+  const { top = 0, bottom = 0 } = map.getPadding();
+  const northWest = map.unproject([0, top]);
+  const southEast = map.unproject([map.transform.width, map.transform.height - bottom]);
+  return { south: southEast.lat, west: northWest.lng, north: northWest.lat, east: southEast.lng };
+}
+
+export function PreviewMapView({ ref, insets, colors, children, ...props }: MapViewProps): ReactElement {
+  const containerRef = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<MapLibreMap>();
+
+  const getProps = useEffectEvent(() => props);
+  useEffect(() => {
+    const newMap = new MapLibreMap({
+      container: containerRef.current!,
+      style: { version: 8, sources: {}, layers: [] },
+      bounds: toLngLatBounds(getProps().initialBounds),
+      interactive: getProps().isInteractive,
+      attributionControl: false,
+      dragRotate: false,
+      touchPitch: false,
+      maxZoom: 19,
+    });
+    newMap.touchZoomRotate.disableRotation();
+    newMap.on('load', () => {
+      newMap.addSource(STREET_SOURCE_ID, { type: 'geojson', data: streets, maxzoom: 14, tolerance: 0.1 });
+      setMap(newMap);
+      getProps().onReady();
+      getProps().onLoad();
+    });
+    newMap.on('moveend', () => getProps().onBoundsChange(getPaddedBounds(newMap)));
+    newMap.on('click', () => getProps().onPress?.());
+    newMap.on('contextmenu', ({ lngLat }) => getProps().onLongPress?.({ lat: lngLat.lat, lon: lngLat.lng }));
+    // The children remove their layers after this cleanup, and need the map's style for it.
+    return () => queueMicrotask(() => newMap.remove());
+  }, []);
+
+  useEffect(() => {
+    if (!map) return;
+    const layers = createStreetLayers(colors);
+    const [lowestOverlayId] = map.getLayersOrder();
+    layers.forEach((layer) => map.addLayer(layer, lowestOverlayId));
+    return () => layers.forEach((layer) => map.removeLayer(layer.id));
+  }, [map, colors]);
+
+  useEffect(() => {
+    map?.setPadding({ top: insets.top, bottom: insets.bottom, left: 0, right: 0 });
+  }, [map, insets.top, insets.bottom]);
+
+  useImperativeHandle(ref, () => ({
+    fitBounds: (bounds, durationMs) => map?.fitBounds(toLngLatBounds(bounds), { duration: durationMs, linear: true }),
+  }));
+
+  return (
+    <div style={{ position: 'absolute', inset: 0, isolation: 'isolate' }}>
+      <div ref={containerRef} style={{ position: 'absolute', inset: 0 }} />
+      <span
+        style={{
+          position: 'absolute',
+          left: 10,
+          bottom: insets.bottom + 4,
+          font: `9px ${fontFamilies.regular}`,
+          color: colors.label,
+        }}
+      >
+        © OpenStreetMap contributors
+      </span>
+      {map && <MapLibreContext value={map}>{children}</MapLibreContext>}
+    </div>
+  );
+}

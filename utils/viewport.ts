@@ -1,0 +1,56 @@
+import type { Coordinate } from '@/types/api.gen';
+
+import { calculateBounds, type Bounds } from './geo';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** The width of the world in points at zoom 0. */
+export const TILE_SIZE = 256;
+
+const MAX_MERCATOR_LAT = 85;
+const MAX_MARGIN = 56;
+
+/** Returns the Web Mercator ordinate, in the same unit as a degree of longitude. */
+function projectLat(lat: number): number {
+  const clampedLat = Math.max(-MAX_MERCATOR_LAT, Math.min(MAX_MERCATOR_LAT, lat));
+  return (Math.atanh(Math.sin((clampedLat * Math.PI) / 180)) * 180) / Math.PI;
+}
+
+function unprojectLat(y: number): number {
+  return (Math.atan(Math.sinh((y * Math.PI) / 180)) * 180) / Math.PI;
+}
+
+/** Returns bounds with the aspect ratio of `size` that contain `coordinates` and leave a margin for their markers. */
+export function calculateFocusBounds(coordinates: readonly Coordinate[], size: Size, maxZoom: number): Bounds {
+  const { south, west, north, east } = calculateBounds(coordinates);
+  const [bottom, top] = [projectLat(south), projectLat(north)];
+  const margin = Math.min(MAX_MARGIN, size.width / 6, size.height / 6);
+  const degreesPerPoint = Math.max(
+    (east - west) / (size.width - 2 * margin),
+    (top - bottom) / (size.height - 2 * margin),
+    360 / (TILE_SIZE * 2 ** maxZoom),
+  );
+  const halfWidth = (size.width * degreesPerPoint) / 2;
+  const halfHeight = (size.height * degreesPerPoint) / 2;
+  return {
+    south: unprojectLat((bottom + top) / 2 - halfHeight),
+    north: unprojectLat((bottom + top) / 2 + halfHeight),
+    // Google Maps normalises 180 to -180, which would turn the whole world into an empty span.
+    west: Math.max(-179.99, (west + east) / 2 - halfWidth),
+    east: Math.min(179.99, (west + east) / 2 + halfWidth),
+  };
+}
+
+export function calculateZoom(bounds: Bounds, width: number): number {
+  return Math.log2((360 * width) / (TILE_SIZE * (bounds.east - bounds.west)));
+}
+
+/** Extends each side of `bounds` by `fraction` of its span. */
+export function expandBounds({ south, west, north, east }: Bounds, fraction: number): Bounds {
+  const latMargin = (north - south) * fraction;
+  const lonMargin = (east - west) * fraction;
+  return { south: south - latMargin, west: west - lonMargin, north: north + latMargin, east: east + lonMargin };
+}
