@@ -11,6 +11,7 @@ CREATE TABLE shifts (
     end_reason               text,
     breaks                   jsonb,
     distance_m               double precision NOT NULL DEFAULT 0,
+    point_count              integer NOT NULL DEFAULT 0,
     last_recorded_at         timestamptz,
     last_lat                 double precision,
     last_lon                 double precision,

@@ -1,0 +1,132 @@
+package shift
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+
+	"jornada/api"
+	"jornada/internal/postgres"
+)
+
+// PointGroup is a list of points of one shift.
+type PointGroup struct {
+	Key    Key
+	Points []api.LocationPoint
+}
+
+// QueueInsertPoints adds one statement to batch that stores the points of groups. The transaction must hold the lock of
+// each shift and have removed the points that are stored already.
+func QueueInsertPoints(batch *pgx.Batch, groups []PointGroup, uploadedAt time.Time) {
+	if len(groups) == 0 {
+		return
+	}
+	var companyIDs, shiftIDs [][16]byte
+	var groupNumbers []int32
+	var recordedAts []time.Time
+	var lats, lons, accuracies []float64
+	var speeds pgtype.FlatArray[*float64]
+	var groupNumber int32 // SQL arrays start at 1.
+	for _, group := range groups {
+		companyIDs, shiftIDs = append(companyIDs, group.Key.CompanyID), append(shiftIDs, group.Key.ID)
+		groupNumber++
+		for _, point := range group.Points {
+			groupNumbers, recordedAts = append(groupNumbers, groupNumber), append(recordedAts, point.RecordedAt)
+			lats, lons = append(lats, point.Lat), append(lons, point.Lon)
+			accuracies, speeds = append(accuracies, point.AccuracyM), append(speeds, point.SpeedMps)
+		}
+	}
+	// In the select list, the unnest calls advance together without materializing their arrays.
+	batch.Queue(`
+		INSERT INTO location_points (company_id, shift_id, recorded_at, lat, lon, accuracy_m, speed_mps, uploaded_at)
+		SELECT ($1::uuid[])[group_number], ($2::uuid[])[group_number], recorded_at, lat, lon, accuracy_m, speed_mps, $9
+		FROM (
+			SELECT unnest($3::integer[]) AS group_number, unnest($4::timestamptz[]) AS recorded_at,
+				unnest($5::float8[]) AS lat, unnest($6::float8[]) AS lon,
+				unnest($7::float8[]) AS accuracy_m, unnest($8::float8[]) AS speed_mps
+		) AS points`,
+		companyIDs, shiftIDs, groupNumbers, recordedAts, lats, lons, accuracies, speeds, uploadedAt)
+}
+
+// ListTrack returns the points inside the shift's interval, in time order. It omits the points that an admin's
+// correction left outside.
+func ListTrack(ctx context.Context, db postgres.Querier, tracked *Shift) ([]api.LocationPoint, error) {
+	return ListPoints(ctx, db, tracked.Key, tracked.StartedAt, tracked.GetEnd(tracked.GetAutoEndAt()))
+}
+
+// ListPoints returns the shift's points from from to to, both included, in time order.
+func ListPoints(ctx context.Context, db postgres.Querier, key Key, from, to time.Time) ([]api.LocationPoint, error) {
+	rows, _ := db.Query(ctx, `
+		SELECT recorded_at, lat, lon, accuracy_m, speed_mps FROM location_points
+		WHERE company_id = $1 AND shift_id = $2 AND recorded_at BETWEEN $3 AND $4
+		ORDER BY recorded_at`,
+		key.CompanyID, key.ID, from, to)
+	points, err := pgx.CollectRows(rows, func(row pgx.CollectableRow) (api.LocationPoint, error) {
+		var point api.LocationPoint
+		err := row.Scan(&point.RecordedAt, &point.Lat, &point.Lon, &point.AccuracyM, &point.SpeedMps)
+		return point, err
+	})
+	if err != nil {
+		return nil, fmt.Errorf("list points of shift %s: %w", key.ID, err)
+	}
+	return points, nil
+}
+
+// DeletePointsAfter deletes the shift's points recorded after cutoff and returns their number.
+func DeletePointsAfter(ctx context.Context, tx pgx.Tx, key Key, cutoff time.Time) (int64, error) {
+	result, err := tx.Exec(ctx, `DELETE FROM location_points WHERE company_id = $1 AND shift_id = $2 AND recorded_at > $3`,
+		key.CompanyID, key.ID, cutoff)
+	if err != nil {
+		return 0, fmt.Errorf("delete points of shift %s: %w", key.ID, err)
+	}
+	return result.RowsAffected(), nil
+}
+
+// ExpireTracks deletes the location data of at most limit ended shifts that started before cutoff, and returns their
+// number. It skips shifts that are locked already.
+func ExpireTracks(ctx context.Context, tx pgx.Tx, companyID uuid.UUID, cutoff time.Time, limit int) (int, error) {
+	rows, _ := tx.Query(ctx, `
+		SELECT id FROM shifts
+		WHERE company_id = $1 AND NOT is_track_expired AND started_at < $2 AND ended_at IS NOT NULL
+		ORDER BY started_at LIMIT $3 FOR NO KEY UPDATE SKIP LOCKED`,
+		companyID, cutoff, limit)
+	shiftIDs, err := pgx.CollectRows(rows, pgx.RowTo[uuid.UUID])
+	if err != nil {
+		return 0, fmt.Errorf("lock expired shifts: %w", err)
+	}
+	return len(shiftIDs), deleteTracks(ctx, tx, companyID, shiftIDs)
+}
+
+// DeleteMemberTracks deletes the location data of every shift of a member. Times and distances remain.
+func DeleteMemberTracks(ctx context.Context, tx pgx.Tx, companyID, membershipID uuid.UUID) error {
+	rows, _ := tx.Query(ctx, `
+		SELECT id FROM shifts WHERE company_id = $1 AND membership_id = $2 AND NOT is_track_expired
+		ORDER BY id FOR NO KEY UPDATE`,
+		companyID, membershipID)
+	shiftIDs, err := pgx.CollectRows(rows, pgx.RowTo[uuid.UUID])
+	if err != nil {
+		return fmt.Errorf("lock shifts of membership %s: %w", membershipID, err)
+	}
+	return deleteTracks(ctx, tx, companyID, shiftIDs)
+}
+
+func deleteTracks(ctx context.Context, tx pgx.Tx, companyID uuid.UUID, shiftIDs []uuid.UUID) error {
+	if len(shiftIDs) == 0 {
+		return nil
+	}
+	_, err := tx.Exec(ctx, `
+		WITH deleted AS (DELETE FROM location_points WHERE company_id = $1 AND shift_id = ANY($2))
+		UPDATE shifts
+		SET is_track_expired = true, point_count = 0, last_recorded_at = NULL, last_lat = NULL, last_lon = NULL,
+			last_accuracy_m = NULL, last_speed_mps = NULL, visits = NULL, device_status = NULL
+		WHERE company_id = $1 AND id = ANY($2)`,
+		companyID, shiftIDs)
+	if err != nil {
+		return fmt.Errorf("delete the tracks of %d shifts: %w", len(shiftIDs), err)
+	}
+	return nil
+}
