@@ -10,6 +10,11 @@ CREATE TABLE places (
     lat              double precision NOT NULL,
     lon              double precision NOT NULL,
     radius_m         integer NOT NULL CHECK (radius_m BETWEEN 50 AND 2000),
+    -- The bounding box of the circle.
+    south            double precision NOT NULL,
+    west             double precision NOT NULL,
+    north            double precision NOT NULL,
+    east             double precision NOT NULL,
     alert_on_arrival boolean NOT NULL,
     contact_phone    text NOT NULL DEFAULT '',
     access_notes     text NOT NULL DEFAULT '',
@@ -23,7 +28,7 @@ CREATE TABLE places (
 
 CREATE INDEX places_by_name ON places (company_id, is_listed, folded_name, id) WHERE archived_at IS NULL;
 CREATE INDEX places_by_address ON places (company_id, folded_address) WHERE archived_at IS NULL;
-CREATE INDEX places_with_alert_by_position ON places (company_id, lat, lon)
+CREATE INDEX places_with_alert_by_bounds ON places (company_id, south, west, north, east)
     WHERE alert_on_arrival AND archived_at IS NULL;
 
 CREATE TABLE itineraries (
@@ -75,7 +80,8 @@ CREATE TABLE stops (
     FOREIGN KEY (company_id, place_id) REFERENCES places ON DELETE CASCADE
 );
 
-CREATE INDEX stops_by_itinerary ON stops (company_id, date, membership_id);
+CREATE INDEX stops_by_itinerary ON stops (company_id, membership_id, date);
+CREATE INDEX stops_by_date ON stops (company_id, date);
 CREATE INDEX stops_by_place ON stops (company_id, place_id);
 CREATE INDEX stops_unreached_by_due_time ON stops (state, due_at) WHERE state IN ('pending', 'late') AND is_visible;
 

@@ -1,0 +1,107 @@
+package itinerary
+
+import (
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"jornada/internal/geo"
+)
+
+// VisitScope selects the stops that the points of one upload can arrive at or leave.
+type VisitScope struct {
+	CompanyID    uuid.UUID
+	MembershipID uuid.UUID
+	// FromDate and ToDate are inclusive.
+	FromDate time.Time
+	ToDate   time.Time
+	// Since excludes the stops that were finished before it.
+	Since  time.Time
+	Bounds geo.Bounds
+}
+
+// VisitableStop is what arrival detection needs of a stop.
+type VisitableStop struct {
+	ID        uuid.UUID
+	Date      time.Time
+	DueAt     time.Time
+	ArrivedAt *time.Time
+	LeftAt    *time.Time
+	DoneAt    *time.Time
+	PlaceID   uuid.UUID
+	PlaceName string
+	Lat       float64
+	Lon       float64
+	RadiusM   int
+}
+
+// Visit is a worker's presence at a stop. LeftAt is nil while the worker is inside.
+type Visit struct {
+	CompanyID    uuid.UUID
+	MembershipID uuid.UUID
+	StopID       uuid.UUID
+	ArrivedAt    time.Time
+	LeftAt       *time.Time
+}
+
+// QueueListVisitableStops queues one query for the stops whose place's bounding box overlaps each scope. Once the batch
+// has run, element i of the result holds the stops of scopes[i] by due time.
+func QueueListVisitableStops(batch *pgx.Batch, scopes []VisitScope) [][]VisitableStop {
+	// pgx encodes [16]byte directly, and uuid.UUID through its text form.
+	var companyIDs, membershipIDs [][16]byte
+	var fromDates, toDates, sinceTimes []time.Time
+	var souths, wests, norths, easts []float64
+	for _, scope := range scopes {
+		companyIDs, membershipIDs = append(companyIDs, scope.CompanyID), append(membershipIDs, scope.MembershipID)
+		fromDates, toDates = append(fromDates, scope.FromDate), append(toDates, scope.ToDate)
+		sinceTimes = append(sinceTimes, scope.Since)
+		souths, wests = append(souths, scope.Bounds.South), append(wests, scope.Bounds.West)
+		norths, easts = append(norths, scope.Bounds.North), append(easts, scope.Bounds.East)
+	}
+	stopsByScope := make([][]VisitableStop, len(scopes))
+	batch.Queue(`
+		SELECT scope.ordinal - 1, stop.*
+		FROM unnest($1::uuid[], $2::uuid[], $3::date[], $4::date[], $5::timestamptz[],
+		            $6::float8[], $7::float8[], $8::float8[], $9::float8[])
+		     WITH ORDINALITY AS scope (company_id, membership_id, from_date, to_date, since, south, west, north, east, ordinal),
+		LATERAL (
+			SELECT s.id, s.date, s.due_at, s.arrived_at, s.left_at, s.done_at, s.place_id, p.name, p.lat, p.lon, p.radius_m
+			FROM stops s
+			JOIN places p ON p.company_id = s.company_id AND p.id = s.place_id
+			WHERE s.company_id = scope.company_id AND s.membership_id = scope.membership_id
+			  AND s.date BETWEEN scope.from_date AND scope.to_date
+			  AND s.is_visible AND (s.done_at IS NULL OR s.done_at >= scope.since)
+			  AND p.south <= scope.north AND p.north >= scope.south AND p.west <= scope.east AND p.east >= scope.west
+			ORDER BY s.due_at, s.seq
+		) stop`,
+		companyIDs, membershipIDs, fromDates, toDates, sinceTimes, souths, wests, norths, easts,
+	).Query(func(rows pgx.Rows) error {
+		var scopeIndex int
+		var s VisitableStop
+		targets := []any{
+			&scopeIndex, &s.ID, &s.Date, &s.DueAt, &s.ArrivedAt, &s.LeftAt, &s.DoneAt,
+			&s.PlaceID, &s.PlaceName, &s.Lat, &s.Lon, &s.RadiusM,
+		}
+		_, err := pgx.ForEachRow(rows, targets, func() error {
+			stopsByScope[scopeIndex] = append(stopsByScope[scopeIndex], s)
+			return nil
+		})
+		return err
+	})
+	return stopsByScope
+}
+
+// QueueSaveVisits queues the update of each visited stop, in ID order. A finished stop keeps its state, and a stop that
+// has meanwhile moved to another worker is left alone.
+func QueueSaveVisits(batch *pgx.Batch, visits []Visit) {
+	compareStopIDs := func(a, b Visit) int { return slices.Compare(a.StopID[:], b.StopID[:]) }
+	for _, visit := range slices.SortedStableFunc(slices.Values(visits), compareStopIDs) {
+		batch.Queue(`
+			UPDATE stops
+			SET arrived_at = $4, left_at = $5, state = CASE WHEN done_at IS NULL THEN 'arrived' ELSE state END
+			WHERE company_id = $1 AND id = $2 AND membership_id = $3`,
+			visit.CompanyID, visit.StopID, visit.MembershipID, visit.ArrivedAt, visit.LeftAt)
+	}
+}
