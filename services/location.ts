@@ -36,7 +36,6 @@ export interface LocationProvider {
   startUpdates: (notification: TrackingNotification) => Promise<void>;
   /** Does nothing when updates are not running. */
   stopUpdates: () => Promise<void>;
-  openAppSettings: () => Promise<void>;
   /** Opens the closest page to the system's location switch. */
   openLocationSettings: () => Promise<void>;
 }

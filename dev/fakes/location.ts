@@ -6,7 +6,7 @@ export interface FakeLocation extends LocationProvider {
   /** The user's answer to the next permission prompt. */
   promptAnswer: LocationPermission;
   isUpdating: boolean;
-  openedSettings: ('app' | 'location')[];
+  hasOpenedLocationSettings: boolean;
   /** Runs the location task with `fixes` if updates are running. */
   emitFixes: (fixes: LocationFix[]) => Promise<void>;
 }
@@ -19,7 +19,7 @@ export function createFakeLocation(): FakeLocation {
     access: { permission: 'denied', canAskAgain: true, isPrecise: true, isLocationEnabled: true },
     promptAnswer: 'always',
     isUpdating: false,
-    openedSettings: [],
+    hasOpenedLocationSettings: false,
 
     defineTask(handler) {
       taskHandler = handler;
@@ -36,11 +36,8 @@ export function createFakeLocation(): FakeLocation {
     async stopUpdates() {
       location.isUpdating = false;
     },
-    async openAppSettings() {
-      location.openedSettings.push('app');
-    },
     async openLocationSettings() {
-      location.openedSettings.push('location');
+      location.hasOpenedLocationSettings = true;
     },
     async emitFixes(fixes) {
       if (location.isUpdating) await taskHandler?.(fixes);

@@ -76,8 +76,6 @@ export function createNativeLocation(): LocationProvider {
       }
     },
 
-    openAppSettings: () => Linking.openSettings(),
-
     // iOS has no public link to its Location Services page.
     openLocationSettings: () =>
       Platform.OS === 'android'

@@ -1,0 +1,81 @@
+import { createEmitter } from '@/utils/emitter';
+
+import type { KeyValueStorage } from './storage';
+
+const OFFSET_KEY = 'tracking/v1/clockOffsetMs';
+const DEFAULT_ROUND_TRIP_MS = 2000;
+const MIN_REPORTED_CORRECTION_MS = 2000;
+
+/** The device's clock, corrected by its offset from the server's. */
+export interface ServerClock {
+  /** Resolves once the stored offset is in use. */
+  waitUntilLoaded: () => Promise<void>;
+  /** Never goes backward, unless the server's time says so. */
+  getNowMs: () => number;
+  /** Converts a time of the device's clock. The result is at most `getNowMs()`. */
+  correctTime: (deviceTimeMs: number) => number;
+  /** `serverTime` comes from a response that has just arrived, `roundTripMs` after its request. */
+  synchronize: (serverTime: string, roundTripMs?: number) => void;
+  /** Moves the clock forward to `recordedAtMs`, a time that an earlier run recorded, until the server answers. */
+  advanceTo: (recordedAtMs: number) => void;
+  /** Calls `listener` after `synchronize` moved the clock noticeably. Returns the function that unsubscribes it. */
+  subscribe: (listener: () => void) => () => void;
+}
+
+export function createServerClock(storage: KeyValueStorage): ServerClock {
+  const corrections = createEmitter<void>();
+  let offsetMs = 0;
+  let latestMs = 0;
+  let isSynchronized = false;
+
+  // Without the stored offset the clock is still usable, and the next response restores it.
+  const loading = storage.getItem(OFFSET_KEY).then(
+    (storedOffset) => {
+      if (isSynchronized) return;
+      offsetMs = Number(storedOffset) || 0;
+      latestMs = 0;
+    },
+    () => undefined,
+  );
+
+  function setNowMs(nowMs: number): void {
+    offsetMs = nowMs - Date.now();
+    latestMs = nowMs;
+    storage.setItem(OFFSET_KEY, String(offsetMs)).catch(() => undefined);
+  }
+
+  function getNowMs(): number {
+    const nowMs = Date.now() + offsetMs;
+    const wasDeviceClockSetBack = nowMs < latestMs;
+    if (wasDeviceClockSetBack) setNowMs(latestMs);
+    else latestMs = nowMs;
+    return latestMs;
+  }
+
+  return {
+    waitUntilLoaded: () => loading,
+    getNowMs,
+    subscribe: corrections.subscribe,
+
+    correctTime(deviceTimeMs) {
+      const nowMs = getNowMs();
+      return Math.min(deviceTimeMs + offsetMs, nowMs);
+    },
+
+    synchronize(serverTime, roundTripMs = DEFAULT_ROUND_TRIP_MS) {
+      const serverTimeMs = Date.parse(serverTime);
+      if (Number.isNaN(serverTimeMs)) return;
+      isSynchronized = true;
+      // The server read its clock at some moment of the round trip. An offset that agrees with that is kept, so a slow
+      // response does not move the clock.
+      const leadMs = getNowMs() - serverTimeMs;
+      if (leadMs >= 0 && leadMs <= roundTripMs) return;
+      setNowMs(serverTimeMs);
+      if (Math.abs(leadMs) >= MIN_REPORTED_CORRECTION_MS) corrections.emit();
+    },
+
+    advanceTo(recordedAtMs) {
+      if (!isSynchronized && getNowMs() < recordedAtMs) setNowMs(recordedAtMs);
+    },
+  };
+}
