@@ -1,6 +1,8 @@
 package itinerary
 
 import (
+	"context"
+	"fmt"
 	"slices"
 	"time"
 
@@ -104,4 +106,19 @@ func QueueSaveVisits(batch *pgx.Batch, visits []Visit) {
 			WHERE company_id = $1 AND id = $2 AND membership_id = $3`,
 			visit.CompanyID, visit.StopID, visit.MembershipID, visit.ArrivedAt, visit.LeftAt)
 	}
+}
+
+// DeleteVisits discards a worker's arrivals in the interval (after, until]. It accompanies the deletion of the points
+// that they were derived from. An arrived stop becomes pending again.
+func DeleteVisits(ctx context.Context, tx pgx.Tx, companyID, membershipID uuid.UUID, after, until time.Time) error {
+	// The date range only narrows the index scan: a local date differs from the UTC date by at most one day.
+	_, err := tx.Exec(ctx, `
+		UPDATE stops
+		SET arrived_at = NULL, left_at = NULL, state = CASE WHEN state = 'arrived' THEN 'pending' ELSE state END
+		WHERE company_id = $1 AND membership_id = $2 AND arrived_at > $3 AND arrived_at <= $4 AND date BETWEEN $5 AND $6`,
+		companyID, membershipID, after, until, after.UTC().AddDate(0, 0, -1), until.UTC().AddDate(0, 0, 1))
+	if err != nil {
+		return fmt.Errorf("delete visits of membership %s: %w", membershipID, err)
+	}
+	return nil
 }
