@@ -12,6 +12,7 @@ type Row = (string | number)[];
 
 const UNITS_PER_DEGREE = 100_000;
 const CITY_NAME = 'Montevideo';
+const COUNTRY_NAME = 'Uruguay';
 const MIN_CITY_POPULATION = 5000;
 const BUSINESS_TAGS = ['shop', 'amenity', 'office', 'craft', 'tourism', 'leisure'];
 
@@ -47,7 +48,7 @@ function groupHousesByStreet(features: OsmFeature[]): Map<string, Map<number, Fi
 
 function buildStreetRows(features: OsmFeature[]): Row[] {
   return [...groupHousesByStreet(features)].map(([street, houses]) => {
-    const row: Row = ['street', street, CITY_NAME];
+    const row: Row = ['street', street, CITY_NAME, COUNTRY_NAME];
     let previous = { houseNumber: 0, lat: 0, lon: 0 };
     for (const [houseNumber, { lat, lon }] of [...houses].sort(([left], [right]) => left - right)) {
       row.push(houseNumber - previous.houseNumber, lat - previous.lat, lon - previous.lon);
@@ -66,13 +67,14 @@ function buildBusinessRows(features: OsmFeature[]): Row[] {
     const [houseNumber] = parseHouseNumbers(feature);
     const locality = street && houseNumber ? `${street} ${houseNumber}, ${CITY_NAME}` : CITY_NAME;
     const { lat, lon } = computeCentroid(feature);
-    rowsByOsmId.set(osmId, ['business', name, locality, 0, lat, lon]);
+    rowsByOsmId.set(osmId, ['business', name, locality, COUNTRY_NAME, 0, lat, lon]);
   }
   return [...rowsByOsmId.values()];
 }
 
 function buildCityRows(): Row[] {
   const countryNames = new Intl.DisplayNames('en', { type: 'region' });
+  const spanishCountryNames = new Intl.DisplayNames('es', { type: 'region' });
   return readCities()
     .filter((city) => city.population >= MIN_CITY_POPULATION)
     .map(({ name, country, adminCode, loc }) => {
@@ -80,7 +82,7 @@ function buildCityRows(): Row[] {
       // GeoNames' region codes are numbers in most countries, and state abbreviations in the United States.
       const locality = country === 'US' ? `${adminCode}, ${countryName}` : countryName;
       const { lat, lon } = toFixedPosition(...loc.coordinates);
-      return ['city', name, locality, 0, lat, lon];
+      return ['city', name, locality, spanishCountryNames.of(country) ?? '', 0, lat, lon];
     });
 }
 

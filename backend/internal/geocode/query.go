@@ -1,0 +1,88 @@
+package geocode
+
+import (
+	"slices"
+	"strconv"
+	"strings"
+
+	"jornada/internal/textmatch"
+)
+
+// maxTermCount bounds the work of one search. Later words are ignored.
+const maxTermCount = 20
+
+// term is one word of a query.
+type term struct {
+	word     string
+	synonyms []string
+	// isOptional marks a word that a result may lack, such as "calle".
+	isOptional bool
+	// houseNumber is the value of the word's leading digits, or 0.
+	houseNumber int32
+}
+
+// parseTerms splits a query into terms. isTyping means that its last word may be incomplete.
+func parseTerms(query string, isTyping bool) []term {
+	words := removeUnits(textmatch.SplitWords(query))
+	terms := make([]term, min(len(words), maxTermCount))
+	for termIndex := range terms {
+		word := words[termIndex]
+		houseNumber, _ := parseHouseNumber(word)
+		terms[termIndex] = term{
+			word:        word,
+			synonyms:    listSynonyms(word, isTyping && termIndex == len(words)-1),
+			isOptional:  optionalWords[word],
+			houseNumber: houseNumber,
+		}
+	}
+	return terms
+}
+
+// removeUnits drops phrases such as "apto 301" and "unit B".
+func removeUnits(words []string) []string {
+	var kept []string
+	for _, word := range words {
+		_, isNumber := parseHouseNumber(word)
+		if len(kept) > 0 && unitDesignators[kept[len(kept)-1]] && (isNumber || len(word) == 1) {
+			kept = kept[:len(kept)-1]
+		} else {
+			kept = append(kept, word)
+		}
+	}
+	return kept
+}
+
+// parseHouseNumber returns the value of the leading digits of text, so that "12B" is at number 12.
+func parseHouseNumber(text string) (int32, bool) {
+	suffix := strings.TrimLeft(text, "0123456789")
+	number, err := strconv.ParseInt(text[:len(text)-len(suffix)], 10, 32)
+	if err != nil || number == 0 {
+		return 0, false
+	}
+	return int32(number), true
+}
+
+func (t term) equalsWord(word string) bool {
+	return t.word == word || slices.Contains(t.synonyms, word)
+}
+
+func (t term) startsWord(word string) bool {
+	return t.houseNumber == 0 && strings.HasPrefix(word, t.word)
+}
+
+// listLookupPrefixes returns the prefixes that find every candidate for terms. Optional terms are used only when the
+// query has nothing else, since they occur in a large share of all names.
+func listLookupPrefixes(terms []term) []string {
+	hasRequiredWord := slices.ContainsFunc(terms, func(t term) bool { return !t.isOptional && t.houseNumber == 0 })
+	var prefixes []string
+	for _, current := range terms {
+		if current.isOptional && hasRequiredWord {
+			continue
+		}
+		prefixes = append(prefixes, current.word)
+		if len(current.synonyms) > 0 {
+			prefixes = append(prefixes, current.synonyms[0])
+		}
+	}
+	return prefixes
+}
