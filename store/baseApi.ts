@@ -19,6 +19,7 @@ export const TAG_TYPES = [
   'Member',
   'Notification',
   'Place',
+  'Plan',
   'Shift',
   'Timesheet',
 ] as const;

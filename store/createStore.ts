@@ -3,20 +3,25 @@ import { configureStore, type Store, type ThunkDispatch, type UnknownAction } fr
 import type { Services } from '@/services/services';
 
 import { baseApi } from './baseApi';
+import { createOfflineCacheMiddleware } from './offlineCacheMiddleware';
 import { rootReducer, type RootState } from './rootReducer';
+import { createSessionMiddleware } from './sessionMiddleware';
+import { handleApiError } from './sessionThunks';
 
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type AppStore = { dispatch: AppDispatch } & Store<RootState>;
 
 export function createStore(services: Services): AppStore {
-  return configureStore({
+  const store = configureStore({
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>
-      // Both development checks walk the whole state on every action, which stalls on a day's track.
       getDefaultMiddleware({
         thunk: { extraArgument: services },
+        // Both development checks walk the whole state on every action, which stalls on a day's track.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(baseApi.middleware),
+      }).concat(createOfflineCacheMiddleware(services.offlineCache), createSessionMiddleware(services), baseApi.middleware),
   });
+  services.apiClient.subscribeToErrors((error) => store.dispatch(handleApiError(error)));
+  return store;
 }

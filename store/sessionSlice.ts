@@ -3,8 +3,8 @@ import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 
 import type { Account, Company } from '@/types/api.gen';
 
-/** Explains a change of screen that the user did not ask for. */
-export type SessionNotice = { type: 'sessionExpired' } | { type: 'memberRemoved'; companyName: string };
+/** Tells the user why the app left the screens of their company. */
+export type SessionNotice = { type: 'sessionExpired' } | { type: 'membershipEnded'; companyName: string };
 
 export interface SessionState {
   status: 'restoring' | 'signedOut' | 'signedIn';
@@ -35,7 +35,7 @@ export const sessionSlice = createSlice({
       if (state.status !== 'signedIn') return;
       const previousCompany = state.account?.company;
       if (account.company) state.notice = undefined;
-      else if (previousCompany) state.notice = { type: 'memberRemoved', companyName: previousCompany.name };
+      else if (previousCompany) state.notice = { type: 'membershipEnded', companyName: previousCompany.name };
       // Unchanged parts keep their identity, so a refresh does not rerun the effects that depend on them.
       state.account = copyWithStructuralSharing(state.account, account);
     },
@@ -43,8 +43,9 @@ export const sessionSlice = createSlice({
       if (state.account?.company?.id === company.id) state.account.company = company;
     },
     companyLeft(state) {
-      if (state.account) state.account = { ...state.account, company: undefined, membership: undefined };
-      state.notice = undefined;
+      if (!state.account?.company) return;
+      state.notice = { type: 'membershipEnded', companyName: state.account.company.name };
+      state.account = { ...state.account, company: undefined, membership: undefined };
     },
     pendingInviteChanged(state, { payload: code }: PayloadAction<string | undefined>) {
       state.pendingInviteCode = code;
@@ -54,3 +55,8 @@ export const sessionSlice = createSlice({
 
 export const { accountReceived, companyLeft, companyReceived, pendingInviteChanged, sessionEnded, sessionStarted } =
   sessionSlice.actions;
+
+/** Identifies whose data the store and the offline cache hold. */
+export function getOwnerKey(account: Account | undefined): string {
+  return `${account?.user.id}/${account?.membership?.id}`;
+}
