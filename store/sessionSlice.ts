@@ -4,7 +4,7 @@ import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { Account, Company } from '@/types/api.gen';
 
 /** Tells the user why the app left the screens of their company. */
-export type SessionNotice = { type: 'sessionExpired' } | { type: 'membershipEnded'; companyName: string };
+export type SessionNotice = { type: 'sessionExpired' | 'accountDeleted' } | { type: 'membershipEnded'; companyName: string };
 
 export interface SessionState {
   status: 'restoring' | 'signedOut' | 'signedIn';
@@ -34,8 +34,13 @@ export const sessionSlice = createSlice({
     accountReceived(state, { payload: account }: PayloadAction<Account>) {
       if (state.status !== 'signedIn') return;
       const previousCompany = state.account?.company;
-      if (account.company) state.notice = undefined;
-      else if (previousCompany) state.notice = { type: 'membershipEnded', companyName: previousCompany.name };
+      if (account.company && !previousCompany) {
+        state.notice = undefined;
+        state.pendingInviteCode = undefined;
+      }
+      if (previousCompany && !account.company) {
+        state.notice = { type: 'membershipEnded', companyName: previousCompany.name };
+      }
       // Unchanged parts keep their identity, so a refresh does not rerun the effects that depend on them.
       state.account = copyWithStructuralSharing(state.account, account);
     },

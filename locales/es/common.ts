@@ -1,3 +1,40 @@
 import type { common as english } from '../en/common';
 
-export const common: typeof english = {};
+export const common: typeof english = {
+  appName: 'Jornada',
+  save: 'Guardar',
+  saved: 'Guardado',
+  signOut: 'Cerrar sesión',
+  terms: 'Términos',
+  privacy: 'Privacidad',
+  roles: { admin: 'Administrador', worker: 'Trabajador' },
+  tabs: {
+    routes: 'Rutas',
+    places: 'Lugares',
+    map: 'Mapa',
+    team: 'Equipo',
+    alerts: 'Alertas',
+    myHours: 'Mis horas',
+    today: 'Hoy',
+    profile: 'Perfil',
+  },
+  connection: {
+    retrying: 'Sin conexión, reintentando',
+    dataAge: 'Actualizado hace {{age}}',
+  },
+  validation: {
+    tooLong: 'Usa {{maxLength}} caracteres o menos',
+  },
+  timeZone: {
+    label: 'Zona horaria',
+    hint: 'Las fechas y horas la siguen en todos los teléfonos.',
+    search: 'Busca una ciudad',
+    noMatchTitle: 'No encontramos esa zona',
+    noMatchMessage: 'Prueba con la ciudad más grande de tu país o región.',
+  },
+  renderError: {
+    title: 'Algo salió mal',
+    message: 'No se perdió nada. Si tu jornada está activa, se sigue registrando.',
+    reload: 'Recargar Jornada',
+  },
+};

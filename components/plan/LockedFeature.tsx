@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, EmptyState, Icon, type IconName, Text } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { useMembership } from '@/hooks/useAccount';
+
+import { BenefitList } from './BenefitList';
+import { PlanGradientCard } from './PlanGradientCard';
+
+const FEATURE_ICONS = { places: 'location', routes: 'git-branch', timesheets: 'time' } satisfies Record<string, IconName>;
+
+/** The body of a screen whose feature the company's plan lacks. */
+export function LockedFeature({ feature }: { feature: keyof typeof FEATURE_ICONS }): ReactElement {
+  const { t } = useTranslation('plan');
+  const navigation = useNavigation();
+  const { role } = useMembership();
+  const benefits = (['first', 'second', 'third'] as const).map((key) => t(`locked.${feature}.${key}`));
+
+  return (
+    <View style={styles.container}>
+      <View>
+        <EmptyState
+          icon={FEATURE_ICONS[feature]}
+          title={t(`locked.${feature}.title`)}
+          message={t(`locked.${feature}.message`)}
+        />
+      </View>
+      <PlanGradientCard plan="pro">
+        <View style={styles.label}>
+          <Icon name="lock-closed" size={14} color="onBrand" />
+          <Text variant="overline" color="onBrand">
+            {t('proBadge')}
+          </Text>
+        </View>
+        <BenefitList isOnBrand benefits={benefits} />
+        {role === 'admin' ? (
+          <Button variant="inverse" label={t('seePlans')} onPress={() => navigation.navigate('Plan')} />
+        ) : (
+          <Text variant="bodyStrong" color="onBrand">
+            {t('askAdmin')}
+          </Text>
+        )}
+      </PlanGradientCard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
+  label: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});
