@@ -20,7 +20,11 @@ export function createStore(services: Services): AppStore {
         // Both development checks walk the whole state on every action, which stalls on a day's track.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(createOfflineCacheMiddleware(services.offlineCache), createSessionMiddleware(services), baseApi.middleware),
+      }).concat(
+        createOfflineCacheMiddleware(services.offlineCache),
+        createSessionMiddleware(services),
+        baseApi.middleware,
+      ),
   });
   services.apiClient.subscribeToErrors((error) => store.dispatch(handleApiError(error)));
   return store;

@@ -6,7 +6,10 @@ const membersApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listMembers: build.infiniteQuery<MemberPage, { query: string }, string>({
       infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (lastPage) => lastPage.nextCursor },
-      query: ({ queryArg, pageParam }) => ({ url: '/members', params: { ...queryArg, cursor: pageParam || undefined } }),
+      query: ({ queryArg, pageParam }) => ({
+        url: '/members',
+        params: { ...queryArg, cursor: pageParam || undefined },
+      }),
       providesTags: ['Member'],
     }),
     createInvite: build.mutation<Invite, InviteInput>({

@@ -44,7 +44,6 @@ export function createSessionMiddleware(services: Services): Middleware<object, 
         void services.i18n.changeLanguage(current.user.language);
       }
       if (previous && getOwnerKey(previous) !== getOwnerKey(current)) {
-        void services.tracker.detachMember();
         void services.offlineCache.clearEntries();
         store.dispatch(baseApi.util.resetApiState());
       }

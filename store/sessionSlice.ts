@@ -4,7 +4,8 @@ import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { Account, Company } from '@/types/api.gen';
 
 /** Tells the user why the app left the screens of their company. */
-export type SessionNotice = { type: 'sessionExpired' | 'accountDeleted' } | { type: 'membershipEnded'; companyName: string };
+export type SessionNotice =
+  { type: 'sessionExpired' | 'accountDeleted' } | { type: 'membershipEnded'; companyName: string };
 
 export interface SessionState {
   status: 'restoring' | 'signedOut' | 'signedIn';

@@ -10,7 +10,10 @@ export function redactError(error: unknown): Error {
   // Any other value could be a point or an account.
   if (!(error instanceof Error)) return new Error(`A value of type ${typeof error} was thrown`);
 
-  const message = REDACTIONS.reduce((text, [pattern, replacement]) => text.replace(pattern, replacement), error.message);
+  const message = REDACTIONS.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    error.message,
+  );
   const redactedError = new Error(message);
   redactedError.name = error.name;
   redactedError.stack = error.stack?.replace(error.message, () => message);

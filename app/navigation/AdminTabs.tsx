@@ -8,6 +8,7 @@ import { PlacesScreen } from '@/app/admin/PlacesScreen';
 import { RoutesScreen } from '@/app/admin/RoutesScreen';
 import { TeamScreen } from '@/app/admin/TeamScreen';
 import { TabBar, type TabIconName } from '@/components/ui';
+import { useUnreadAlertBadge } from '@/hooks/useUnreadAlertBadge';
 import type { AdminTabParams } from '@/types/navigation';
 
 const Tab = createBottomTabNavigator<AdminTabParams>();
@@ -22,6 +23,7 @@ const TAB_ICONS: Record<keyof AdminTabParams, TabIconName> = {
 
 export function AdminTabs(): ReactElement {
   const { t } = useTranslation();
+  const unreadAlertBadge = useUnreadAlertBadge();
   return (
     <Tab.Navigator
       initialRouteName="Map"
@@ -33,7 +35,11 @@ export function AdminTabs(): ReactElement {
       <Tab.Screen name="Places" component={PlacesScreen} options={{ title: t('tabs.places') }} />
       <Tab.Screen name="Map" component={MapScreen} options={{ title: t('tabs.map') }} />
       <Tab.Screen name="Team" component={TeamScreen} options={{ title: t('tabs.team') }} />
-      <Tab.Screen name="Alerts" component={AlertsScreen} options={{ title: t('tabs.alerts') }} />
+      <Tab.Screen
+        name="Alerts"
+        component={AlertsScreen}
+        options={{ title: t('tabs.alerts'), tabBarBadge: unreadAlertBadge }}
+      />
     </Tab.Navigator>
   );
 }

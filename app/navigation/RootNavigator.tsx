@@ -49,32 +49,52 @@ export function RootNavigator(): ReactElement {
 
   return (
     <Stack.Navigator initialRouteName={isSessionExpired ? 'SignIn' : undefined} screenOptions={{ headerShown: false }}>
-      {access === 'signedOut' && (<><Stack.Screen name="Welcome" component={WelcomeScreen} />
-<Stack.Screen name="SignIn" component={SignInScreen} />
-<Stack.Screen name="Code" component={CodeScreen} /></>)}
-      {access === 'noCompany' && (<><Stack.Screen name="CompanyChoice" component={CompanyChoiceScreen} />
-<Stack.Screen name="CompanySetup" component={CompanySetupScreen} />
-<Stack.Screen name="Join" component={JoinScreen} /></>)}
-      {access === 'admin' && (<><Stack.Screen name="AdminTabs" component={AdminTabs} />
-<Stack.Screen name="WorkerDetail" component={WorkerDetailScreen} />
-<Stack.Screen name="History" component={HistoryScreen} />
-<Stack.Screen name="PlaceEditor" component={PlaceEditorScreen} />
-<Stack.Screen name="RoutePlanner" component={RoutePlannerScreen} />
-<Stack.Screen name="Import" component={ImportScreen} />
-<Stack.Screen name="Timesheets" component={TimesheetsScreen} />
-<Stack.Screen name="MemberTimesheet" component={MemberTimesheetScreen} />
-<Stack.Screen name="ShiftEditor" component={ShiftEditorScreen} />
-<Stack.Screen name="Plan" component={PlanScreen} />
-<Stack.Screen name="Support" component={SupportScreen} /></>)}
-      {access === 'worker' && (<><Stack.Screen name="WorkerTabs" component={WorkerTabs} />
-<Stack.Screen name="LocationDisclosure" component={LocationDisclosureScreen} />
-<Stack.Screen name="StopDetail" component={StopDetailScreen} />
-<Stack.Screen name="History" component={HistoryScreen} /></>)}
-      {access !== 'signedOut' && (<><Stack.Screen name="Settings" component={SettingsScreen} />
-<Stack.Screen name="Help" component={HelpScreen} />
-<Stack.Screen name="Privacy" component={PrivacyScreen} />
-<Stack.Screen name="About" component={AboutScreen} />
-<Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} /></>)}
+      {access === 'signedOut' && (
+        <>
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="Code" component={CodeScreen} />
+        </>
+      )}
+      {access === 'noCompany' && (
+        <>
+          <Stack.Screen name="CompanyChoice" component={CompanyChoiceScreen} />
+          <Stack.Screen name="CompanySetup" component={CompanySetupScreen} />
+          <Stack.Screen name="Join" component={JoinScreen} />
+        </>
+      )}
+      {access === 'admin' && (
+        <>
+          <Stack.Screen name="AdminTabs" component={AdminTabs} />
+          <Stack.Screen name="WorkerDetail" component={WorkerDetailScreen} />
+          <Stack.Screen name="History" component={HistoryScreen} />
+          <Stack.Screen name="PlaceEditor" component={PlaceEditorScreen} />
+          <Stack.Screen name="RoutePlanner" component={RoutePlannerScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="Timesheets" component={TimesheetsScreen} />
+          <Stack.Screen name="MemberTimesheet" component={MemberTimesheetScreen} />
+          <Stack.Screen name="ShiftEditor" component={ShiftEditorScreen} />
+          <Stack.Screen name="Plan" component={PlanScreen} />
+          <Stack.Screen name="Support" component={SupportScreen} />
+        </>
+      )}
+      {access === 'worker' && (
+        <>
+          <Stack.Screen name="WorkerTabs" component={WorkerTabs} />
+          <Stack.Screen name="LocationDisclosure" component={LocationDisclosureScreen} />
+          <Stack.Screen name="StopDetail" component={StopDetailScreen} />
+          <Stack.Screen name="History" component={HistoryScreen} />
+        </>
+      )}
+      {access !== 'signedOut' && (
+        <>
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Help" component={HelpScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        </>
+      )}
     </Stack.Navigator>
   );
 }

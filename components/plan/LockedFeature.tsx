@@ -10,7 +10,10 @@ import { useMembership } from '@/hooks/useAccount';
 import { BenefitList } from './BenefitList';
 import { PlanGradientCard } from './PlanGradientCard';
 
-const FEATURE_ICONS = { places: 'location', routes: 'git-branch', timesheets: 'time' } satisfies Record<string, IconName>;
+const FEATURE_ICONS = { places: 'location', routes: 'git-branch', timesheets: 'time' } satisfies Record<
+  string,
+  IconName
+>;
 
 /** The body of a screen whose feature the company's plan lacks. */
 export function LockedFeature({ feature }: { feature: keyof typeof FEATURE_ICONS }): ReactElement {

@@ -9,7 +9,8 @@ export function getQueryParameter(name: string): string | null {
 
 /** The `apiUrl` query parameter selects the server and is kept across reloads. */
 export function createBrowserConfig(): Config {
-  const apiUrl = getQueryParameter('apiUrl') ?? sessionStorage.getItem(API_URL_KEY) ?? `http://${location.hostname}:8080`;
+  const apiUrl =
+    getQueryParameter('apiUrl') ?? sessionStorage.getItem(API_URL_KEY) ?? `http://${location.hostname}:8080`;
   sessionStorage.setItem(API_URL_KEY, apiUrl);
   return {
     apiUrl,

@@ -89,8 +89,4 @@ function buildNavigationState({ role, screen, params }: RenderOptions<ScreenName
   return { routes: [{ name, state: { routes: [{ name: baseTab }] } }, route] };
 }
 
-afterEach(async () => {
-  const tracker = runningApp?.services.tracker;
-  await stopApp();
-  await tracker?.detachMember();
-});
+afterEach(stopApp);

@@ -1,0 +1,158 @@
+import path from 'node:path';
+
+import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
+
+import { version } from './package.json';
+
+type Plugins = NonNullable<ExpoConfig['plugins']>;
+
+const BRAND_COLOR = '#0369a1';
+const DARK_BACKGROUND_COLOR = '#0f172a';
+
+const PERMISSION_TEXTS = {
+  en: {
+    whenInUse:
+      'Jornada records your hours, mileage and route, and shares them with your company, only during your workday.',
+    always:
+      'Choose Always so your mileage and route are recorded with the screen off or the app closed. It stops when you end your workday.',
+    camera: 'Jornada uses the camera when you add a photo to a delivery.',
+  },
+  es: {
+    whenInUse:
+      'Jornada registra tus horas, distancia y recorrido, y los comparte con tu empresa, solo durante tu jornada.',
+    always:
+      'Elige Siempre para registrar tu distancia y recorrido con la pantalla apagada o la app cerrada. Se detiene cuando terminas tu jornada.',
+    camera: 'Jornada usa la cámara cuando agregas una foto a una entrega.',
+  },
+};
+
+/** Google Play requires this declaration from an app that monitors employees. */
+const withMonitoringDeclaration: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    AndroidConfig.Manifest.addMetaDataItemToMainApplication(application, 'isMonitoringTool', 'enterprise_management');
+    return manifestConfig;
+  });
+
+/** A development build needs no API_URL: dev/index.ts takes the server's address from the bundler's. */
+function readApiUrl({ API_URL, EAS_BUILD_PROFILE = 'development' }: NodeJS.ProcessEnv): string | undefined {
+  if (!API_URL && EAS_BUILD_PROFILE === 'development') return undefined;
+  if (!API_URL?.startsWith('https://')) throw new Error(`API_URL must be an https:// URL, got "${API_URL ?? ''}"`);
+  return API_URL;
+}
+
+function createPermissionPlugins(notificationIcon: string): Plugins {
+  return [
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: PERMISSION_TEXTS.en.whenInUse,
+        locationAlwaysAndWhenInUsePermission: PERMISSION_TEXTS.en.always,
+        locationAlwaysPermission: PERMISSION_TEXTS.en.always,
+        locationFullAccuracyPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: notificationIcon,
+      },
+    ],
+    ['expo-notifications', { icon: notificationIcon, color: BRAND_COLOR, enableRemoteNotifications: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: PERMISSION_TEXTS.en.camera,
+        // The library links the Photos framework, so App Store Connect requires this text although it is never shown.
+        photosPermission: PERMISSION_TEXTS.en.camera,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+  ];
+}
+
+/** The Firebase plugins fail without the project's configuration files. */
+function createCrashlyticsPlugins(environment: NodeJS.ProcessEnv): Plugins {
+  if (!environment.GOOGLE_SERVICES_JSON && !environment.GOOGLE_SERVICE_INFO_PLIST) return [];
+  return [
+    ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+    '@react-native-firebase/crashlytics',
+    ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
+  ];
+}
+
+/** `rootDirectory` is the path from the Expo project's root to this file's directory. docs/release.md lists the settings. */
+export function createAppConfig(rootDirectory: string, environment: NodeJS.ProcessEnv): ExpoConfig {
+  const resolveImage = (fileName: string): string => path.join(rootDirectory, 'assets/images', fileName);
+  const applicationId = environment.APPLICATION_ID ?? 'app.jornada';
+
+  return withMonitoringDeclaration({
+    name: 'Jornada',
+    slug: 'jornada',
+    version,
+    // Google accepts only a reverse-domain scheme in the redirect URI of a native sign-in.
+    scheme: ['jornada', applicationId],
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: resolveImage('icon.png'),
+    ios: {
+      bundleIdentifier: applicationId,
+      googleServicesFile: environment.GOOGLE_SERVICE_INFO_PLIST,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+    },
+    android: {
+      package: applicationId,
+      googleServicesFile: environment.GOOGLE_SERVICES_JSON,
+      // A backup would copy queued points, and a shift that belongs to this phone, to another one.
+      allowBackup: false,
+      blockedPermissions: ['SYSTEM_ALERT_WINDOW'],
+      adaptiveIcon: {
+        foregroundImage: resolveImage('adaptive-icon.png'),
+        monochromeImage: resolveImage('adaptive-icon.png'),
+        backgroundColor: BRAND_COLOR,
+      },
+    },
+    locales: {
+      es: {
+        ios: {
+          NSLocationWhenInUseUsageDescription: PERMISSION_TEXTS.es.whenInUse,
+          NSLocationAlwaysAndWhenInUseUsageDescription: PERMISSION_TEXTS.es.always,
+          NSCameraUsageDescription: PERMISSION_TEXTS.es.camera,
+        },
+      },
+    },
+    plugins: [
+      ...createPermissionPlugins(resolveImage('notification-icon.png')),
+      ...createCrashlyticsPlugins(environment),
+      ['expo-localization', { supportedLocales: ['en', 'es'] }],
+      [
+        'expo-splash-screen',
+        {
+          image: resolveImage('splash-icon.png'),
+          imageWidth: 200,
+          backgroundColor: BRAND_COLOR,
+          dark: { backgroundColor: DARK_BACKGROUND_COLOR },
+        },
+      ],
+      [
+        'react-native-maps',
+        {
+          androidGoogleMapsApiKey: environment.GOOGLE_MAPS_ANDROID_API_KEY,
+          iosGoogleMapsApiKey: environment.GOOGLE_MAPS_IOS_API_KEY,
+        },
+      ],
+    ],
+    extra: {
+      apiUrl: readApiUrl(environment),
+      hasIosGoogleMapsKey: Boolean(environment.GOOGLE_MAPS_IOS_API_KEY),
+      eas: { projectId: environment.EAS_PROJECT_ID },
+    },
+  });
+}
+
+export default function getAppConfig(): ExpoConfig {
+  return createAppConfig('.', process.env);
+}

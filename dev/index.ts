@@ -1,0 +1,38 @@
+import '@/services/native/intlPolyfills';
+
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { registerDevMenuItems } from 'expo-dev-client';
+
+import { createApp } from '@/app/createApp';
+import { createNativeConfig } from '@/services/native/config';
+import { createNativeKeyValueStorage } from '@/services/native/keyValueStorage';
+import { createNativeServices } from '@/services/native/nativeServices';
+
+import { BILLING_OUTCOMES, createFakeBilling } from './fakes/billing';
+import { consoleCrashReporter } from './fakes/crashReporter';
+import { createFakePush } from './fakes/push';
+import { TestLogins } from './TestLogins';
+
+// The dev server runs on the same machine as the bundler.
+const bundlerHost = new URL(`http://${Constants.expoConfig?.hostUri}`).hostname;
+const billing = createFakeBilling(createNativeKeyValueStorage());
+
+void registerDevMenuItems(
+  BILLING_OUTCOMES.map((outcome) => ({
+    name: `Sandbox purchases: ${outcome}`,
+    callback: () => {
+      billing.outcome = outcome;
+    },
+  })),
+);
+
+const services = createNativeServices({
+  billing,
+  config: createNativeConfig(`http://${bundlerHost}:8080`),
+  crashReporter: consoleCrashReporter,
+  createPush: createFakePush,
+  WelcomeAccessory: TestLogins,
+});
+
+registerRootComponent(createApp(services));
