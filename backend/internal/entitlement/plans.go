@@ -67,3 +67,11 @@ func ListPlansWithFeature(feature api.Feature) []string {
 	}
 	return plans
 }
+
+// RequirePaidPlan returns an invalidRequest error for the Free plan.
+func RequirePaidPlan(plan api.Plan) error {
+	if plan == api.PlanFree {
+		return apperror.NewInvalid("plan", "plan must be pro or enterprise, got %s", plan)
+	}
+	return nil
+}

@@ -1,0 +1,66 @@
+package main
+
+import (
+	"encoding/json"
+	"net/http"
+	"time"
+
+	"github.com/go-chi/chi/v5"
+
+	"jornada/dev/fakes"
+	"jornada/internal/scheduler"
+)
+
+// devRoutes exposes the stand-ins under /dev, for end-to-end tests and test logins.
+type devRoutes struct {
+	clock     *fakes.RunningClock
+	mailbox   *fakes.Mailbox
+	scheduler *scheduler.Scheduler
+}
+
+type mailSummary struct {
+	Subject string `json:"subject"`
+	Body    string `json:"body"`
+}
+
+type clockState struct {
+	Now time.Time `json:"now"`
+}
+
+func (d devRoutes) register(router chi.Router) {
+	router.Get("/dev/mail", d.listMail)
+	router.Put("/dev/clock", d.setClock)
+	router.Post("/dev/jobs/run", d.runJobs)
+}
+
+func (d devRoutes) listMail(w http.ResponseWriter, r *http.Request) {
+	summaries := []mailSummary{}
+	for _, message := range d.mailbox.ListMessages(r.URL.Query().Get("to")) {
+		summaries = append(summaries, mailSummary{Subject: message.Subject, Body: message.Body})
+	}
+	writeJSON(w, map[string]any{"messages": summaries})
+}
+
+func (d devRoutes) setClock(w http.ResponseWriter, r *http.Request) {
+	var state clockState
+	if err := json.NewDecoder(r.Body).Decode(&state); err != nil || state.Now.IsZero() {
+		http.Error(w, `the body must be {"now": <RFC 3339 time>}`, http.StatusBadRequest)
+		return
+	}
+	d.clock.SetTime(state.Now)
+	writeJSON(w, clockState{Now: d.clock.Now()})
+}
+
+func (d devRoutes) runJobs(w http.ResponseWriter, r *http.Request) {
+	if err := d.scheduler.RunAllJobs(r.Context()); err != nil {
+		http.Error(w, err.Error(), http.StatusInternalServerError)
+		return
+	}
+	writeJSON(w, clockState{Now: d.clock.Now()})
+}
+
+func writeJSON(w http.ResponseWriter, body any) {
+	w.Header().Set("Content-Type", "application/json")
+	// A failed write means that the client is gone.
+	_ = json.NewEncoder(w).Encode(body)
+}

@@ -1,0 +1,4 @@
+package httpapi
+
+// DataHandlers serves address search and imports.
+type DataHandlers struct{}
