@@ -17,6 +17,7 @@ import (
 
 	"jornada/dev/directorystore"
 	"jornada/dev/fakes"
+	"jornada/dev/pushlog"
 	"jornada/internal/config"
 	"jornada/internal/mail"
 	"jornada/internal/server"
@@ -64,7 +65,7 @@ func runServer(ctx context.Context, _ bool) error {
 	if err != nil {
 		return err
 	}
-	routes := devRoutes{clock: &fakes.RunningClock{}, mailbox: &fakes.Mailbox{OnMessage: printMessage}}
+	routes := devRoutes{clock: &fakes.RunningClock{}, mailbox: &fakes.Mailbox{OnMessage: printMessage}, pushLog: pushlog.New()}
 	app, err := server.New(server.Dependencies{
 		Settings: config.Settings{
 			SessionSecret:  "the session secret of the dev server",
@@ -82,6 +83,7 @@ func runServer(ctx context.Context, _ bool) error {
 		MailSender:       routes.mailbox,
 		PurchaseVerifier: fakes.SandboxVerifier{Clock: routes.clock},
 		ObjectStore:      objectStore,
+		WrapPushSender:   routes.pushLog.Wrap,
 	})
 	if err != nil {
 		return err

@@ -8,6 +8,7 @@ import (
 	"github.com/go-chi/chi/v5"
 
 	"jornada/dev/fakes"
+	"jornada/dev/pushlog"
 	"jornada/internal/scheduler"
 )
 
@@ -15,6 +16,7 @@ import (
 type devRoutes struct {
 	clock     *fakes.RunningClock
 	mailbox   *fakes.Mailbox
+	pushLog   *pushlog.Log
 	scheduler *scheduler.Scheduler
 }
 
@@ -29,6 +31,7 @@ type clockState struct {
 
 func (d devRoutes) register(router chi.Router) {
 	router.Get("/dev/mail", d.listMail)
+	router.Get("/dev/push", d.listPushNotifications)
 	router.Put("/dev/clock", d.setClock)
 	router.Post("/dev/jobs/run", d.runJobs)
 }
@@ -39,6 +42,10 @@ func (d devRoutes) listMail(w http.ResponseWriter, r *http.Request) {
 		summaries = append(summaries, mailSummary{Subject: message.Subject, Body: message.Body})
 	}
 	writeJSON(w, map[string]any{"messages": summaries})
+}
+
+func (d devRoutes) listPushNotifications(w http.ResponseWriter, _ *http.Request) {
+	writeJSON(w, map[string]any{"notifications": d.pushLog.ListNotifications()})
 }
 
 func (d devRoutes) setClock(w http.ResponseWriter, r *http.Request) {

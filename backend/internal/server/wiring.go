@@ -14,6 +14,7 @@ import (
 	"jornada/internal/httpapi"
 	"jornada/internal/mail"
 	"jornada/internal/objectstore"
+	"jornada/internal/push"
 	"jornada/internal/realtime"
 	"jornada/internal/scheduler"
 )
@@ -28,6 +29,8 @@ type Dependencies struct {
 	PurchaseVerifier billing.Verifier
 	// ObjectStore is nil when no bucket is configured, which turns photos off.
 	ObjectStore objectstore.Store
+	// WrapPushSender, if set, decorates or replaces the sender that publishes on the WebSocket.
+	WrapPushSender func(sender push.Sender) push.Sender
 	// Metrics is nil when nothing collects metrics.
 	Metrics prometheus.Registerer
 }

@@ -10,6 +10,7 @@ import (
 	"jornada/api"
 	"jornada/internal/apperror"
 	"jornada/internal/company"
+	"jornada/internal/itinerary"
 	"jornada/internal/membership"
 	"jornada/internal/realtime"
 )
@@ -51,6 +52,9 @@ func EndMembership(ctx context.Context, tx pgx.Tx, companyID, membershipID uuid.
 	}
 
 	if err := membership.MarkRemoved(ctx, tx, companyID, membershipID, now); err != nil {
+		return nil, err
+	}
+	if err := itinerary.RemoveFuturePlans(ctx, tx, companyID, membershipID, now); err != nil {
 		return nil, err
 	}
 	return []realtime.Event{realtime.NewMembershipEnded(companyID, membershipID), realtime.NewTeamChanged(companyID)}, nil

@@ -16,6 +16,7 @@ import (
 
 	"jornada/dev/directorystore"
 	"jornada/dev/fakes"
+	"jornada/dev/pushlog"
 	"jornada/internal/config"
 	"jornada/internal/postgres/postgrestest"
 	"jornada/internal/server"
@@ -41,6 +42,7 @@ type Server struct {
 	Pool        *pgxpool.Pool
 	Clock       *fakes.FrozenClock
 	Mailbox     *fakes.Mailbox
+	PushLog     *pushlog.Log
 	// Dependencies holds the values that the server was built with.
 	Dependencies server.Dependencies
 	// Stop shuts the replica down gracefully. It also runs when the test ends.
@@ -53,7 +55,13 @@ type Server struct {
 // New starts a server on a new database. A parallel test must call t.Parallel first.
 func New(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	s := &Server{T: t, DatabaseURL: postgrestest.CreateDatabase(t), Clock: &fakes.FrozenClock{}, Mailbox: &fakes.Mailbox{}}
+	s := &Server{
+		T:           t,
+		DatabaseURL: postgrestest.CreateDatabase(t),
+		Clock:       &fakes.FrozenClock{},
+		Mailbox:     &fakes.Mailbox{},
+		PushLog:     pushlog.New(),
+	}
 	s.Clock.SetTime(StartTime)
 	objectStore, err := directorystore.New(t.TempDir())
 	require.NoError(t, err)
@@ -71,6 +79,7 @@ func New(t testing.TB, options ...Option) *Server {
 		MailSender:       s.Mailbox,
 		PurchaseVerifier: fakes.SandboxVerifier{Clock: s.Clock},
 		ObjectStore:      objectStore,
+		WrapPushSender:   s.PushLog.Wrap,
 	}
 	for _, applyOption := range options {
 		applyOption(&s.Dependencies)
