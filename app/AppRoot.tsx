@@ -14,7 +14,6 @@ import { useAppSelector, useAppStore } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
 import { startQueryListeners } from '@/store/queryListeners';
 import { getOwnerKey } from '@/store/sessionSlice';
-import { restoreSession } from '@/store/sessionThunks';
 import type { RootStackParams } from '@/types/navigation';
 
 import { RootNavigator } from './navigation/RootNavigator';
@@ -37,10 +36,7 @@ export function AppRoot({ initialNavigationState, navigationRef }: AppRootProps)
 
   useInviteLinks();
 
-  useEffect(() => {
-    void store.dispatch(restoreSession());
-    return startQueryListeners(store, connectivity);
-  }, [store, connectivity]);
+  useEffect(() => startQueryListeners(store, connectivity), [store, connectivity]);
 
   useEffect(() => {
     if (isReady) void hideAsync();

@@ -9,12 +9,14 @@ import { Provider as StoreProvider } from 'react-redux';
 import { ServicesContext } from '@/hooks/useServices';
 import type { Services } from '@/services/services';
 import { type AppStore, createStore } from '@/store/createStore';
+import { restoreSession } from '@/store/sessionThunks';
 
 import { AppRoot, type AppRootProps } from './AppRoot';
 
 /** Returns the root component. Each entry point calls it once with its own `services`. */
 export function createApp(services: Services, store: AppStore = createStore(services)): ComponentType<AppRootProps> {
   void preventAutoHideAsync();
+  void store.dispatch(restoreSession());
 
   return function App(props) {
     return (

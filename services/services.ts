@@ -24,6 +24,7 @@ import type { Push } from './push';
 import { createServerClock, type ServerClock } from './serverClock';
 import type { Sharing } from './sharing';
 import type { KeyValueStorage, SecureStorage } from './storage';
+import { createTracker, type Tracker } from './tracking/tracker';
 
 /** What an entry point hands in: the parts that differ between a phone, the browser preview and a test. */
 export interface Adapters {
@@ -34,6 +35,7 @@ export interface Adapters {
   connectivity: Connectivity;
   crashReporter: CrashReporter;
   createPush: (events: EventClient) => Push;
+  createUuid: () => string;
   documentPicker: DocumentPicker;
   /** Replaces the WebSocket client. */
   events?: EventClient;
@@ -60,6 +62,7 @@ export interface Services extends Adapters {
   push: Push;
   serverClock: ServerClock;
   tokenStore: TokenStore;
+  tracker: Tracker;
 }
 
 export function createServices<Provided extends Adapters>(adapters: Provided): Provided & Services {
@@ -77,5 +80,6 @@ export function createServices<Provided extends Adapters>(adapters: Provided): P
     serverClock: createServerClock(keyValueStorage),
     tokenStore,
   };
-  return services;
+  // createTracker defines the background location task, which must happen while the bundle is evaluated.
+  return { ...services, tracker: createTracker(services) };
 }

@@ -44,6 +44,7 @@ export function createSessionMiddleware(services: Services): Middleware<object, 
         void services.i18n.changeLanguage(current.user.language);
       }
       if (previous && getOwnerKey(previous) !== getOwnerKey(current)) {
+        if (current && previous.membership) void services.tracker.detachMember('memberRemoved');
         void services.offlineCache.clearEntries();
         store.dispatch(baseApi.util.resetApiState());
       }

@@ -21,8 +21,7 @@ const UNTRACKED = { track: false };
 
 /** Resumes the stored session without a request, so the app opens offline. */
 export function restoreSession(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { offlineCache, tokenStore }) => {
-    if (getState().session.status !== 'restoring') return;
+  return async (dispatch, _, { offlineCache, tokenStore, tracker }) => {
     const account = await offlineCache.loadAccount();
     // Unreadable secure storage is not a sign-out: each request reads it again.
     const isSignedIn = await tokenStore.getToken().then(
@@ -32,6 +31,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
     if (!isSignedIn) {
       await offlineCache.clearEntries();
       dispatch(sessionEnded());
+      await tracker.detachMember('signedOut');
       return;
     }
     dispatch(restoreCachedQueries());
@@ -70,11 +70,12 @@ export function signInWithProvider(provider: AuthProvider): AppThunk<Promise<voi
   };
 }
 
-/** Ends the session on this phone. The outbox stays for the member's next sign-in. */
+/** Ends the session on this phone. Unless the account was deleted, the outbox stays for the next sign-in. */
 export function endSession(notice?: SessionNotice): AppThunk<Promise<void>> {
-  return async (dispatch, _, { crashReporter, tokenStore }) => {
+  return async (dispatch, _, { crashReporter, tokenStore, tracker }) => {
     await tokenStore.clearToken().catch((error) => crashReporter.recordError(error, 'clearToken'));
     dispatch(sessionEnded(notice));
+    await tracker.detachMember(notice?.type === 'accountDeleted' ? 'memberRemoved' : 'signedOut');
   };
 }
 

@@ -1,14 +1,11 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
+import { randomUUID } from 'expo-crypto';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 import { createApp } from '@/app/createApp';
-import { createFakeBattery } from '@/dev/fakes/battery';
-import { createFakeCamera } from '@/dev/fakes/camera';
-import { createFakeConnectivity } from '@/dev/fakes/connectivity';
 import { consoleCrashReporter } from '@/dev/fakes/crashReporter';
-import { createFakeLocation } from '@/dev/fakes/location';
 import { createFakePush } from '@/dev/fakes/push';
 import { TestLogins } from '@/dev/TestLogins';
 import { createNativeProviderSignIn } from '@/services/native/providerSignIn';
@@ -19,6 +16,7 @@ import { createBrowserConfig } from './browserConfig';
 import { createBrowserLinking } from './browserLinking';
 import { createBrowserSharing } from './browserSharing';
 import { createBrowserStorage } from './browserStorage';
+import { createSimulatedDevice } from './device/simulatedDevice';
 import { createBrowserDocumentPicker } from './documentPicker';
 import { createPreviewMap } from './map';
 import { createPreviewNotifier } from './notifier';
@@ -26,14 +24,12 @@ import { createPreviewNotifier } from './notifier';
 function createPreviewServices(): Services {
   const storage = createBrowserStorage();
   return createServices({
-    battery: createFakeBattery(),
-    camera: createFakeCamera(),
-    connectivity: createFakeConnectivity(),
-    location: createFakeLocation(),
+    ...createSimulatedDevice(),
     billing: createBrowserBilling(storage),
     config: createBrowserConfig(),
     crashReporter: consoleCrashReporter,
     createPush: createFakePush,
+    createUuid: randomUUID,
     documentPicker: createBrowserDocumentPicker(),
     keyValueStorage: storage,
     linking: createBrowserLinking(),

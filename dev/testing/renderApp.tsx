@@ -89,4 +89,8 @@ function buildNavigationState({ role, screen, params }: RenderOptions<ScreenName
   return { routes: [{ name, state: { routes: [{ name: baseTab }] } }, route] };
 }
 
-afterEach(stopApp);
+afterEach(async () => {
+  const tracker = runningApp?.services.tracker;
+  await stopApp();
+  await tracker?.detachMember();
+});

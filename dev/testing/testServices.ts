@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { createInMemoryApi, type InMemoryApi } from '@/dev/api/inMemoryApi';
 import { createFakeBattery, type FakeBattery } from '@/dev/fakes/battery';
 import { createFakeBilling, type FakeBilling } from '@/dev/fakes/billing';
@@ -54,6 +56,7 @@ export function createTestAdapters(): TestAdapters {
     connectivity,
     crashReporter: createFakeCrashReporter(),
     createPush: createFakePush,
+    createUuid: randomUUID,
     documentPicker: createFakeDocumentPicker(),
     events: createFakeEventClient(),
     httpAdapter: api.httpAdapter,

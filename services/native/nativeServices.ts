@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
 
 import { createSocketPush } from '@/services/api/socketPush';
 import { type Adapters, createServices, type Services } from '@/services/services';
@@ -28,6 +29,7 @@ export function createNativeServices(overrides: Partial<Adapters> = {}): Service
     camera: createNativeCamera(),
     connectivity: createNativeConnectivity(),
     createPush: createSocketPush,
+    createUuid: randomUUID,
     documentPicker: createNativeDocumentPicker(),
     keyValueStorage: createNativeKeyValueStorage(),
     linking: createNativeLinking(),
