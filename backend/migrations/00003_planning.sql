@@ -67,7 +67,7 @@ CREATE TABLE stops (
     note                    text NOT NULL DEFAULT '',
     -- Every worker that the stop was assigned to, the current one last. Each may hold an offline outcome.
     assigned_membership_ids uuid[] NOT NULL,
-    recurrence_id           uuid,
+    is_recurring            boolean NOT NULL DEFAULT false,
     is_removed              boolean NOT NULL DEFAULT false,
     -- An outcome counts even if an admin removed the stop. Reads filter on this column.
     is_visible              boolean NOT NULL GENERATED ALWAYS AS (NOT is_removed OR done_at IS NOT NULL) STORED,
@@ -85,22 +85,22 @@ CREATE INDEX stops_by_date ON stops (company_id, date);
 CREATE INDEX stops_by_place ON stops (company_id, place_id);
 CREATE INDEX stops_unreached_by_due_time ON stops (state, due_at) WHERE state IN ('pending', 'late') AND is_visible;
 
+-- A worker has at most one repeating route on each weekday. The rows of one route share their source_date.
 CREATE TABLE recurrences (
-    company_id        uuid NOT NULL,
-    membership_id     uuid NOT NULL,
-    id                uuid NOT NULL,
-    source_date       date NOT NULL,
-    -- ISO weekdays. A weekday belongs to at most one recurrence of a worker.
-    weekdays          integer[] NOT NULL,
+    company_id     uuid NOT NULL,
+    membership_id  uuid NOT NULL,
+    weekday        integer NOT NULL CHECK (weekday BETWEEN 1 AND 7),
+    source_date    date NOT NULL,
     -- An array of itinerary.StopTemplate.
-    stop_templates    jsonb NOT NULL,
-    generated_through date NOT NULL,
-    created_by        uuid NOT NULL,
-    PRIMARY KEY (company_id, membership_id, id),
+    stop_templates jsonb NOT NULL,
+    -- The first date on this weekday that has no generated stops yet.
+    next_date      date NOT NULL,
+    created_by     uuid NOT NULL,
+    PRIMARY KEY (company_id, membership_id, weekday),
     FOREIGN KEY (company_id, membership_id) REFERENCES memberships ON DELETE CASCADE
 );
 
-CREATE INDEX recurrences_by_generated_date ON recurrences (generated_through);
+CREATE INDEX recurrences_by_next_date ON recurrences (next_date);
 
 CREATE TABLE travel_models (
     company_id uuid PRIMARY KEY REFERENCES companies ON DELETE CASCADE,

@@ -18,6 +18,7 @@ CREATE TABLE alerts (
     -- The due time that a late or latePredicted alert refers to. An admin may move the stop's own due time later.
     due_at             timestamptz,
     delay_seconds      integer,
+    failure_reason     text,
     interruption_cause text,
     PRIMARY KEY (company_id, id),
     UNIQUE (company_id, membership_id, type, deduplication_key),

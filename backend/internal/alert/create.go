@@ -26,6 +26,7 @@ type Event struct {
 	StopID            *uuid.UUID             `json:"stop_id,omitempty"`
 	DueAt             *time.Time             `json:"due_at,omitempty"`
 	DelaySeconds      *int                   `json:"delay_seconds,omitempty"`
+	FailureReason     *api.StopFailureReason `json:"failure_reason,omitempty"`
 	InterruptionCause *api.InterruptionCause `json:"interruption_cause,omitempty"`
 }
 
@@ -42,18 +43,16 @@ func Create(ctx context.Context, tx pgx.Tx, now time.Time, events []Event) ([]Ev
 	}
 	rows, _ := tx.Query(ctx, `
 		INSERT INTO alerts AS a (id, company_id, membership_id, type, deduplication_key, created_at, shift_id, place_id,
-		                         stop_id, due_at, delay_seconds, interruption_cause)
+		                         stop_id, due_at, delay_seconds, failure_reason, interruption_cause)
 		SELECT entry.key::uuid, company_id, membership_id, type, deduplication_key, created_at, shift_id, place_id,
-		       stop_id, due_at, delay_seconds, interruption_cause
+		       stop_id, due_at, delay_seconds, failure_reason, interruption_cause
 		FROM jsonb_each($1) entry, jsonb_populate_record(NULL::alerts, entry.value)
 		ON CONFLICT (company_id, membership_id, type, deduplication_key) DO NOTHING
 		RETURNING a.id, a.company_id, a.membership_id, a.type, a.created_at,
 		          (SELECT display_name FROM memberships WHERE company_id = a.company_id AND id = a.membership_id),
 		          COALESCE((SELECT name FROM places WHERE company_id = a.company_id AND id = a.place_id), ''),
 		          (SELECT date FROM stops WHERE company_id = a.company_id AND id = a.stop_id),
-		          a.due_at, COALESCE(a.delay_seconds, 0),
-		          COALESCE((SELECT failure_reason FROM stops WHERE company_id = a.company_id AND id = a.stop_id), ''),
-		          COALESCE(a.interruption_cause, '')`,
+		          a.due_at, COALESCE(a.delay_seconds, 0), COALESCE(a.failure_reason, ''), COALESCE(a.interruption_cause, '')`,
 		eventsByID)
 	inserted, err := pgx.CollectRows(rows, pgx.RowToStructByPos[push.AlertDetails])
 	if err != nil {

@@ -56,8 +56,9 @@ func queryAlerts(ctx context.Context, db postgres.Querier, conditions string, ar
 	rows, _ := db.Query(ctx, `
 		SELECT a.id, a.company_id, a.membership_id, m.display_name, a.type, a.created_at, a.read_at,
 		       a.place_id, p.name, a.stop_id, COALESCE(a.due_at, s.due_at),
-		       CASE WHEN s.is_on_time IS NOT NULL THEN LEAST(s.arrived_at, s.done_at) END, s.is_on_time, s.failure_reason,
-		       a.delay_seconds, a.interruption_cause, a.shift_id, sh.end_reason, sh.worked_seconds, round(sh.distance_m)::bigint
+		       CASE WHEN s.is_on_time IS NOT NULL THEN LEAST(s.arrived_at, s.done_at) END, s.is_on_time,
+		       COALESCE(s.failure_reason, a.failure_reason), a.delay_seconds, a.interruption_cause,
+		       a.shift_id, sh.end_reason, sh.worked_seconds, round(sh.distance_m)::bigint
 		FROM (SELECT * FROM alerts WHERE `+conditions+` ORDER BY created_at DESC, id DESC LIMIT @limit) a
 		JOIN memberships m ON m.company_id = a.company_id AND m.id = a.membership_id
 		LEFT JOIN places p ON p.company_id = a.company_id AND p.id = a.place_id

@@ -173,7 +173,7 @@ func (i *Itinerary) TransferStops(stopIDs []uuid.UUID, target *Itinerary) error 
 			return apperror.New(api.ErrorCodeVersionConflict, "%s must name an open stop, got state %s", field, stop.State).
 				WithField(field)
 		}
-		stop.RecurrenceID = nil
+		stop.IsRecurring = false
 		stop.assignToItinerary(target.Key)
 		insertIndex := slices.IndexFunc(target.Stops, func(other *Stop) bool {
 			return other.IsAwaitingArrival() && other.DueAt.After(stop.DueAt)

@@ -3,6 +3,7 @@ package itinerary
 import (
 	"cmp"
 	"context"
+	"errors"
 	"fmt"
 	"slices"
 	"time"
@@ -11,12 +12,13 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"jornada/api"
+	"jornada/internal/apperror"
 	"jornada/internal/postgres"
 )
 
 const (
 	selectStops = `
-		SELECT s.company_id, s.membership_id, s.date, s.assigned_membership_ids, s.recurrence_id, s.is_removed,
+		SELECT s.company_id, s.membership_id, s.date, s.assigned_membership_ids, s.is_recurring, s.is_removed,
 		       s.id, s.place_id, s.seq, s.due_at, s.state, s.arrived_at, s.left_at, s.done_at, s.is_on_time,
 		       s.failure_reason, s.instructions, s.note,
 		       (SELECT id FROM itineraries WHERE (company_id, membership_id, date) = (s.company_id, s.membership_id, s.date)),
@@ -24,6 +26,9 @@ const (
 		       p.name, p.address, p.lat, p.lon, p.radius_m, p.alert_on_arrival, p.contact_phone, p.access_notes
 		FROM stops s
 		JOIN places p ON p.company_id = s.company_id AND p.id = s.place_id`
+
+	// isAssignedStop selects stop $2 of company $1 if it is or was assigned to worker $3.
+	isAssignedStop = ` s.company_id = $1 AND s.id = $2 AND $3 = ANY(s.assigned_membership_ids) `
 
 	// keysTable turns the result of getKeyColumns into rows.
 	keysTable = `unnest($1::uuid[], $2::uuid[], $3::date[]) AS k (company_id, membership_id, date)`
@@ -64,6 +69,25 @@ func GetVersion(ctx context.Context, db postgres.Querier, key Key) (int, error) 
 	return version, nil
 }
 
+// GetAssignedStop returns a stop that is or was assigned to workerID, also a removed one, or a notFound error.
+func GetAssignedStop(ctx context.Context, db postgres.Querier, companyID, workerID, stopID uuid.UUID) (*Stop, error) {
+	return queryAssignedStop(ctx, db, "", companyID, workerID, stopID)
+}
+
+func queryAssignedStop(
+	ctx context.Context, db postgres.Querier, lockingClause string, companyID, workerID, stopID uuid.UUID,
+) (*Stop, error) {
+	rows, _ := db.Query(ctx, selectStops+` WHERE`+isAssignedStop+lockingClause, companyID, stopID, workerID)
+	stop, err := pgx.CollectOneRow(rows, scanStop)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return nil, apperror.NewNotFound("stop", stopID)
+	}
+	if err != nil {
+		return nil, fmt.Errorf("read stop %s: %w", stopID, err)
+	}
+	return stop, nil
+}
+
 func queryStopsByKey(ctx context.Context, db postgres.Querier, sql string, keys []Key) (map[Key][]*Stop, error) {
 	rows, _ := db.Query(ctx, sql, getKeyColumns(keys)...)
 	stops, err := pgx.CollectRows(rows, scanStop)
@@ -86,7 +110,7 @@ func scanStop(row pgx.CollectableRow) (*Stop, error) {
 	s := &Stop{}
 	p := &s.Place
 	err := row.Scan(
-		&s.Key.CompanyID, &s.Key.MembershipID, &s.Key.Date, &s.AssignedMembershipIDs, &s.RecurrenceID, &s.IsRemoved,
+		&s.Key.CompanyID, &s.Key.MembershipID, &s.Key.Date, &s.AssignedMembershipIDs, &s.IsRecurring, &s.IsRemoved,
 		&s.ID, &s.PlaceID, &s.Seq, &s.DueAt, &s.State, &s.ArrivedAt, &s.LeftAt, &s.DoneAt, &s.IsOnTime,
 		&s.FailureReason, &s.Instructions, &s.Note, &s.ItineraryID, &s.HasPhoto,
 		&p.Name, &p.Address, &p.Lat, &p.Lon, &p.RadiusM, &p.AlertOnArrival, &p.ContactPhone, &p.AccessNotes)

@@ -19,9 +19,9 @@ type Stop struct {
 	Key Key
 	// AssignedMembershipIDs holds every worker that the stop was assigned to, the current one last.
 	AssignedMembershipIDs []uuid.UUID
-	// RecurrenceID is set for a stop that a recurrence generated.
-	RecurrenceID *uuid.UUID
-	IsRemoved    bool
+	// IsRecurring is true for a stop that a recurrence generated.
+	IsRecurring bool
+	IsRemoved   bool
 }
 
 // NewStop returns a pending stop that belongs to no itinerary yet.

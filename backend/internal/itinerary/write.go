@@ -2,13 +2,10 @@ package itinerary
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
-
-	"jornada/internal/apperror"
 )
 
 // Lock returns the itinerary of each distinct key, in the order of keys, and locks them and their stops until tx ends.
@@ -76,10 +73,9 @@ func IncrementVersions(ctx context.Context, tx pgx.Tx, keys []Key) error {
 	return nil
 }
 
-// LockAssignedStop locks a stop that is or was assigned to workerID, and before it the itineraries that an outcome can
-// move it between. It returns a notFound error for any other stop.
+// LockAssignedStop is GetAssignedStop with locks on the stop and, before it, on the itineraries that an outcome can move
+// it between.
 func LockAssignedStop(ctx context.Context, tx pgx.Tx, companyID, workerID, stopID uuid.UUID) (*Stop, error) {
-	const isAssignedStop = ` s.company_id = $1 AND s.id = $2 AND $3 = ANY(s.assigned_membership_ids) `
 	_, err := tx.Exec(ctx, `
 		SELECT FROM stops s
 		JOIN itineraries i
@@ -89,15 +85,7 @@ func LockAssignedStop(ctx context.Context, tx pgx.Tx, companyID, workerID, stopI
 	if err != nil {
 		return nil, fmt.Errorf("lock itineraries of stop %s: %w", stopID, err)
 	}
-	rows, _ := tx.Query(ctx, selectStops+` WHERE`+isAssignedStop+`FOR NO KEY UPDATE OF s`, companyID, stopID, workerID)
-	stop, err := pgx.CollectOneRow(rows, scanStop)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return nil, apperror.NewNotFound("stop", stopID)
-	}
-	if err != nil {
-		return nil, fmt.Errorf("lock stop %s: %w", stopID, err)
-	}
-	return stop, nil
+	return queryAssignedStop(ctx, tx, `FOR NO KEY UPDATE OF s`, companyID, workerID, stopID)
 }
 
 // SaveStops inserts new stops and overwrites the ones that tx has locked.
@@ -120,21 +108,21 @@ func SaveStops(ctx context.Context, tx pgx.Tx, stops ...*Stop) error {
 			"instructions":            stop.Instructions,
 			"note":                    stop.Note,
 			"assigned_membership_ids": stop.AssignedMembershipIDs,
-			"recurrence_id":           stop.RecurrenceID,
+			"is_recurring":            stop.IsRecurring,
 			"is_removed":              stop.IsRemoved,
 		}
 	}
 	_, err := tx.Exec(ctx, `
 		INSERT INTO stops (company_id, id, membership_id, date, place_id, seq, due_at, state, arrived_at, left_at, done_at,
-		                   failure_reason, instructions, note, assigned_membership_ids, recurrence_id, is_removed)
+		                   failure_reason, instructions, note, assigned_membership_ids, is_recurring, is_removed)
 		SELECT company_id, id, membership_id, date, place_id, seq, due_at, state, arrived_at, left_at, done_at,
-		       failure_reason, instructions, note, assigned_membership_ids, recurrence_id, is_removed
+		       failure_reason, instructions, note, assigned_membership_ids, is_recurring, is_removed
 		FROM jsonb_populate_recordset(NULL::stops, $1)
 		ON CONFLICT (company_id, id) DO UPDATE SET
 			membership_id = excluded.membership_id, seq = excluded.seq, due_at = excluded.due_at, state = excluded.state,
 			arrived_at = excluded.arrived_at, left_at = excluded.left_at, done_at = excluded.done_at,
 			failure_reason = excluded.failure_reason, instructions = excluded.instructions, note = excluded.note,
-			assigned_membership_ids = excluded.assigned_membership_ids, recurrence_id = excluded.recurrence_id,
+			assigned_membership_ids = excluded.assigned_membership_ids, is_recurring = excluded.is_recurring,
 			is_removed = excluded.is_removed`,
 		records)
 	if err != nil {
