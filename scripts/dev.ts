@@ -49,7 +49,10 @@ async function main(): Promise<void> {
 
   console.log('Building the dev server...');
   buildDevServer();
-  startProcess(DEV_SERVER_PATH, [], { HTTP_ADDR: `${isLan ? '0.0.0.0' : '127.0.0.1'}:${SERVER_PORT}` });
+  startProcess(DEV_SERVER_PATH, [], {
+    HTTP_ADDR: `${isLan ? '0.0.0.0' : '127.0.0.1'}:${SERVER_PORT}`,
+    ALLOWED_ORIGINS: ['localhost', '127.0.0.1', host].map((name) => `http://${name}:*`).join(','),
+  });
   if (!(await waitUntilReady(`http://127.0.0.1:${SERVER_PORT}/readyz`))) return;
 
   startBundler(['dev', '--dev-client', '--scheme=jornada', hostOption, `--port=${BUNDLER_PORT}`]);

@@ -1,6 +1,9 @@
-/** Runs Go and the Expo CLI for the scripts and the end-to-end tests. */
+/** Finds and runs Go, the Expo CLI and Chromium for the scripts and the end-to-end tests. */
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
+
+import type { LaunchOptions } from '@playwright/test';
+import { sync as findExecutable } from 'which';
 
 export const PROJECT_ROOT = path.join(__dirname, '..');
 export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
@@ -28,4 +31,10 @@ export function runExpo(expoArguments: string[]): void {
 
 export function buildDevServer(): void {
   runGo(['build', '-o', 'bin/', './dev/devserver']);
+}
+
+export function getChromiumLaunchOptions(): LaunchOptions {
+  const executablePath = process.env.CHROMIUM_PATH ?? findExecutable('chromium', { nothrow: true });
+  if (!executablePath) throw new Error('`chromium` is not on PATH: set CHROMIUM_PATH to a Chromium or Chrome binary');
+  return { executablePath, args: ['--disable-background-networking', '--disable-component-update', '--disable-quic'] };
 }
