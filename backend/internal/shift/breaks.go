@@ -58,7 +58,7 @@ func (s *Shift) Resume(resumedAt, now time.Time) (needsNewShift bool) {
 		return s.IsAutoEnded()
 	}
 	openBreak.EndedAt = &resumedAt
-	s.ClearInterruption(now)
+	s.clearInterruption(now)
 	if isReopened {
 		s.EnforceEndLimit(now)
 	}

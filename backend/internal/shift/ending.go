@@ -15,12 +15,23 @@ func (s *Shift) End(endedAt time.Time, reason api.ShiftEndReason) {
 	s.EndedAt, s.EndReason = &endedAt, &reason
 }
 
-// EndByWorker applies the worker's End. It replaces an auto-end, and shortens a shift that ended only because another
-// phone started the next one. Any other end is final.
-func (s *Shift) EndByWorker(endedAt time.Time) {
-	if s.IsActive() || s.IsAutoEnded() || s.HasEndReason(api.ShiftEndReasonReplaced) && endedAt.Before(*s.EndedAt) {
+// EndByWorker applies the worker's End and reports whether it did. The command replaces an auto-end, and shortens a
+// shift that ended only because another phone started the next one. Any other end is final.
+func (s *Shift) EndByWorker(endedAt time.Time) bool {
+	isApplied := s.IsActive() || s.IsAutoEnded() || s.HasEndReason(api.ShiftEndReasonReplaced) && endedAt.Before(*s.EndedAt)
+	if isApplied {
 		s.End(endedAt, api.ShiftEndReasonWorker)
 	}
+	return isApplied
+}
+
+// ForceEnd ends a shift without the worker's End. An active shift that is past MaxDuration is auto-ended instead.
+func (s *Shift) ForceEnd(endedAt time.Time, reason api.ShiftEndReason) {
+	if s.IsActive() && !endedAt.Before(s.GetAutoEndAt()) {
+		s.ApplyAutoEnd(endedAt)
+		return
+	}
+	s.End(endedAt, reason)
 }
 
 // ApplyAutoEnd ends an active shift by the rule that became due first, if one is due at now.

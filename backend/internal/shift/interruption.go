@@ -25,9 +25,21 @@ func (s *Shift) GetInterruptedAt() time.Time {
 	return s.GetLastActivityAt().Add(InterruptionTimeout)
 }
 
-// ClearInterruption allows another interruption alert once the track is current again. The first batches of a long
+// RecordUpload stores what an upload says about the phone. Call it after adding the upload's points. status may be nil.
+func (s *Shift) RecordUpload(status *api.DeviceStatus, hasUsablePoint bool, now time.Time) {
+	if status != nil && !s.IsTrackExpired {
+		s.DeviceStatus = status
+	}
+	s.EmptyUploadAt = nil
+	if !hasUsablePoint {
+		s.EmptyUploadAt = &now
+	}
+	s.clearInterruption(now)
+}
+
+// clearInterruption allows another interruption alert once the track is current again. The first batches of a long
 // backlog are still old, so they do not.
-func (s *Shift) ClearInterruption(now time.Time) {
+func (s *Shift) clearInterruption(now time.Time) {
 	if now.Before(s.GetInterruptedAt()) {
 		s.IsInterruptionReported = false
 	}

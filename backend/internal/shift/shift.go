@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"jornada/api"
+	"jornada/internal/entitlement"
 )
 
 const (
@@ -68,6 +69,12 @@ func (s *Shift) HasEndReason(reason api.ShiftEndReason) bool {
 // IsAutoEnded reports whether the server, not a person, ended the shift.
 func (s *Shift) IsAutoEnded() bool {
 	return s.HasEndReason(api.ShiftEndReasonInactivity) || s.HasEndReason(api.ShiftEndReasonMaxDuration)
+}
+
+// HasItinerary reports whether the plan included routes at the start, since a running shift keeps its itinerary when
+// the plan expires.
+func (s *Shift) HasItinerary(subscription entitlement.Subscription) bool {
+	return entitlement.HasFeature(subscription.GetEffectivePlan(s.StartedAt), api.FeatureRoutes)
 }
 
 // GetAutoEndAt returns the time at which the shift reaches MaxDuration.

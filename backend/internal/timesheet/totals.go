@@ -1,0 +1,60 @@
+package timesheet
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"jornada/api"
+	"jornada/internal/auth"
+	"jornada/internal/itinerary"
+	"jornada/internal/shift"
+	"jornada/internal/worker"
+)
+
+type totalsByWorker struct {
+	shifts map[uuid.UUID]shift.Totals
+	stops  map[uuid.UUID]itinerary.StopTotals
+}
+
+// loadTotals reads the totals of one worker or, if membershipID is nil, of every worker.
+func (s *Service) loadTotals(
+	ctx context.Context, caller auth.Caller, dates DateRange, membershipID *uuid.UUID, now time.Time,
+) (totalsByWorker, error) {
+	var totals totalsByWorker
+	start, end := dates.getBounds(caller.Location)
+	options := pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
+	err := pgx.BeginTxFunc(ctx, s.pool, options, func(tx pgx.Tx) (err error) {
+		if totals.shifts, err = shift.GetTotalsByWorker(ctx, tx, caller.CompanyID, start, end, membershipID, now); err != nil {
+			return err
+		}
+		totals.stops, err = itinerary.GetStopTotalsByWorker(ctx, tx, caller.CompanyID, dates.From, dates.To, membershipID)
+		return err
+	})
+	return totals, err
+}
+
+func (t totalsByWorker) buildRow(member worker.Worker) api.TimesheetRow {
+	shifts, stops := t.shifts[member.MembershipID], t.stops[member.MembershipID]
+	row := api.TimesheetRow{
+		MembershipID:        member.MembershipID,
+		DisplayName:         member.DisplayName,
+		ShiftCount:          shifts.ShiftCount,
+		WorkedSeconds:       shifts.WorkedSeconds,
+		BreakSeconds:        shifts.BreakSeconds,
+		DistanceM:           shifts.DistanceM,
+		AutoEndedShiftCount: shifts.AutoEndedCount,
+		CorrectedShiftCount: shifts.CorrectedCount,
+		HasActiveShift:      shifts.HasActiveShift,
+		StopCount:           stops.StopCount,
+		DoneStopCount:       stops.DoneCount,
+		FailedStopCount:     stops.FailedCount,
+		OnTimeStopCount:     stops.OnTimeCount,
+	}
+	if stops.SettledCount > 0 {
+		row.OnTimeRate = new(float64(stops.OnTimeCount) / float64(stops.SettledCount))
+	}
+	return row
+}
