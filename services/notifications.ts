@@ -1,9 +1,12 @@
 import { Mutex } from 'async-mutex';
 
-import type { NotificationList, NotificationSelection } from '@/types/api.gen';
+import type { NotificationList, NotificationSelection, PushTokenUpdate } from '@/types/api.gen';
 
 import type { ApiClient } from './api/apiClient';
+import { ApiError } from './api/apiError';
+import type { CrashReporter } from './crashReporter';
 import type { Notifier } from './notifier';
+import type { Push } from './push';
 import type { KeyValueStorage } from './storage';
 
 const SHOWN_IDS_KEY = 'shownNotificationIds';
@@ -46,4 +49,31 @@ export function showUndeliveredNotifications(services: NotificationServices): Pr
       notificationCount = await showNotificationPage(services);
     } while (notificationCount === PAGE_SIZE);
   });
+}
+
+/** Registers the device and shows notifications as `push` signals them. Returns the function that stops it. */
+export function startNotificationDelivery(
+  services: NotificationServices & { crashReporter: CrashReporter; push: Push },
+): () => void {
+  const { apiClient, crashReporter, push } = services;
+  let isRegistered = false;
+
+  async function registerDevice(): Promise<void> {
+    const data: PushTokenUpdate = { pushToken: await push.registerDevice() };
+    await apiClient.sendRequest({ method: 'put', url: '/me/push-token', data });
+    isRegistered = true;
+  }
+
+  function reportError(error: unknown): void {
+    // A failed request is repeated on the next signal, and every new connection sends one.
+    if (!(error instanceof ApiError)) crashReporter.recordError(error, 'notificationDelivery');
+  }
+
+  function handleSignal(): void {
+    if (!isRegistered) registerDevice().catch(reportError);
+    showUndeliveredNotifications(services).catch(reportError);
+  }
+
+  handleSignal();
+  return push.onReceive(handleSignal);
 }

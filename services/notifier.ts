@@ -26,8 +26,6 @@ export interface Notifier {
   /** Shows `notification` after `delayMs`, also when the app is closed. */
   scheduleNotification: (notification: DeviceNotification, delayMs: number) => Promise<void>;
   cancelNotification: (id: string) => Promise<void>;
-  /** Removes the app's notifications from the notification tray. */
-  dismissNotifications: () => Promise<void>;
   /** Also reports the tap that launched the app. Returns a function that removes `listener`. */
   onOpen: (listener: (target: NotificationTarget) => void) => () => void;
 }

@@ -68,3 +68,8 @@ export function formatDistance(distanceM: number, unit: DistanceUnit, language: 
 export function formatUnreadCount(count: number): string {
   return count > 99 ? '99+' : String(count);
 }
+
+/** Joins the parts that are present with a middle dot. */
+export function joinCaption(...parts: (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

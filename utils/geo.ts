@@ -56,6 +56,13 @@ export function getBoundsCenter(bounds: Bounds): Coordinate {
   return { lat: (bounds.south + bounds.north) / 2, lon: (bounds.west + bounds.east) / 2 };
 }
 
-export function isInsideBounds({ lat, lon }: Coordinate, bounds: Bounds): boolean {
-  return lat >= bounds.south && lat <= bounds.north && lon >= bounds.west && lon <= bounds.east;
+/** With `radiusM`, reports whether any part of the square around that circle is inside. */
+export function isInsideBounds(center: Coordinate, bounds: Bounds, radiusM = 0): boolean {
+  const [southWest, northEast] = getCircleCorners(center, radiusM);
+  return (
+    northEast.lat >= bounds.south &&
+    southWest.lat <= bounds.north &&
+    northEast.lon >= bounds.west &&
+    southWest.lon <= bounds.east
+  );
 }

@@ -34,3 +34,10 @@ export function sortByDisplayName<Item extends { displayName: string }>(items: r
     .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
     .map(({ item }) => item);
 }
+
+/** Returns a function that shortens a name to its first word, unless two of `names` start with that word. */
+export function createNameShortener(names: readonly string[]): (name: string) => string {
+  const counts = new Map<string, number>();
+  for (const firstName of names.map(getFirstName)) counts.set(firstName, (counts.get(firstName) ?? 0) + 1);
+  return (name) => ((counts.get(getFirstName(name)) ?? 0) > 1 ? name : getFirstName(name));
+}

@@ -64,3 +64,7 @@ export function getReplayFrame(segments: readonly TrackSegment[], timeMs: number
   }
   return frame;
 }
+
+export function getDayCoordinates({ segments, stops }: Pick<History, 'segments' | 'stops'>): Coordinate[] {
+  return [...segments.flatMap(({ points }) => points), ...stops.map(({ place }) => place)];
+}

@@ -48,9 +48,14 @@ export function calculateZoom(bounds: Bounds, width: number): number {
   return Math.log2((360 * width) / (TILE_SIZE * (bounds.east - bounds.west)));
 }
 
-/** Extends each side of `bounds` by `fraction` of its span. */
+/** Extends each side of `bounds` by `fraction` of its span, within the valid coordinate ranges. */
 export function expandBounds({ south, west, north, east }: Bounds, fraction: number): Bounds {
   const latMargin = (north - south) * fraction;
   const lonMargin = (east - west) * fraction;
-  return { south: south - latMargin, west: west - lonMargin, north: north + latMargin, east: east + lonMargin };
+  return {
+    south: Math.max(-90, south - latMargin),
+    west: Math.max(-180, west - lonMargin),
+    north: Math.min(90, north + latMargin),
+    east: Math.min(180, east + lonMargin),
+  };
 }

@@ -40,9 +40,6 @@ export function createFakeNotifier(onShow?: (notification: DeviceNotification) =
     async cancelNotification(id) {
       scheduledNotifications.delete(id);
     },
-    async dismissNotifications() {
-      shownNotifications.length = 0;
-    },
     onOpen(listener) {
       listeners.add(listener);
       if (launchTarget) listener(launchTarget);

@@ -1,6 +1,9 @@
 export const history = {
   days: { yesterday: 'Yesterday', today: 'Today', tomorrow: 'Tomorrow' },
   mapLabel: 'Map of the recorded track',
+  showTrack: 'Show the whole trip',
+  firstPosition: 'First position',
+  lastPosition: 'Last position',
   previousDay: 'Previous day',
   nextDay: 'Next day',
   changeWorker: 'Change worker',
@@ -16,7 +19,7 @@ export const history = {
   gap: 'No location recorded',
   timeRange: '{{start}} to {{end}}',
   since: 'Since {{time}}',
-  due: 'Due {{time}}',
+  arrivedOnTime: 'on time',
   lateBy: '{{duration}} late',
   endReason: {
     replaced: 'a new workday was started',

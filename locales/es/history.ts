@@ -3,6 +3,9 @@ import type { history as english } from '../en/history';
 export const history: typeof english = {
   days: { yesterday: 'Ayer', today: 'Hoy', tomorrow: 'Mañana' },
   mapLabel: 'Mapa del recorrido registrado',
+  showTrack: 'Mostrar todo el recorrido',
+  firstPosition: 'Primera posición',
+  lastPosition: 'Última posición',
   previousDay: 'Día anterior',
   nextDay: 'Día siguiente',
   changeWorker: 'Cambiar de trabajador',
@@ -23,7 +26,7 @@ export const history: typeof english = {
   gap: 'Sin ubicación registrada',
   timeRange: '{{start}} a {{end}}',
   since: 'Desde las {{time}}',
-  due: 'Prevista {{time}}',
+  arrivedOnTime: 'a tiempo',
   lateBy: '{{duration}} tarde',
   endReason: {
     replaced: 'empezó otra jornada',

@@ -57,7 +57,6 @@ export function createNativeNotifier(): Notifier {
         seconds: Math.max(1, Math.round(delayMs / 1000)),
       }),
     cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
-    dismissNotifications: () => Notifications.dismissAllNotificationsAsync(),
     onOpen(listener) {
       function handleResponse(response: Notifications.NotificationResponse | null): void {
         const target = response?.notification.request.content.data?.target as NotificationTarget | undefined;

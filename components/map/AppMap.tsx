@@ -1,0 +1,138 @@
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useCompany } from '@/hooks/useAccount';
+import { useServices } from '@/hooks/useServices';
+import { useTheme } from '@/hooks/useTheme';
+import type { MapInsets, MapViewHandle } from '@/services/map';
+import type { Coordinate } from '@/types/api.gen';
+import type { Bounds } from '@/utils/geo';
+import { calculateFocusBounds, calculateZoom, expandBounds, type Size } from '@/utils/viewport';
+
+import { MapUnavailableNotice } from './MapUnavailableNotice';
+import { MapViewportContext, type MapViewport } from './MapViewportContext';
+
+const CITY_ZOOM = 12.5;
+const STREET_ZOOM = 16;
+const CAMERA_DURATION_MS = 300;
+const MIN_VISIBLE_LENGTH = 60;
+const NO_INSETS: MapInsets = { top: 0, bottom: 0 };
+
+export type AppMapHandle = Pick<MapViewport, 'showCoordinates'>;
+
+interface AppMapProps {
+  ref?: Ref<AppMapHandle>;
+  label: string;
+  /** The coordinates to fit when the first ones arrive. While it is empty, the map shows the company's city. */
+  focus: readonly Coordinate[];
+  /** The map fits `focus` again when this value changes. Otherwise the camera stays where the user left it. */
+  focusKey?: string | number;
+  insets?: MapInsets;
+  isInteractive?: boolean;
+  onPress?: () => void;
+  onLongPress?: (coordinate: Coordinate) => void;
+  onBoundsChange?: (bounds: Bounds) => void;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+export function AppMap({
+  ref,
+  label,
+  focus,
+  focusKey,
+  insets = NO_INSETS,
+  isInteractive = true,
+  onPress,
+  onLongPress,
+  onBoundsChange,
+  style,
+  children,
+}: AppMapProps): ReactElement {
+  const { map } = useServices();
+  const { mapCenter } = useCompany();
+  const theme = useTheme();
+  const windowSize = useWindowDimensions();
+  const viewRef = useRef<MapViewHandle>(null);
+  const [layoutSize, setLayoutSize] = useState<Size>();
+  const [isReady, setIsReady] = useState(false);
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  const size = layoutSize ?? windowSize;
+  const width = Math.max(MIN_VISIBLE_LENGTH, size.width);
+  const height = Math.max(MIN_VISIBLE_LENGTH, size.height - insets.top - insets.bottom);
+  const hasFocus = focus.length > 0;
+  const hasLayout = layoutSize !== undefined;
+
+  const [initialBounds] = useState(() =>
+    calculateFocusBounds(hasFocus ? focus : [mapCenter], { width, height }, hasFocus ? STREET_ZOOM : CITY_ZOOM),
+  );
+  const [bounds, setBounds] = useState(initialBounds);
+
+  const showCoordinates = useCallback(
+    (coordinates: readonly Coordinate[], maxZoom = STREET_ZOOM) => {
+      if (coordinates.length === 0) return;
+      viewRef.current?.fitBounds(calculateFocusBounds(coordinates, { width, height }, maxZoom), CAMERA_DURATION_MS);
+    },
+    [width, height],
+  );
+  useImperativeHandle(ref, () => ({ showCoordinates }), [showCoordinates]);
+
+  const showFocus = useEffectEvent(() => (hasFocus ? showCoordinates(focus) : showCoordinates([mapCenter], CITY_ZOOM)));
+  useEffect(() => {
+    if (isReady) showFocus();
+  }, [isReady, hasLayout, hasFocus, focusKey]);
+
+  const colors = useMemo(() => ({ ...theme.map, label: theme.colors.textSecondary }), [theme]);
+  const viewport = useMemo(
+    () => ({ bounds: expandBounds(bounds, 1), zoom: calculateZoom(bounds, width), showCoordinates }),
+    [bounds, width, showCoordinates],
+  );
+
+  return (
+    <View
+      role="group"
+      aria-label={label}
+      style={[styles.container, { backgroundColor: colors.land }, style]}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A hidden screen reports a size of 0.
+        if (layout.width > 0) setLayoutSize(layout);
+      }}
+    >
+      <map.View
+        ref={viewRef}
+        initialBounds={initialBounds}
+        insets={insets}
+        colors={colors}
+        isDark={theme.isDark}
+        isInteractive={isInteractive}
+        onReady={() => setIsReady(true)}
+        onLoad={() => setIsLoaded(true)}
+        onBoundsChange={(newBounds) => {
+          setBounds(newBounds);
+          onBoundsChange?.(newBounds);
+        }}
+        onPress={onPress}
+        onLongPress={onLongPress}
+      >
+        <MapViewportContext value={viewport}>{children}</MapViewportContext>
+      </map.View>
+      {!isLoaded && <MapUnavailableNotice insets={insets} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { overflow: 'hidden' },
+});

@@ -1,0 +1,24 @@
+import { memo, type ReactElement } from 'react';
+
+import type { Stop } from '@/types/api.gen';
+
+import { StopMarker } from './StopMarker';
+
+export const StopMarkers = memo(function StopMarkers({
+  stops,
+  nextStopId,
+}: {
+  stops: readonly Stop[];
+  nextStopId?: string;
+}): ReactElement[] {
+  return stops.map((stop, index) => (
+    <StopMarker
+      key={stop.id}
+      coordinate={stop.place}
+      number={index + 1}
+      label={stop.place.name}
+      stop={stop}
+      isNext={stop.id === nextStopId}
+    />
+  ));
+});

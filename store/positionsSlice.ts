@@ -1,0 +1,32 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { PositionEvent } from '@/types/api.gen';
+
+import { baseApi } from './baseApi';
+import { rootReducer, type RootState } from './rootReducer';
+
+/** The newest position event by membership ID. It is separate from the map snapshot, whose readers it leaves alone. */
+export type Positions = Partial<Record<string, PositionEvent>>;
+
+const initialState: Positions = {};
+
+const positionsSlice = createSlice({
+  name: 'positions',
+  initialState,
+  reducers: {
+    positionsReceived(positions, { payload: events }: PayloadAction<PositionEvent[]>) {
+      for (const event of events) {
+        const stored = positions[event.membershipId];
+        if (stored && Date.parse(stored.lastPoint.recordedAt) > Date.parse(event.lastPoint.recordedAt)) continue;
+        positions[event.membershipId] = event;
+      }
+    },
+  },
+  extraReducers: (builder) => builder.addCase(baseApi.util.resetApiState, () => initialState),
+}).injectInto(rootReducer);
+
+export const { positionsReceived } = positionsSlice.actions;
+
+export function selectPositions(state: RootState & { positions?: Positions }): Positions {
+  return positionsSlice.selectSlice(state);
+}
