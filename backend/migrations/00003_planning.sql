@@ -21,8 +21,6 @@ CREATE TABLE places (
     -- False for a place that a stop import created: it is outside the Places list and its limit.
     is_listed        boolean NOT NULL DEFAULT true,
     archived_at      timestamptz,
-    -- The median of the company's recent service times at this place.
-    service_seconds  integer,
     PRIMARY KEY (company_id, id)
 );
 
@@ -102,10 +100,18 @@ CREATE TABLE recurrences (
 
 CREATE INDEX recurrences_by_next_date ON recurrences (next_date);
 
-CREATE TABLE travel_models (
-    company_id uuid PRIMARY KEY REFERENCES companies ON DELETE CASCADE,
-    parameters jsonb NOT NULL,
-    fitted_at  timestamptz NOT NULL
+-- The fields of a company's routing.Estimator.
+CREATE TABLE estimators (
+    company_id           uuid PRIMARY KEY REFERENCES companies ON DELETE CASCADE,
+    pace                 interval NOT NULL,
+    default_service_time interval NOT NULL
+);
+
+CREATE TABLE service_times (
+    company_id   uuid NOT NULL REFERENCES estimators ON DELETE CASCADE,
+    place_id     uuid NOT NULL,
+    service_time interval NOT NULL,
+    PRIMARY KEY (company_id, place_id)
 );
 
 CREATE TABLE stop_photos (
@@ -130,4 +136,4 @@ CREATE TABLE object_deletions (
 CREATE INDEX object_deletions_by_due_time ON object_deletions (due_at);
 
 -- +goose Down
-DROP TABLE object_deletions, stop_photos, travel_models, recurrences, stops, itineraries, places;
+DROP TABLE object_deletions, stop_photos, service_times, estimators, recurrences, stops, itineraries, places;

@@ -1,4 +1,8 @@
 package httpapi
 
+import "jornada/internal/planning"
+
 // PlanningHandlers serves places, itineraries, stops, alerts and notifications.
-type PlanningHandlers struct{}
+type PlanningHandlers struct {
+	Planning *planning.Service
+}

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"jornada/api"
+	"jornada/internal/geo"
 )
 
 // LateTolerance is the time after dueAt within which a stop is on time. The stops.is_on_time column repeats it.
@@ -36,9 +37,19 @@ func NewStop(place api.Place, dueAt time.Time, instructions string) *Stop {
 	}}
 }
 
+// GetPosition returns the center of the stop's place.
+func (s *Stop) GetPosition() geo.Point {
+	return geo.Point{Lat: s.Place.Lat, Lon: s.Place.Lon}
+}
+
 // IsFinished reports whether the stop is done or failed.
 func (s *Stop) IsFinished() bool {
 	return s.DoneAt != nil
+}
+
+// IsReached reports whether the worker arrived at the stop or finished it.
+func (s *Stop) IsReached() bool {
+	return s.ArrivedAt != nil || s.IsFinished()
 }
 
 // IsAwaitingArrival reports whether the stop is pending or late.

@@ -18,10 +18,8 @@ const (
 	sendTimeout   = 5 * time.Second
 	// firstRetryDelay doubles with each attempt. It exceeds sendTimeout, so no replica claims a message in flight.
 	firstRetryDelay = 15 * time.Second
-	// maxAttemptCount places the last attempt about 8 minutes after the first.
+	// maxAttemptCount places the last attempt about 10 minutes after the first.
 	maxAttemptCount = 6
-	// pollInterval finds retries, and the messages of a replica that stopped after its commit.
-	pollInterval = 5 * time.Second
 )
 
 // Dispatcher passes stored notifications to a Sender. Any number of replicas can run one.
@@ -48,16 +46,13 @@ func (d *Dispatcher) Wake() {
 	}
 }
 
-// Run sends notifications until ctx ends.
+// Run sends notifications after each Wake, until ctx ends.
 func (d *Dispatcher) Run(ctx context.Context) {
-	ticker := time.NewTicker(pollInterval)
-	defer ticker.Stop()
 	for {
 		select {
 		case <-ctx.Done():
 			return
 		case <-d.wakeup:
-		case <-ticker.C:
 		}
 		if err := d.SendDue(ctx); err != nil && ctx.Err() == nil {
 			d.logger.ErrorContext(ctx, "notification dispatch failed", "error", err)
@@ -65,7 +60,8 @@ func (d *Dispatcher) Run(ctx context.Context) {
 	}
 }
 
-// SendDue makes one attempt for each notification that is due.
+// SendDue makes one attempt for each notification that is due. As a scheduled job it makes the retries, and sends the
+// notifications of a replica that stopped after its commit.
 func (d *Dispatcher) SendDue(ctx context.Context) error {
 	d.mutex.Lock()
 	defer d.mutex.Unlock()

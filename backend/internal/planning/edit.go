@@ -1,0 +1,132 @@
+package planning
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"jornada/internal/apperror"
+	"jornada/internal/auth"
+	"jornada/internal/itinerary"
+	"jornada/internal/push"
+	"jornada/internal/timezone"
+)
+
+// A date or time outside these years is a client error.
+const (
+	minYear = 2000
+	maxYear = 2199
+)
+
+// editItineraries runs edit on the locked itineraries of keys in one transaction, stores the ones that edit returns and
+// notifies their workers.
+func (s *Service) editItineraries(
+	ctx context.Context,
+	caller auth.Caller,
+	keys []itinerary.Key,
+	edit func(locked []*itinerary.Itinerary) (edited []*itinerary.Itinerary, err error),
+) error {
+	var edited []*itinerary.Itinerary
+	err := pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
+		locked, err := lockItineraries(ctx, tx, caller, keys)
+		if err != nil {
+			return err
+		}
+		if edited, err = edit(locked); err != nil {
+			return err
+		}
+		if err := itinerary.Save(ctx, tx, edited); err != nil {
+			return err
+		}
+		return s.notifyWorkers(ctx, tx, caller, edited)
+	})
+	if err != nil {
+		return err
+	}
+	s.AnnounceItineraries(listKeys(edited)...)
+	return nil
+}
+
+// lockItineraries checks that each key names an active worker and a supported date, and locks its itinerary.
+func lockItineraries(
+	ctx context.Context, tx pgx.Tx, caller auth.Caller, keys []itinerary.Key,
+) ([]*itinerary.Itinerary, error) {
+	workerIDs := make([]uuid.UUID, len(keys))
+	for index, key := range keys {
+		if err := checkYear("date", key.Date); err != nil {
+			return nil, err
+		}
+		workerIDs[index] = key.MembershipID
+	}
+	if err := lockActiveWorkers(ctx, tx, caller.CompanyID, workerIDs...); err != nil {
+		return nil, err
+	}
+	return itinerary.Lock(ctx, tx, keys, caller.MembershipID)
+}
+
+// lockActiveWorkers returns a notFound error unless each ID is an active worker, and delays their removal until tx ends.
+func lockActiveWorkers(ctx context.Context, tx pgx.Tx, companyID uuid.UUID, workerIDs ...uuid.UUID) error {
+	rows, _ := tx.Query(ctx, `
+		WITH workers AS (
+			SELECT id FROM memberships
+			WHERE company_id = $1 AND id = ANY($2) AND role = 'worker' AND status = 'active'
+			ORDER BY id
+			FOR NO KEY UPDATE
+		)
+		SELECT unnest($2) EXCEPT SELECT id FROM workers`,
+		companyID, workerIDs)
+	missingIDs, err := pgx.CollectRows(rows, pgx.RowTo[uuid.UUID])
+	if err != nil {
+		return fmt.Errorf("lock workers: %w", err)
+	}
+	if len(missingIDs) > 0 {
+		return apperror.NewNotFound("worker", missingIDs[0])
+	}
+	return nil
+}
+
+// notifyWorkers stores a route notification for each worker whose plan for today or a later date changed.
+func (s *Service) notifyWorkers(ctx context.Context, tx pgx.Tx, caller auth.Caller, edited []*itinerary.Itinerary) error {
+	now := s.Clock.Now()
+	today := timezone.GetLocalDate(now, caller.Location)
+	var changes []push.RouteChange
+	for _, changed := range filterChanged(edited) {
+		if !changed.Key.Date.Before(today) {
+			changes = append(changes, push.RouteChange{
+				MembershipID:      changed.Key.MembershipID,
+				Date:              changed.Key.Date,
+				PreviousStopCount: changed.GetStoredStopCount(),
+				StopCount:         len(changed.Stops),
+			})
+		}
+	}
+	return push.CreateRouteNotifications(ctx, tx, now, caller.CompanyID, changes)
+}
+
+func checkYear(field string, value time.Time) error {
+	if value.Year() < minYear || value.Year() > maxYear {
+		return apperror.NewInvalid(field, "%s must be in the years %d to %d, got %d", field, minYear, maxYear, value.Year())
+	}
+	return nil
+}
+
+func filterChanged(itineraries []*itinerary.Itinerary) []*itinerary.Itinerary {
+	var changed []*itinerary.Itinerary
+	for _, candidate := range itineraries {
+		if candidate.IsChanged() {
+			changed = append(changed, candidate)
+		}
+	}
+	return changed
+}
+
+func listKeys(itineraries []*itinerary.Itinerary) []itinerary.Key {
+	keys := make([]itinerary.Key, len(itineraries))
+	for index, listed := range itineraries {
+		keys[index] = listed.Key
+	}
+	return keys
+}

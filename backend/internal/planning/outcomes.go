@@ -1,0 +1,140 @@
+package planning
+
+import (
+	"context"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"jornada/api"
+	"jornada/internal/alert"
+	"jornada/internal/auth"
+	"jornada/internal/clock"
+	"jornada/internal/itinerary"
+	"jornada/internal/timezone"
+)
+
+// CompleteStop marks a stop as done at the time of the worker's tap.
+func (s *Service) CompleteStop(
+	ctx context.Context, caller auth.Caller, stopID uuid.UUID, completion api.StopCompletion,
+) (api.Stop, error) {
+	doneAt, err := s.resolveCommandTime("doneAt", completion.DoneAt)
+	if err != nil {
+		return api.Stop{}, err
+	}
+	return s.updateStop(ctx, caller, stopID, func(stop *itinerary.Stop) {
+		stop.Complete(caller.MembershipID, doneAt)
+	})
+}
+
+// FailStop marks a stop as failed and alerts the admins.
+func (s *Service) FailStop(
+	ctx context.Context, caller auth.Caller, stopID uuid.UUID, failure api.StopFailure,
+) (api.Stop, error) {
+	failedAt, err := s.resolveCommandTime("failedAt", failure.FailedAt)
+	if err != nil {
+		return api.Stop{}, err
+	}
+	return s.updateStop(ctx, caller, stopID, func(stop *itinerary.Stop) {
+		stop.Fail(caller.MembershipID, failedAt, failure.Reason)
+		if failure.Note != nil {
+			stop.SetNote(caller.MembershipID, strings.TrimSpace(*failure.Note))
+		}
+	})
+}
+
+// ReopenStop undoes the caller's outcome of a stop.
+func (s *Service) ReopenStop(ctx context.Context, caller auth.Caller, stopID uuid.UUID) (api.Stop, error) {
+	now := s.Clock.Now()
+	return s.updateStop(ctx, caller, stopID, func(stop *itinerary.Stop) {
+		stop.Reopen(caller.MembershipID, now, timezone.GetLocalDate(now, caller.Location))
+	})
+}
+
+// SetStopNote replaces the worker's note on a stop.
+func (s *Service) SetStopNote(ctx context.Context, caller auth.Caller, stopID uuid.UUID, note string) (api.Stop, error) {
+	return s.updateStop(ctx, caller, stopID, func(stop *itinerary.Stop) {
+		stop.SetNote(caller.MembershipID, strings.TrimSpace(note))
+	})
+}
+
+// resolveCommandTime returns now for a time that is absent or in the future.
+func (s *Service) resolveCommandTime(field string, reportedAt *time.Time) (time.Time, error) {
+	if now := s.Clock.Now(); reportedAt == nil || reportedAt.After(now) {
+		return now, nil
+	}
+	return clock.Normalize(*reportedAt), checkYear(field, *reportedAt)
+}
+
+// updateStop applies update to a stop that is or was assigned to the caller, and stores it with its alerts.
+func (s *Service) updateStop(
+	ctx context.Context, caller auth.Caller, stopID uuid.UUID, update func(*itinerary.Stop),
+) (api.Stop, error) {
+	var stop *itinerary.Stop
+	var keys []itinerary.Key
+	var changedAlerts []alert.Event
+	err := pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) (err error) {
+		if stop, err = itinerary.LockAssignedStop(ctx, tx, caller.CompanyID, caller.MembershipID, stopID); err != nil {
+			return err
+		}
+		previous := *stop
+		update(stop)
+		if err := itinerary.SaveStops(ctx, tx, stop); err != nil {
+			return err
+		}
+		keys = []itinerary.Key{previous.Key, stop.Key}
+		if stop.Key != previous.Key {
+			if err := itinerary.IncrementVersions(ctx, tx, keys); err != nil {
+				return err
+			}
+		}
+		if stop.State != previous.State {
+			if changedAlerts, err = s.updateStopAlerts(ctx, tx, &previous, stop); err != nil {
+				return err
+			}
+		}
+		stop, err = itinerary.GetAssignedStop(ctx, tx, caller.CompanyID, caller.MembershipID, stopID)
+		return err
+	})
+	if err != nil {
+		return api.Stop{}, err
+	}
+	s.publishItineraries(keys...)
+	s.Announcer.Announce(changedAlerts)
+	return stop.Stop, nil
+}
+
+// updateStopAlerts retracts the alert of a failure that was undone and creates the alert of the stop's new state. It
+// returns the events of both.
+func (s *Service) updateStopAlerts(ctx context.Context, tx pgx.Tx, previous, stop *itinerary.Stop) ([]alert.Event, error) {
+	var retracted, events []alert.Event
+	if previous.State == api.StopStateFailed && !stop.IsFinished() {
+		retracted = append(retracted, newFailureEvent(previous))
+		if err := alert.Delete(ctx, tx, retracted[0]); err != nil {
+			return nil, err
+		}
+	}
+	switch {
+	case stop.State == api.StopStateFailed:
+		events = append(events, newFailureEvent(stop))
+	case stop.State == api.StopStateLate && !stop.IsRemoved:
+		events = append(events, newLateEvent(stop.Key, stop.ID, stop.PlaceID, stop.DueAt))
+	}
+	created, err := alert.Create(ctx, tx, s.Clock.Now(), events)
+	return append(retracted, created...), err
+}
+
+func newFailureEvent(stop *itinerary.Stop) alert.Event {
+	return alert.Event{
+		CompanyID:        stop.Key.CompanyID,
+		MembershipID:     stop.Key.MembershipID,
+		Type:             api.AlertTypeStopFailed,
+		DeduplicationKey: stop.ID.String(),
+		OccurredAt:       *stop.DoneAt,
+		PlaceID:          &stop.PlaceID,
+		StopID:           &stop.ID,
+		FailureReason:    stop.FailureReason,
+	}
+}
