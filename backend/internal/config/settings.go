@@ -1,9 +1,11 @@
-// Package config reads the server's configuration from environment variables.
 package config
 
 import (
 	"net/netip"
+	"slices"
 	"time"
+
+	"jornada/api"
 )
 
 // Settings holds the values that every entry point passes to the server.
@@ -44,4 +46,22 @@ type Provider struct {
 type ProviderClient struct {
 	ClientID    string `env:"CLIENT_ID"`
 	RedirectURI string `env:"REDIRECT_URI"`
+}
+
+// GetClient returns the registration for platform.
+func (p Provider) GetClient(platform api.ClientPlatform) ProviderClient {
+	switch platform {
+	case api.ClientPlatformIos:
+		return p.IOS
+	case api.ClientPlatformAndroid:
+		return p.Android
+	default:
+		return p.Web
+	}
+}
+
+// ListClientIDs returns the client IDs of every platform.
+func (p Provider) ListClientIDs() []string {
+	clientIDs := []string{p.IOS.ClientID, p.Android.ClientID, p.Web.ClientID}
+	return slices.DeleteFunc(clientIDs, func(clientID string) bool { return clientID == "" })
 }

@@ -37,3 +37,10 @@ func (h *AccountHandlers) DeleteSession(
 ) (api.DeleteSessionResponseObject, error) {
 	return api.DeleteSession204Response{}, h.Accounts.SignOut(ctx, getCaller(ctx))
 }
+
+func (h *AccountHandlers) DeleteAccount(
+	ctx context.Context, request api.DeleteAccountRequestObject,
+) (api.DeleteAccountResponseObject, error) {
+	err := h.Accounts.DeleteAccount(ctx, getCaller(ctx).UserID, getValueOrZero(request.Params.DeleteCompany))
+	return api.DeleteAccount204Response{}, err
+}

@@ -10,7 +10,8 @@ import (
 
 // AuthHandlers serves sign-in.
 type AuthHandlers struct {
-	Codes *auth.Codes
+	Codes     *auth.Codes
+	Providers *auth.Providers
 }
 
 func (h *AuthHandlers) SendSignInCode(
@@ -31,4 +32,22 @@ func (h *AuthHandlers) VerifySignInCode(
 	attempt := auth.CodeAttempt{Email: request.Body.Email, Code: request.Body.Code, ClientIP: getClientIP(ctx)}
 	token, err := h.Codes.SignIn(ctx, attempt)
 	return api.VerifySignInCode200JSONResponse{Token: token}, err
+}
+
+func (h *AuthHandlers) ListAuthProviders(
+	_ context.Context, request api.ListAuthProvidersRequestObject,
+) (api.ListAuthProvidersResponseObject, error) {
+	return api.ListAuthProviders200JSONResponse{Providers: h.Providers.ListProviders(request.Params.Platform)}, nil
+}
+
+func (h *AuthHandlers) CreateNonce(ctx context.Context, _ api.CreateNonceRequestObject) (api.CreateNonceResponseObject, error) {
+	nonce, err := h.Providers.CreateNonce(ctx, getClientIP(ctx))
+	return api.CreateNonce200JSONResponse{Nonce: nonce}, err
+}
+
+func (h *AuthHandlers) VerifyProviderToken(
+	ctx context.Context, request api.VerifyProviderTokenRequestObject,
+) (api.VerifyProviderTokenResponseObject, error) {
+	token, err := h.Providers.SignIn(ctx, *request.Body, getClientIP(ctx))
+	return api.VerifyProviderToken200JSONResponse{Token: token}, err
 }

@@ -65,6 +65,8 @@ func NewRouter(handlers *Handlers, options Options) (chi.Router, error) {
 		writeError(w, r, apperror.New(api.ErrorCodeMethodNotAllowed, "path %.200q has no method %.20s", r.URL.Path, r.Method))
 	})
 
+	pages := pageHandlers{settings: options.Settings, codes: handlers.Codes, accounts: handlers.AccountHandlers.Accounts}
+	router.Group(pages.registerRoutes)
 	router.Method(http.MethodGet, "/events", newEventsHandler(options))
 	strictHandler := api.NewStrictHandlerWithOptions(handlers, nil, api.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  writeDecodingError,

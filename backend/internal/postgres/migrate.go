@@ -12,12 +12,17 @@ import (
 	"jornada/migrations"
 )
 
+const (
+	lockRetrySeconds = 1
+	maxLockAttempts  = 600
+)
+
 // ApplyMigrations brings the schema up to date. An advisory lock serializes replicas that start together.
 func ApplyMigrations(ctx context.Context, pool *pgxpool.Pool) error {
 	db := stdlib.OpenDBFromPool(pool)
 	defer db.Close()
 
-	locker, err := lock.NewPostgresSessionLocker()
+	locker, err := lock.NewPostgresSessionLocker(lock.WithLockTimeout(lockRetrySeconds, maxLockAttempts))
 	if err != nil {
 		return fmt.Errorf("create migration lock: %w", err)
 	}
