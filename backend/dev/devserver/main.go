@@ -3,41 +3,28 @@ package main
 
 import (
 	"context"
-	"flag"
+	"errors"
 	"fmt"
 	"log/slog"
 	"net"
 	"os"
 	"os/signal"
-	"path/filepath"
 	"syscall"
 
-	"github.com/caarlos0/env/v11"
 	"golang.org/x/sync/errgroup"
 
 	"jornada/dev/directorystore"
 	"jornada/dev/fakes"
+	"jornada/dev/oidcissuer"
 	"jornada/dev/pushlog"
-	"jornada/internal/config"
 	"jornada/internal/mail"
+	"jornada/internal/postgres"
 	"jornada/internal/server"
 )
 
-type environment struct {
-	DatabaseURL string     `env:"DATABASE_URL" envDefault:"postgres:///jornada_dev"`
-	HTTPAddress string     `env:"HTTP_ADDR" envDefault:"127.0.0.1:8080"`
-	LogLevel    slog.Level `env:"LOG_LEVEL" envDefault:"warn"`
-	// AllowedOrigins defaults to a browser preview on any loopback port.
-	AllowedOrigins []string `env:"ALLOWED_ORIGINS" envDefault:"http://localhost:*,http://127.0.0.1:*"`
-	AddressFiles   []string `env:"ADDRESS_FILES"`
-}
-
 func main() {
-	shouldSeed := flag.Bool("seed", true, "create the demo company and simulate its workers")
-	flag.Parse()
-
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	err := runServer(ctx, *shouldSeed)
+	err := runServer(ctx)
 	stop()
 	if err != nil {
 		fmt.Fprintln(os.Stderr, "devserver:", err)
@@ -45,57 +32,66 @@ func main() {
 	}
 }
 
-func runServer(ctx context.Context, _ bool) error {
-	variables, err := env.ParseAs[environment]()
+func runServer(ctx context.Context) (err error) {
+	options, err := parseOptions()
 	if err != nil {
 		return err
 	}
-	pool, err := prepareDatabase(ctx, variables.DatabaseURL)
+	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: options.LogLevel}))
+	storage, err := openStorage(ctx, options.DatabaseURL, options.isDatabaseTemporary)
 	if err != nil {
 		return err
 	}
-	defer pool.Close()
-	listener, err := net.Listen("tcp", variables.HTTPAddress)
+	defer func() { err = errors.Join(err, storage.Close()) }()
+	if err := postgres.ApplyMigrations(ctx, storage.pool); err != nil {
+		return err
+	}
+
+	listener, err := net.Listen("tcp", options.HTTPAddress)
 	if err != nil {
 		return fmt.Errorf("set HTTP_ADDR to a free address: %w", err)
 	}
-	defer listener.Close()
-
-	objectStore, err := directorystore.New(filepath.Join(os.TempDir(), "jornada-dev-objects"))
+	address := options.getPublicAddress(listener)
+	app, err := buildServer(options, address, storage, logger)
 	if err != nil {
 		return err
 	}
-	routes := devRoutes{clock: &fakes.RunningClock{}, mailbox: &fakes.Mailbox{OnMessage: printMessage}, pushLog: pushlog.New()}
-	app, err := server.New(server.Dependencies{
-		Settings: config.Settings{
-			SessionSecret:  "the session secret of the dev server",
-			OperatorName:   "Jornada",
-			OperatorEmail:  "operator@example.com",
-			AllowedOrigins: variables.AllowedOrigins,
-			AddressFiles:   variables.AddressFiles,
-			// A load test requests thousands of codes from one address before it redeems them.
-			MaxPendingSignInsPerIP:      100_000,
-			MaxAccountRequestsPerMinute: 30_000,
-		},
-		Pool:             pool,
-		Clock:            routes.clock,
-		Logger:           slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: variables.LogLevel})),
-		MailSender:       routes.mailbox,
-		PurchaseVerifier: fakes.SandboxVerifier{Clock: routes.clock},
-		ObjectStore:      objectStore,
-		WrapPushSender:   routes.pushLog.Wrap,
-	})
-	if err != nil {
-		return err
-	}
-	routes.scheduler = app.Scheduler
-	routes.register(app.Router)
+	fmt.Printf("Dev server listening on http://%s\n", address)
 
-	fmt.Printf("Dev server listening on http://%s\n", listener.Addr())
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return app.Serve(ctx, listener) })
 	group.Go(func() error { return app.Scheduler.Run(ctx) })
 	return group.Wait()
+}
+
+func buildServer(options options, address string, storage *storage, logger *slog.Logger) (*server.Server, error) {
+	objectStore, err := directorystore.New(storage.objectDirectory)
+	if err != nil {
+		return nil, err
+	}
+	issuer, err := oidcissuer.New(address)
+	if err != nil {
+		return nil, err
+	}
+	clock, mailbox, pushLog := &fakes.RunningClock{}, &fakes.Mailbox{OnMessage: printMessage}, pushlog.New()
+
+	app, err := server.New(server.Dependencies{
+		Settings:         options.buildSettings(issuer.BuildProvider(options.getPreviewURL())),
+		Pool:             storage.pool,
+		Clock:            clock,
+		Logger:           logger,
+		MailSender:       mailbox,
+		PurchaseVerifier: fakes.SandboxVerifier{Clock: clock},
+		ObjectStore:      objectStore,
+		WrapPushSender:   pushLog.Wrap,
+	})
+	if err != nil {
+		return nil, err
+	}
+	routes := devRoutes{clock: clock, mailbox: mailbox, pushLog: pushLog, scheduler: app.Scheduler}
+	app.Router.Route("/dev", routes.registerRoutes)
+	app.Router.Mount(oidcissuer.PathPrefix, issuer)
+	return app, nil
 }
 
 // printMessage shows sign-in codes, which are in the subject.

@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/go-chi/chi/v5"
+	"github.com/go-chi/chi/v5/middleware"
 
 	"jornada/dev/fakes"
 	"jornada/dev/pushlog"
@@ -29,11 +30,12 @@ type clockState struct {
 	Now time.Time `json:"now"`
 }
 
-func (d devRoutes) register(router chi.Router) {
-	router.Get("/dev/mail", d.listMail)
-	router.Get("/dev/push", d.listPushNotifications)
-	router.Put("/dev/clock", d.setClock)
-	router.Post("/dev/jobs/run", d.runJobs)
+func (d devRoutes) registerRoutes(router chi.Router) {
+	router.Get("/mail", d.listMail)
+	router.Get("/push", d.listPushNotifications)
+	router.Put("/clock", d.setClock)
+	router.Post("/jobs/run", d.runJobs)
+	router.Mount("/debug", middleware.Profiler())
 }
 
 func (d devRoutes) listMail(w http.ResponseWriter, r *http.Request) {

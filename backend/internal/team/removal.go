@@ -13,6 +13,7 @@ import (
 	"jornada/internal/itinerary"
 	"jornada/internal/membership"
 	"jornada/internal/realtime"
+	"jornada/internal/tracking"
 )
 
 // RemoveMember revokes an invite or ends a membership, the caller's own included. Repeating it changes nothing.
@@ -54,8 +55,12 @@ func EndMembership(ctx context.Context, tx pgx.Tx, companyID, membershipID uuid.
 	if err := membership.MarkRemoved(ctx, tx, companyID, membershipID, now); err != nil {
 		return nil, err
 	}
+	events, err := tracking.EndMemberShift(ctx, tx, companyID, membershipID, now)
+	if err != nil {
+		return nil, err
+	}
 	if err := itinerary.RemoveFuturePlans(ctx, tx, companyID, membershipID, now); err != nil {
 		return nil, err
 	}
-	return []realtime.Event{realtime.NewMembershipEnded(companyID, membershipID), realtime.NewTeamChanged(companyID)}, nil
+	return append(events, realtime.NewMembershipEnded(companyID, membershipID), realtime.NewTeamChanged(companyID)), nil
 }
