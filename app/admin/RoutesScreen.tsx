@@ -1,3 +1,135 @@
-export function RoutesScreen(): null {
-  return null;
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
+import { LockedFeature } from '@/components/plan/LockedFeature';
+import { DateStepper } from '@/components/routes/DateStepper';
+import { ItineraryRow } from '@/components/routes/ItineraryRow';
+import { RouteTotals } from '@/components/routes/RouteTotals';
+import {
+  EmptyState,
+  ErrorState,
+  GroupedList,
+  Header,
+  type HeaderAction,
+  IconTile,
+  Row,
+  RowGroup,
+  Screen,
+  SearchField,
+  SkeletonRows,
+} from '@/components/ui';
+import { useCompany, useFeature } from '@/hooks/useAccount';
+import { useErrorText } from '@/hooks/useErrorText';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useToday } from '@/hooks/useToday';
+import { useListItinerariesQuery } from '@/store/itinerariesApi';
+import type { ScreenProps } from '@/types/navigation';
+import { matchesQuery } from '@/utils/names';
+
+const MAX_WORKER_COUNT_WITHOUT_SEARCH = 12;
+
+export function RoutesScreen(props: ScreenProps<'Routes'>): ReactElement {
+  const { t } = useTranslation('routes');
+  const company = useCompany();
+  if (useFeature('routes')) {
+    return <ItineraryBrowser {...props} />;
+  }
+  return (
+    <Screen header={<Header overline={company.name} title={t('title')} />}>
+      <LockedFeature feature="routes" />
+    </Screen>
+  );
+}
+
+function ItineraryBrowser({ navigation }: ScreenProps<'Routes'>): ReactElement {
+  const { t } = useTranslation('routes');
+  const company = useCompany();
+  const getErrorText = useErrorText();
+  const today = useToday();
+  const [selectedDate, setSelectedDate] = useState<string>();
+  const [searchText, setSearchText] = useState('');
+  const date = selectedDate ?? today;
+  const query = useListItinerariesQuery({ date });
+  const refresh = usePullToRefresh(query.refetch);
+
+  const itineraries = query.currentData?.itineraries ?? [];
+  const matches = itineraries.filter(({ displayName }) => matchesQuery(displayName, searchText));
+  const hasRoutes = itineraries.some(({ progress }) => progress);
+
+  const importStops = (): void => navigation.navigate('Import', { kind: 'stops', date: date < today ? today : date });
+  const actions: HeaderAction[] = [{ icon: 'cloud-upload-outline', label: t('list.import'), onPress: importStops }];
+  if (date !== today) {
+    actions.unshift({ icon: 'today-outline', label: t('list.goToToday'), onPress: () => setSelectedDate(undefined) });
+  }
+
+  function renderEmptyList(): ReactElement {
+    if (!query.currentData) {
+      return query.error ? (
+        <ErrorState message={getErrorText(query.error)} onRetry={refresh.onRefresh} />
+      ) : (
+        <SkeletonRows />
+      );
+    }
+    if (itineraries.length > 0) {
+      return <EmptyState icon="search" title={t('list.noMatch')} />;
+    }
+    return (
+      <EmptyState
+        icon="people"
+        title={t('list.emptyTitle')}
+        message={t('list.emptyMessage')}
+        action={{
+          label: t('list.invite'),
+          icon: 'person-add',
+          onPress: () => navigation.navigate('Team', { isInviting: true }),
+        }}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      scroll={false}
+      header={<Header overline={company.name} title={t('title')} actions={actions} />}
+      banner={query.currentData && <ConnectionBanner query={query} />}
+    >
+      <GroupedList
+        {...refresh}
+        header={
+          <>
+            <DateStepper date={date} onChange={setSelectedDate} />
+            {hasRoutes && <RouteTotals itineraries={itineraries} />}
+            {itineraries.length > 0 && !hasRoutes && date >= today && (
+              <RowGroup>
+                <Row
+                  leading={<IconTile icon="document-text" />}
+                  title={t('list.importTitle')}
+                  caption={t('list.importCaption')}
+                  onPress={importStops}
+                />
+              </RowGroup>
+            )}
+            {(itineraries.length > MAX_WORKER_COUNT_WITHOUT_SEARCH || searchText !== '') && (
+              <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('list.search')} />
+            )}
+          </>
+        }
+        sections={[
+          { key: 'planned', title: t('list.planned'), data: matches.filter(({ progress }) => progress) },
+          { key: 'unplanned', title: t('list.unplanned'), data: matches.filter(({ progress }) => !progress) },
+        ]}
+        getKey={({ membershipId }) => membershipId}
+        renderRow={(itinerary) => (
+          <ItineraryRow
+            itinerary={itinerary}
+            canPlan={date >= today}
+            hasStarted={date <= today}
+            onPress={() => navigation.navigate('RoutePlanner', { membershipId: itinerary.membershipId, date })}
+          />
+        )}
+        empty={renderEmptyList()}
+      />
+    </Screen>
+  );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { fontFamilies, radii, sizes, spacing } from '@/constants/theme';
@@ -77,6 +77,11 @@ export function ChipGroup<Value extends string | number>(props: ChipGroupProps<V
   );
 }
 
+/** Lays chips out over as many lines as they need. */
+export function ChipWrap({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.wrap}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
@@ -91,5 +96,6 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
   selectedLabel: { fontFamily: fontFamilies.semiBold },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter, marginVertical: -3 },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   group: { flexDirection: 'row', gap: 6, paddingHorizontal: spacing.gutter },
 });

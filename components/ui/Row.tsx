@@ -11,6 +11,8 @@ export interface RowProps extends Pick<TouchableProps, 'role' | 'aria-label' | '
   title: string;
   caption?: string;
   titleColor?: ColorName;
+  /** Rendered at the end of the title's line, which leaves the full width to the caption and `children`. */
+  titleAccessory?: ReactNode;
   /** The line limit of the caption. 0 removes it. */
   captionLineCount?: number;
   leading?: ReactNode;
@@ -27,6 +29,7 @@ export function Row({
   title,
   caption,
   titleColor,
+  titleAccessory,
   captionLineCount = 3,
   leading,
   trailing,
@@ -39,9 +42,12 @@ export function Row({
     <>
       {leading}
       <View style={styles.texts}>
-        <Text variant="rowTitle" color={titleColor} numberOfLines={2}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text variant="rowTitle" color={titleColor} numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          {titleAccessory}
+        </View>
         {caption ? (
           <Text variant="caption" color="textSecondary" numberOfLines={captionLineCount}>
             {caption}
@@ -66,5 +72,7 @@ export function Row({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, minHeight: 56, paddingVertical: 11 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
   texts: { flex: 1, gap: 1 },
 });

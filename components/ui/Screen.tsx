@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,14 +16,16 @@ interface ScreenProps extends RefreshProps {
   footer?: ReactNode;
   /** With `false`, `children` fill the screen without padding and do their own scrolling. */
   scroll?: boolean;
+  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
   children?: ReactNode;
 }
 
-export function Screen({ header, banner, footer, scroll = true, children, ...refresh }: ScreenProps): ReactElement {
+export function Screen(props: ScreenProps): ReactElement {
+  const { header, banner, footer, scroll = true, scrollRef, children } = props;
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
-  const refreshControl = useRefreshControl(refresh);
+  const refreshControl = useRefreshControl(props);
 
   return (
     // Android draws edge to edge and does not resize the window, so both platforms need padding.
@@ -40,6 +42,7 @@ export function Screen({ header, banner, footer, scroll = true, children, ...ref
       </View>
       {scroll ? (
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[styles.content, { paddingBottom: spacing.lg + (footer ? 0 : bottomInset) }]}

@@ -1,0 +1,42 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StopRow } from '@/components/stops/StopRow';
+import { Button, Card, EmptyState, GroupedList, Screen } from '@/components/ui';
+import type { Itinerary } from '@/types/api.gen';
+
+import { CopySheet } from './CopySheet';
+import { PlannerHeader } from './PlannerHeader';
+import { RouteMap } from './RouteMap';
+
+/** The outcome of an itinerary whose date has passed. It can be copied but not edited. */
+export function PastRoute({ itinerary, banner }: { itinerary: Itinerary; banner: ReactNode }): ReactElement {
+  const { t } = useTranslation('routes');
+  const [isCopying, setIsCopying] = useState(false);
+  const { stops } = itinerary;
+  const hasStops = stops.length > 0;
+
+  return (
+    <Screen
+      scroll={false}
+      header={<PlannerHeader itinerary={itinerary} />}
+      banner={banner}
+      footer={hasStops && <Button icon="copy-outline" label={t('copy.title')} onPress={() => setIsCopying(true)} />}
+    >
+      <GroupedList
+        header={
+          hasStops && (
+            <Card padded={false}>
+              <RouteMap markers={stops.map((stop) => ({ key: stop.id, place: stop.place, stop }))} />
+            </Card>
+          )
+        }
+        sections={[{ key: 'stops', title: t('stopCount', { count: stops.length }), data: stops }]}
+        getKey={(stop) => stop.id}
+        renderRow={(stop, index) => <StopRow stop={stop} number={index + 1} />}
+        empty={<EmptyState icon="git-branch" tone="neutral" title={t('planner.pastEmpty')} />}
+      />
+      {isCopying && <CopySheet itinerary={itinerary} onDismiss={() => setIsCopying(false)} />}
+    </Screen>
+  );
+}

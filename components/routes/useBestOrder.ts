@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { playHaptic, useToast } from '@/components/ui';
+import { useErrorText } from '@/hooks/useErrorText';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useOptimizeStopOrderMutation } from '@/store/itinerariesApi';
+import type { Place, StopOrder } from '@/types/api.gen';
+import { type PlannedStop, sortSuggestedDueTimes, toDraftStop } from '@/utils/plannedStops';
+
+import type { RouteDraft } from './useRouteDraft';
+
+interface BestOrderOptions {
+  endPlace?: Place;
+  /** With false, due times stay at their position in the route and the stops move between them. */
+  keepsDueTimes: boolean;
+}
+
+export interface BestOrder {
+  options: BestOrderOptions;
+  setOptions: (options: BestOrderOptions) => void;
+  isAvailable: boolean;
+  isOptimizing: boolean;
+  applyBestOrder: () => Promise<void>;
+}
+
+const MIN_REPORTED_DELAY_SECONDS = 60;
+
+export function useBestOrder({ itinerary, stops, isUpcoming, setStops }: RouteDraft): BestOrder {
+  const { t } = useTranslation('routes');
+  const { formatDistance, formatDuration } = useFormatters();
+  const getErrorText = useErrorText();
+  const showToast = useToast();
+  const [options, setOptions] = useState<BestOrderOptions>({ keepsDueTimes: true });
+  const [optimizeStopOrder, { isLoading }] = useOptimizeStopOrderMutation();
+
+  function describeSaving({ before, after }: StopOrder): string {
+    const savedM = before.distanceM - after.distanceM;
+    const savedSeconds = before.lateSeconds - after.lateSeconds;
+    const distance = t(savedM >= 0 ? 'bestOrder.shorter' : 'bestOrder.longer', {
+      distance: formatDistance(Math.abs(savedM)),
+    });
+    if (savedSeconds < MIN_REPORTED_DELAY_SECONDS) return distance;
+    return `${t('bestOrder.lessLate', { duration: formatDuration(savedSeconds) })} · ${distance}`;
+  }
+
+  function releaseDueTime(stop: PlannedStop): PlannedStop {
+    return { ...stop, isDueTimeSuggested: isUpcoming(stop) };
+  }
+
+  async function applyBestOrder(): Promise<void> {
+    const { membershipId, date } = itinerary;
+    const candidates = options.keepsDueTimes ? stops : stops.map(releaseDueTime);
+    const body = {
+      stops: candidates.map(toDraftStop),
+      endPlaceId: options.endPlace?.id,
+    };
+    const { data: order, error } = await optimizeStopOrder({ membershipId, date, body });
+
+    if (!order) {
+      showToast({ message: getErrorText(error), tone: 'danger' });
+    } else if (order.stopIndexes.every((stopIndex, position) => stopIndex === position)) {
+      showToast({ message: t('bestOrder.unchanged') });
+    } else {
+      playHaptic('success');
+      const orderedStops = sortSuggestedDueTimes(order.stopIndexes.map((stopIndex) => candidates[stopIndex]));
+      setStops(orderedStops, { title: t('bestOrder.applied'), detail: describeSaving(order) });
+    }
+  }
+
+  return {
+    options,
+    setOptions,
+    isAvailable: stops.filter(isUpcoming).length > 1,
+    isOptimizing: isLoading,
+    applyBestOrder,
+  };
+}
