@@ -44,6 +44,9 @@ async function showNotificationPage({ apiClient, keyValueStorage, notifier }: No
 /** Shows each undelivered notification once and acknowledges it. After a rejection, the next call continues. */
 export function showUndeliveredNotifications(services: NotificationServices): Promise<void> {
   return mutex.runExclusive(async () => {
+    // Without the permission nothing is fetched, so the server emails late alerts instead.
+    if ((await services.notifier.getPermission()) !== 'granted') return;
+
     let notificationCount: number;
     do {
       notificationCount = await showNotificationPage(services);

@@ -74,3 +74,7 @@ export function getIsoWeekday(date: string): number {
 export function getWeekStart(date: string): string {
   return addDaysToDate(date, 1 - getIsoWeekday(date));
 }
+
+export function getSecondsBetween(start: Instant, end: Instant): number {
+  return (toEpochMs(end) - toEpochMs(start)) / 1000;
+}

@@ -1,4 +1,5 @@
 import type { ServerEvent, SessionToken } from '@/types/api.gen';
+import { calculateRetryDelayMs } from '@/utils/backoff';
 import { createEmitter } from '@/utils/emitter';
 
 import type { TokenStore } from './tokenStore';
@@ -6,7 +7,6 @@ import type { TokenStore } from './tokenStore';
 const CONNECT_TIMEOUT_MS = 15_000;
 // The server sends a heartbeat every 25 s.
 const IDLE_TIMEOUT_MS = 60_000;
-const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 const SESSION_ENDED_CLOSE_CODE = 4401;
 
@@ -59,9 +59,8 @@ export function createEventClient({ apiUrl, tokenStore }: EventClientOptions): E
 
   function scheduleRetry(): void {
     disconnect();
-    const maxDelayMs = Math.min(MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS * 2 ** failureCount);
     failureCount += 1;
-    restartTimer(connect, maxDelayMs * (0.5 + Math.random() / 2));
+    restartTimer(connect, calculateRetryDelayMs(failureCount, MAX_RETRY_DELAY_MS));
   }
 
   async function sendToken(socket: WebSocket): Promise<void> {
