@@ -44,7 +44,7 @@ func Load(openAddressesPaths []string) (*Geocoder, error) {
 // The query may also hold coordinates or a map link.
 func (g *Geocoder) SearchAddresses(query string, center geo.Point) []api.AddressMatch {
 	if position, isValid := ParseCoordinates(query); isValid {
-		return []api.AddressMatch{formatCoordinatesMatch(position)}
+		return []api.AddressMatch{FormatCoordinatesMatch(position)}
 	}
 	if isLink(query) {
 		return []api.AddressMatch{}
@@ -56,7 +56,7 @@ func (g *Geocoder) SearchAddresses(query string, center geo.Point) []api.Address
 // house with that street and number, so it can be used without asking.
 func (g *Geocoder) ResolveAddress(address string, center geo.Point) (matches []api.AddressMatch, isCertain bool) {
 	if position, isValid := ParseCoordinates(address); isValid {
-		return []api.AddressMatch{formatCoordinatesMatch(position)}, true
+		return []api.AddressMatch{FormatCoordinatesMatch(position)}, true
 	}
 	if isLink(address) {
 		return []api.AddressMatch{}, false
@@ -90,8 +90,8 @@ func (g *Geocoder) rankCandidates(terms []term, center geo.Point) []candidate {
 
 func listCandidateEntries(source *index, terms []term) []uint32 {
 	var entryIndexes []uint32
-	for _, prefix := range listLookupPrefixes(terms) {
-		entryIndexes = slices.AppendSeq(entryIndexes, source.findEntries(prefix))
+	for _, key := range listLookups(terms) {
+		entryIndexes = slices.AppendSeq(entryIndexes, source.findEntries(key))
 	}
 	slices.Sort(entryIndexes)
 	return slices.Compact(entryIndexes)
@@ -127,7 +127,8 @@ func selectExactCandidates(candidates []candidate, center geo.Point) []candidate
 	})
 }
 
-func formatCoordinatesMatch(position geo.Point) api.AddressMatch {
+// FormatCoordinatesMatch returns the match for a position that has no address.
+func FormatCoordinatesMatch(position geo.Point) api.AddressMatch {
 	text := fmt.Sprintf("%.5f, %.5f", position.Lat, position.Lon)
 	return api.AddressMatch{Kind: api.AddressKindCoordinates, Name: text, Address: text, Lat: position.Lat, Lon: position.Lon}
 }

@@ -76,14 +76,16 @@ func (x *index) getText(textSpan span) string {
 	return x.text[textSpan.start:textSpan.end]
 }
 
-// findEntries yields the index of each entry that has a name word starting with prefix.
-func (x *index) findEntries(prefix string) iter.Seq[uint32] {
+// findEntries yields the index of each entry that key selects.
+func (x *index) findEntries(key lookup) iter.Seq[uint32] {
 	return func(yield func(uint32) bool) {
-		first, _ := slices.BinarySearchFunc(x.postings, prefix, func(candidate posting, target string) int {
+		first, _ := slices.BinarySearchFunc(x.postings, key.word, func(candidate posting, target string) int {
 			return strings.Compare(x.getText(candidate.word), target)
 		})
 		for _, match := range x.postings[first:] {
-			if !strings.HasPrefix(x.getText(match.word), prefix) || !yield(match.entryIndex) {
+			word := x.getText(match.word)
+			isSelected := word == key.word || key.isPrefix && strings.HasPrefix(word, key.word)
+			if !isSelected || !yield(match.entryIndex) {
 				return
 			}
 		}

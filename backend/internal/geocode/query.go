@@ -8,8 +8,11 @@ import (
 	"jornada/internal/textmatch"
 )
 
-// maxTermCount bounds the work of one search. Later words are ignored.
-const maxTermCount = 20
+const (
+	// maxTermCount bounds the work of one search. Later words are ignored.
+	maxTermCount    = 20
+	minPrefixLength = 3
+)
 
 // term is one word of a query.
 type term struct {
@@ -70,19 +73,26 @@ func (t term) startsWord(word string) bool {
 	return t.houseNumber == 0 && strings.HasPrefix(word, t.word)
 }
 
-// listLookupPrefixes returns the prefixes that find every candidate for terms. Optional terms are used only when the
-// query has nothing else, since they occur in a large share of all names.
-func listLookupPrefixes(terms []term) []string {
-	hasRequiredWord := slices.ContainsFunc(terms, func(t term) bool { return !t.isOptional && t.houseNumber == 0 })
-	var prefixes []string
+// lookup selects the entries that have word in their name, or with isPrefix a word that starts with it.
+type lookup struct {
+	word     string
+	isPrefix bool
+}
+
+// listLookups returns the lookups that find the candidates for terms. Optional words and short prefixes occur in a
+// large share of all names, so they are looked up only when the query has nothing more selective.
+func listLookups(terms []term) []lookup {
+	isSelective := func(t term) bool { return !t.isOptional && t.houseNumber == 0 && len(t.word) >= minPrefixLength }
+	hasSelectiveTerm := slices.ContainsFunc(terms, isSelective)
+	var lookups []lookup
 	for _, current := range terms {
-		if current.isOptional && hasRequiredWord {
+		if current.isOptional && hasSelectiveTerm {
 			continue
 		}
-		prefixes = append(prefixes, current.word)
-		if len(current.synonyms) > 0 {
-			prefixes = append(prefixes, current.synonyms[0])
+		lookups = append(lookups, lookup{word: current.word, isPrefix: isSelective(current) || !hasSelectiveTerm})
+		for _, synonym := range current.synonyms {
+			lookups = append(lookups, lookup{word: synonym})
 		}
 	}
-	return prefixes
+	return lookups
 }

@@ -61,7 +61,6 @@ func newWordSet(groups ...[]string) map[string]bool {
 
 // listSynonyms returns the spellings of word. If word is incomplete, they include those of the words that it starts.
 func listSynonyms(word string, isIncomplete bool) []string {
-	const minPrefixLength = 3
 	var synonyms []string
 	for _, group := range synonymGroups {
 		if slices.Contains(group, word) || isIncomplete && len(word) >= minPrefixLength && strings.HasPrefix(group[0], word) {
