@@ -1,11 +1,24 @@
 package server
 
-import "jornada/internal/httpapi"
+import (
+	"fmt"
+
+	"jornada/internal/geocode"
+	"jornada/internal/httpapi"
+	"jornada/internal/importing"
+)
 
 // dataServices holds the services that later wiring steps use.
 type dataServices struct{}
 
 func (w *wiring) wireData() error {
-	w.handlers.DataHandlers = httpapi.DataHandlers{}
+	geocoder, err := geocode.Load(w.Settings.AddressFiles)
+	if err != nil {
+		return fmt.Errorf("load ADDRESS_FILES: %w", err)
+	}
+	w.handlers.DataHandlers = httpapi.DataHandlers{
+		Geocoder:  geocoder,
+		Importing: &importing.Service{Pool: w.Pool, Geocoder: geocoder, Planning: w.planning},
+	}
 	return nil
 }
