@@ -51,7 +51,7 @@ async function main(): Promise<void> {
   buildDevServer();
   startProcess(DEV_SERVER_PATH, [], {
     HTTP_ADDR: `${isLan ? '0.0.0.0' : '127.0.0.1'}:${SERVER_PORT}`,
-    ALLOWED_ORIGINS: ['localhost', '127.0.0.1', host].map((name) => `http://${name}:*`).join(','),
+    PUBLIC_HOST: host,
   });
   if (!(await waitUntilReady(`http://127.0.0.1:${SERVER_PORT}/readyz`))) return;
 
