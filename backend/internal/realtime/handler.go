@@ -5,6 +5,7 @@ import (
 	"errors"
 	"net/http"
 	"net/url"
+	"path"
 	"slices"
 	"strings"
 
@@ -17,7 +18,7 @@ var ErrUnauthenticated = errors.New("token has no session or no active membershi
 // AuthenticateFunc checks a session token against the database.
 type AuthenticateFunc func(ctx context.Context, token string) (Subscriber, error)
 
-// NewHandler returns the handler of GET /events. Browsers may connect from allowedOrigins.
+// NewHandler returns the handler of GET /events. Browsers may connect from allowedOrigins, in which * is a wildcard.
 func NewHandler(hub *Hub, authenticate AuthenticateFunc, allowedOrigins []string) http.Handler {
 	upgrader := websocket.Upgrader{
 		HandshakeTimeout: writeTimeout,
@@ -36,7 +37,11 @@ func NewHandler(hub *Hub, authenticate AuthenticateFunc, allowedOrigins []string
 // isOriginAllowed also accepts the server's own origin, which React Native's WebSocket sends.
 func isOriginAllowed(request *http.Request, allowedOrigins []string) bool {
 	origin := request.Header.Get("Origin")
-	if origin == "" || slices.Contains(allowedOrigins, origin) {
+	matchesOrigin := func(pattern string) bool {
+		isMatch, err := path.Match(pattern, origin)
+		return err == nil && isMatch
+	}
+	if origin == "" || slices.ContainsFunc(allowedOrigins, matchesOrigin) {
 		return true
 	}
 	originURL, err := url.Parse(origin)

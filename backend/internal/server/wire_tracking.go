@@ -1,11 +1,29 @@
 package server
 
-import "jornada/internal/httpapi"
+import (
+	"jornada/internal/history"
+	"jornada/internal/httpapi"
+	"jornada/internal/livemap"
+	"jornada/internal/scheduler"
+	"jornada/internal/timesheet"
+	"jornada/internal/tracking"
+)
 
 // trackingServices holds the services that later wiring steps use.
 type trackingServices struct{}
 
 func (w *wiring) wireTracking() error {
-	w.handlers.TrackingHandlers = httpapi.TrackingHandlers{}
+	service := tracking.NewService(w.Pool, w.Clock, w.publisher, w.announcer)
+	w.backgroundTasks = append(w.backgroundTasks, service.Run)
+	w.jobs = append(w.jobs,
+		scheduler.Job{Name: "checkActiveShifts", Schedule: scheduler.EveryMinute, Run: service.CheckActiveShifts},
+		scheduler.Job{Name: "deleteExpiredPoints", Schedule: scheduler.Nightly, Run: service.DeleteExpiredPoints},
+	)
+	w.handlers.TrackingHandlers = httpapi.TrackingHandlers{
+		Tracking:   service,
+		LiveMap:    livemap.NewService(w.Pool, w.Clock),
+		History:    history.NewService(w.Pool, w.Clock),
+		Timesheets: timesheet.NewService(w.Pool, w.Clock),
+	}
 	return nil
 }

@@ -58,7 +58,7 @@ func (s *Service) IngestPointBatch(ctx context.Context, caller auth.Caller, batc
 	}
 	request.points, request.rejected = parsePoints(batch.Points, s.clock.Now())
 
-	unlock, err := s.memberLocks.Lock(ctx, caller.MembershipID)
+	release, err := s.memberPermits.Acquire(ctx, caller.MembershipID)
 	if errors.Is(err, batcher.ErrCallerLimit) {
 		return api.PointBatchResult{}, apperror.New(api.ErrorCodeRateLimited,
 			"membership %s has %d uploads in progress", caller.MembershipID, maxConcurrentUploads).WithLimit(maxConcurrentUploads)
@@ -66,7 +66,7 @@ func (s *Service) IngestPointBatch(ctx context.Context, caller auth.Caller, batc
 	if err != nil {
 		return api.PointBatchResult{}, err
 	}
-	defer unlock()
+	defer release()
 	result, err := s.uploads.Submit(ctx, request)
 	if err != nil {
 		return api.PointBatchResult{}, err
@@ -74,7 +74,7 @@ func (s *Service) IngestPointBatch(ctx context.Context, caller auth.Caller, batc
 	return result.response, result.err
 }
 
-// ingestPointBatches loads, applies and writes uploads in one transaction. memberLocks ensures that no two of them
+// ingestPointBatches loads, applies and writes uploads in one transaction. memberPermits ensures that no two of them
 // belong to the same member.
 func (s *Service) ingestPointBatches(ctx context.Context, uploads []*upload) ([]uploadResult, error) {
 	results := make([]uploadResult, len(uploads))

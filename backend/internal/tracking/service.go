@@ -21,22 +21,22 @@ var ingestOptions = batcher.Options{WorkerCount: 3, QueueSize: 2048, MaxGroupSiz
 
 // Service is safe for concurrent use.
 type Service struct {
-	pool        *pgxpool.Pool
-	clock       clock.Clock
-	publisher   *realtime.Publisher
-	announcer   *alert.Announcer
-	uploads     *batcher.Batcher[*upload, uploadResult]
-	memberLocks *batcher.KeyedMutex[uuid.UUID]
+	pool          *pgxpool.Pool
+	clock         clock.Clock
+	publisher     *realtime.Publisher
+	announcer     *alert.Announcer
+	uploads       *batcher.Batcher[*upload, uploadResult]
+	memberPermits *batcher.KeyedSemaphore[uuid.UUID]
 }
 
 // NewService returns a Service that ingests no points until Run is called.
 func NewService(pool *pgxpool.Pool, clock clock.Clock, publisher *realtime.Publisher, announcer *alert.Announcer) *Service {
 	service := &Service{
-		pool:        pool,
-		clock:       clock,
-		publisher:   publisher,
-		announcer:   announcer,
-		memberLocks: batcher.NewKeyedMutex[uuid.UUID](maxConcurrentUploads),
+		pool:          pool,
+		clock:         clock,
+		publisher:     publisher,
+		announcer:     announcer,
+		memberPermits: batcher.NewKeyedSemaphore[uuid.UUID](1, maxConcurrentUploads),
 	}
 	service.uploads = batcher.New(ingestOptions, service.ingestPointBatches)
 	return service
