@@ -22,7 +22,7 @@ const (
 	pongTimeout           = 2*heartbeatInterval + writeTimeout
 )
 
-var errHubStopped = errors.New("hub has stopped")
+var errHubStopped = errors.New("hub is not running")
 
 // connection is one WebSocket client. Only the goroutine of serveEvents writes messages to socket.
 type connection struct {
@@ -41,6 +41,11 @@ func (c *connection) serveEvents(ctx context.Context) error {
 	}
 	if c.subscriber, err = c.loadSubscriber(ctx); err != nil {
 		return err
+	}
+	select {
+	case <-c.hub.started:
+	case <-time.After(queryTimeout):
+		return errHubStopped
 	}
 	queue := c.hub.addSubscription(c.subscriber)
 	defer c.hub.removeSubscription(queue)

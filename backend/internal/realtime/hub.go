@@ -18,7 +18,9 @@ const (
 type Hub struct {
 	connConfig *pgx.ConnConfig
 	logger     *slog.Logger
-	stopped    chan struct{}
+	// started is closed after the first LISTEN, and stopped when Run returns.
+	started, stopped chan struct{}
+	startOnce        sync.Once
 
 	mutex sync.RWMutex
 	// subscriptions is indexed by topic, so the cost of an event depends only on the number of its recipients.
@@ -39,6 +41,7 @@ func NewHub(pool *pgxpool.Pool, logger *slog.Logger) *Hub {
 	return &Hub{
 		connConfig:    pool.Config().ConnConfig,
 		logger:        logger,
+		started:       make(chan struct{}),
 		stopped:       make(chan struct{}),
 		subscriptions: map[topic]map[*subscription]struct{}{},
 	}

@@ -44,6 +44,7 @@ func (h *Hub) forwardEvents(ctx context.Context) error {
 	}
 
 	h.reportLostEvents()
+	h.startOnce.Do(func() { close(h.started) })
 	for {
 		if err := h.forwardNotification(ctx, conn); err != nil {
 			return err
