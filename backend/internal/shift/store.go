@@ -68,18 +68,18 @@ func LoadNextStart(ctx context.Context, tx pgx.Tx, locked *Shift) error {
 		return nil
 	}
 	var err error
-	locked.NextStartedAt, err = GetNextStart(ctx, tx, locked)
+	locked.NextStartedAt, err = GetNextStart(ctx, tx, locked, locked.StartedAt)
 	return err
 }
 
-// GetNextStart returns the start of the member's first other shift that does not start before current, or nil.
-func GetNextStart(ctx context.Context, db postgres.Querier, current *Shift) (*time.Time, error) {
+// GetNextStart returns the earliest start, at or after from, of the member's other non-empty shifts, or nil.
+func GetNextStart(ctx context.Context, db postgres.Querier, current *Shift, from time.Time) (*time.Time, error) {
 	var nextStartedAt *time.Time
 	err := db.QueryRow(ctx, `
 		SELECT min(started_at) FROM shifts
 		WHERE company_id = $1 AND membership_id = $2 AND id <> $3
-			AND started_at >= $4 AND (ended_at IS NULL OR ended_at > $4)`,
-		current.CompanyID, current.MembershipID, current.ID, current.StartedAt).Scan(&nextStartedAt)
+			AND started_at >= $4 AND (ended_at IS NULL OR ended_at > started_at)`,
+		current.CompanyID, current.MembershipID, current.ID, from).Scan(&nextStartedAt)
 	if err != nil {
 		return nil, fmt.Errorf("read the shift after %s: %w", current.ID, err)
 	}

@@ -95,7 +95,9 @@ func resolveOverlaps(ctx context.Context, tx pgx.Tx, changes *changeSet, started
 			started.StartedAt = *earlier.EndedAt
 		}
 	}
-	if started.NextStartedAt, err = shift.GetNextStart(ctx, tx, started); err != nil {
+	// A shift that started at the same instant was replaced above, which the database does not show yet.
+	started.NextStartedAt, err = shift.GetNextStart(ctx, tx, started, started.StartedAt.Add(time.Microsecond))
+	if err != nil {
 		return err
 	}
 	started.EnforceEndLimit(started.StartedAt)
