@@ -16,6 +16,8 @@ const (
 	defaultMaxBodyBytes = 1 * mebibyte
 	// ingestOperationID is the hot path. Its handler validates in Go at a third of the schema validator's cost.
 	ingestOperationID = "ingestPointBatch"
+	// nonBlankPattern is what \S means in OpenAPI. In Go it also matches non-ASCII spaces.
+	nonBlankPattern = `[^\s\v\p{Z}\x{85}\x{FEFF}]`
 )
 
 var maxBodyBytesByOperationID = map[string]int64{
@@ -56,6 +58,11 @@ var loadOperations = sync.OnceValues(func() (map[string]operation, error) {
 	}
 	// The guard authenticates before it validates.
 	specification.Security = nil
+	for _, schema := range specification.Components.Schemas {
+		if schema.Value.Pattern == `\S` {
+			schema.Value.Pattern = nonBlankPattern
+		}
+	}
 
 	operations := map[string]operation{}
 	for path, pathItem := range specification.Paths.Map() {

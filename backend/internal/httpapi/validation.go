@@ -91,6 +91,9 @@ func describeRequestError(requestError *openapi3filter.RequestError) error {
 	if schemaError.SchemaField == "required" {
 		return apperror.NewInvalid(field, "%s is required", field)
 	}
+	if schemaError.SchemaField == "pattern" && schemaError.Schema.Pattern == nonBlankPattern {
+		return apperror.NewInvalid(field, "%s must not be blank", field)
+	}
 	code := api.ErrorCodeInvalidRequest
 	if schemaError.SchemaField == "maxItems" {
 		code = cmp.Or(codesByListField[field], code)

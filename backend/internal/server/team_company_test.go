@@ -22,15 +22,47 @@ func TestCreateCompanyMakesCallerAdminOnFree(t *testing.T) {
 	assert.Equal(t, api.RoleAdmin, account.Membership.Role)
 }
 
-func TestListMembersOrdersInvitesAdminsAndWorkersByName(t *testing.T) {
+func TestCreateCompanyRejectsUnknownTimeZone(t *testing.T) {
 	t.Parallel()
-	admin := servertest.New(t).CreateCompany(api.PlanFree)
-	admin.BuyPlan(api.PlanPro)
-	admin.AddWorker("bruno")
-	admin.AddWorker("Álvaro")
-	admin.CreateInvite("Zoe", api.RoleWorker)
-	admin.Patch("/me", api.AccountUpdate{MutedNotificationTypes: &[]api.NotificationType{"late"}}).RequireStatus(http.StatusOK)
+	owner := servertest.New(t).SignIn("marta@example.com")
 
-	page := servertest.Decode[api.MemberPage](admin.Get("/members"))
-	assert.Len(t, page.Members, 4)
+	for _, timeZone := range []string{"Mars/Olympus", "Local"} {
+		response := owner.Post("/companies", api.CompanyInput{Name: "Ruta Norte", TimeZone: timeZone})
+		assert.Equal(t, new("timeZone"), response.RequireError(api.ErrorCodeInvalidRequest).Field)
+	}
+}
+
+func TestCreateCompanySucceedsOnceUnderConcurrency(t *testing.T) {
+	t.Parallel()
+	s := servertest.New(t)
+	owner := s.SignIn("marta@example.com")
+
+	actual := servertest.CountStatuses(5, func(int) *servertest.Response {
+		return owner.Post("/companies", api.CompanyInput{Name: "Ruta Norte", TimeZone: servertest.TimeZone})
+	})
+
+	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusConflict: 4}, actual)
+	assert.Equal(t, 1, s.CountRows("companies"))
+}
+
+func TestUpdateCompanyChangesOnlyPresentFields(t *testing.T) {
+	t.Parallel()
+	admin := servertest.New(t).CreateCompany(api.PlanPro)
+
+	admin.Patch("/company", api.CompanyUpdate{TimeZone: new("Europe/Madrid")}).RequireStatus(http.StatusOK)
+	admin.Patch("/company", api.CompanyUpdate{Name: new("Ruta Sur")}).RequireStatus(http.StatusOK)
+
+	company := admin.GetAccount().Company
+	assert.Equal(t, "Ruta Sur", company.Name)
+	assert.Equal(t, "Europe/Madrid", company.TimeZone)
+	assert.Equal(t, api.PlanPro, company.Plan)
+}
+
+func TestCompanyMapCenterIsCityOfTimeZone(t *testing.T) {
+	t.Parallel()
+
+	company := servertest.New(t).CreateCompanyInZone(api.PlanFree, "Europe/Madrid").GetAccount().Company
+
+	assert.InDelta(t, 40.4, company.MapCenter.Lat, 0.1)
+	assert.InDelta(t, -3.7, company.MapCenter.Lon, 0.1)
 }

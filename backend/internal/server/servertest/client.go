@@ -103,10 +103,5 @@ func (c *Client) SendRequest(request *http.Request) *Response {
 	httpResponse, err := c.Server.httpClient.Do(request)
 	require.NoError(t, err)
 	defer httpResponse.Body.Close()
-	body, err := io.ReadAll(httpResponse.Body)
-	require.NoError(t, err)
-
-	response := &Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: body, t: t, request: request}
-	response.assertMatchesSpecification()
-	return response
+	return readResponse(t, httpResponse)
 }

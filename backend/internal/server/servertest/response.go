@@ -3,6 +3,7 @@ package servertest
 import (
 	"encoding/json"
 	"fmt"
+	"io"
 	"net/http"
 	"strings"
 	"sync"
@@ -63,6 +64,17 @@ func (r *Response) RequireError(expected api.ErrorCode) api.Problem {
 
 func (r *Response) String() string {
 	return fmt.Sprintf("%s %s: %d %.1000s", r.request.Method, r.request.URL.RequestURI(), r.Status, r.Body)
+}
+
+func readResponse(t testing.TB, httpResponse *http.Response) *Response {
+	t.Helper()
+	body, err := io.ReadAll(httpResponse.Body)
+	require.NoError(t, err)
+	response := &Response{
+		Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: body, t: t, request: httpResponse.Request,
+	}
+	response.assertMatchesSpecification()
+	return response
 }
 
 func (r *Response) assertMatchesSpecification() {

@@ -25,11 +25,18 @@ import (
 // OperatorEmail receives support tickets and upgrade requests.
 const OperatorEmail = "operator@example.com"
 
+const responseTimeout = time.Minute
+
 // StartTime is the initial time of the clock: Tuesday 2026-03-10 at 09:00 in Montevideo.
 var StartTime = time.Date(2026, time.March, 10, 12, 0, 0, 0, time.UTC)
 
 // Option changes the dependencies of a Server before it starts.
 type Option func(dependencies *server.Dependencies)
+
+// DiscardLogs is an Option for a test that expects warnings or errors.
+func DiscardLogs(dependencies *server.Dependencies) {
+	dependencies.Logger = slog.New(slog.DiscardHandler)
+}
 
 // Server is one running replica. Its clock moves only when the test moves it, and its jobs run only in RunJobs.
 type Server struct {
@@ -136,7 +143,7 @@ func (s *Server) startServing() {
 	require.NoError(s.T, err)
 	s.URL = "http://" + listener.Addr().String()
 	s.EventsURL = "ws://" + listener.Addr().String() + "/events"
-	s.httpClient = &http.Client{Transport: &http.Transport{MaxIdleConnsPerHost: 32}, Timeout: time.Minute}
+	s.httpClient = &http.Client{Transport: &http.Transport{MaxIdleConnsPerHost: 32}, Timeout: responseTimeout}
 
 	ctx, cancel := context.WithCancel(context.Background())
 	result := make(chan error, 1)
