@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Statistics, Text } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { MemberTimesheet } from '@/types/api.gen';
+import { listPeriodDates, type Period } from '@/utils/periods';
+
+import { DailyHoursChart } from './DailyHoursChart';
+
+const MAX_CHART_DAY_COUNT = 31;
+
+export function TotalsCard({ timesheet, period }: { timesheet: MemberTimesheet; period: Period }): ReactElement {
+  const { t } = useTranslation('timesheets', { keyPrefix: 'totals' });
+  const { formatDistance, formatDuration } = useFormatters();
+  const { breakSeconds, distanceM, doneStopCount, onTimeRate, shiftCount, stopCount, workedSeconds } = timesheet.totals;
+  const dates = listPeriodDates(period);
+
+  const statistics = [
+    { value: formatDistance(distanceM), label: t('distance') },
+    { value: formatDuration(breakSeconds), label: t('breaks') },
+  ];
+  if (stopCount > 0) statistics.push({ value: `${doneStopCount}/${stopCount}`, label: t('stops') });
+  if (onTimeRate !== undefined) statistics.push({ value: `${Math.round(onTimeRate * 100)}%`, label: t('onTime') });
+
+  return (
+    <Card>
+      <View accessible style={styles.headline}>
+        <Text variant="display">{formatDuration(workedSeconds)}</Text>
+        <Text variant="label" color="textSecondary">
+          {t('shiftCount', { count: shiftCount })}
+        </Text>
+      </View>
+      {dates.length > 1 && dates.length <= MAX_CHART_DAY_COUNT && (
+        <DailyHoursChart dates={dates} shifts={timesheet.shifts} />
+      )}
+      <Statistics variant="inset" items={statistics} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: spacing.gap },
+});
