@@ -1,3 +1,73 @@
-export function TodayScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
+import { StopRow } from '@/components/stops/StopRow';
+import { Banner, EmptyState, ErrorState, GroupedList, Screen, SkeletonRows } from '@/components/ui';
+import { NextStopCard } from '@/components/workday/NextStopCard';
+import { selectNextStop } from '@/components/workday/selectNextStop';
+import { SharingFacts } from '@/components/workday/SharingFacts';
+import { TodayHeader } from '@/components/workday/TodayHeader';
+import { WorkdayPanel } from '@/components/workday/WorkdayPanel';
+import { useFeature } from '@/hooks/useAccount';
+import { useErrorText } from '@/hooks/useErrorText';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useServices } from '@/hooks/useServices';
+import { useToday } from '@/hooks/useToday';
+import { useTrackerSelector } from '@/hooks/useTrackerSelector';
+import { useWorkerStops } from '@/hooks/useWorkerStops';
+import type { Stop } from '@/types/api.gen';
+import type { ScreenProps } from '@/types/navigation';
+
+export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement {
+  const { t } = useTranslation('workday', { keyPrefix: 'stops' });
+  const getErrorText = useErrorText();
+  const { tracker } = useServices();
+  const date = useToday();
+  const hasRoutes = useFeature('routes');
+  const hasShift = useTrackerSelector(({ shift }) => shift !== null);
+  const { stops: loadedStops, query } = useWorkerStops(date);
+  const refreshProps = usePullToRefresh(() => Promise.all([query.refetch(), tracker.synchronizeWithServer()]));
+  const stops = loadedStops ?? [];
+  const nextStop = selectNextStop(stops);
+
+  function openStop(stop: Stop): void {
+    navigation.navigate('StopDetail', { stopId: stop.id, date });
+  }
+
+  function renderWithoutStops(): ReactElement {
+    if (!hasRoutes) return <SharingFacts />;
+    if (loadedStops) return <EmptyState icon="flag-outline" title={t('emptyTitle')} message={t('emptyMessage')} />;
+    if (query.error) return <ErrorState message={getErrorText(query.error)} onRetry={() => void query.refetch()} />;
+    return <SkeletonRows count={4} />;
+  }
+
+  return (
+    <Screen header={<TodayHeader />} scroll={false}>
+      <GroupedList
+        {...refreshProps}
+        sections={[{ key: date, title: t('count', { count: stops.length }), data: stops }]}
+        getKey={({ id }) => id}
+        renderRow={(stop) => (
+          <StopRow
+            stop={stop}
+            number={stop.seq}
+            variant={hasShift ? 'status' : 'address'}
+            onPress={() => openStop(stop)}
+          />
+        )}
+        header={
+          <>
+            <WorkdayPanel stops={stops} />
+            <ConnectionBanner query={query} />
+            {hasShift && nextStop && <NextStopCard stop={nextStop} onOpen={() => openStop(nextStop)} />}
+            {hasShift && !nextStop && stops.length > 0 && (
+              <Banner tone="success" title={t('allFinishedTitle')} message={t('allFinishedMessage')} />
+            )}
+          </>
+        }
+        empty={renderWithoutStops()}
+      />
+    </Screen>
+  );
 }

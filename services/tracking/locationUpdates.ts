@@ -8,6 +8,7 @@ import type { TrackerDependencies } from './trackerDependencies';
 /** Keeps the system's location updates in the state that the workday needs, and knows what prevents them. */
 export class LocationUpdates {
   access: LocationAccess | null = null;
+  batteryPercent: number | null = null;
   isMocked = false;
   hasStartFailed = false;
 
@@ -34,6 +35,7 @@ export class LocationUpdates {
       this.refreshAccess(),
       this.dependencies.battery.getLevelPercent().catch(() => null),
     ]);
+    this.batteryPercent = batteryPercent;
     if (!access) return undefined;
     const { canAskAgain, ...locationStatus } = access;
     return { ...locationStatus, isMocked: this.isMocked, batteryPercent: batteryPercent ?? undefined };

@@ -1,14 +1,9 @@
+import { calculateRetryDelayMs } from '@/utils/backoff';
+
 import { ApiError } from '../api/apiError';
 import type { Connectivity } from '../connectivity';
 
-const MIN_RETRY_DELAY_MS = 2000;
 export const MAX_RETRY_DELAY_MS = 60_000;
-
-/** Doubles with each failure. The jitter keeps a fleet from reconnecting all at once after an outage. */
-export function getRetryDelayMs(failureCount: number, retryAfterMs = 0): number {
-  const ceilingMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
-  return Math.min(retryAfterMs + ceilingMs * (0.5 + Math.random() / 2), MAX_RETRY_DELAY_MS);
-}
 
 /** Runs one pass over a queue at a time, and repeats it with backoff after a failure. */
 export class RetryLoop {
@@ -65,7 +60,9 @@ export class RetryLoop {
     } catch (error) {
       this.failureCount += 1;
       this.failedAtMs = Date.now();
-      this.retryDelayMs = getRetryDelayMs(this.failureCount, error instanceof ApiError ? error.retryAfterMs : 0);
+      const retryAfterMs = (error instanceof ApiError && error.retryAfterMs) || 0;
+      const backoffMs = calculateRetryDelayMs(this.failureCount, MAX_RETRY_DELAY_MS);
+      this.retryDelayMs = Math.min(retryAfterMs + backoffMs, MAX_RETRY_DELAY_MS);
       this.scheduleRun(this.retryDelayMs);
     }
     this.activeRun = null;

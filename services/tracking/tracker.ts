@@ -22,8 +22,10 @@ export interface Tracker {
   attachMember: (membershipId: string) => Promise<void>;
   /** Stops the location task. The outbox is kept for the next sign-in, unless the member was removed. */
   detachMember: (reason?: DetachReason) => Promise<void>;
-  /** Asks the server whether the shift has changed there. */
-  reconcile: () => Promise<void>;
+  /** Uploads the queues and asks the server whether the shift has changed there. */
+  synchronizeWithServer: () => Promise<void>;
+  /** Applies the time limits, restarts updates after a change of access, and reports the device status. */
+  checkHealth: () => Promise<void>;
   /** Ends the shift and tries to upload everything. `unsentCount` counts the points, commands and photos left. */
   endWorkdayAndFlush: () => Promise<{ unsentCount: number }>;
 }
@@ -109,7 +111,8 @@ export function createTracker(dependencies: TrackerDependencies): Tracker {
     subscribe: changes.subscribe,
     attachMember: (membershipId) => attachMember(membershipId).catch(reportError),
     detachMember,
-    reconcile: async () => workday?.synchronizeWithServer(),
+    synchronizeWithServer: async () => workday?.synchronizeWithServer(),
+    checkHealth: async () => workday?.checkHealth(),
 
     getWorkday() {
       if (!workday) throw new Error('getWorkday requires an attached member');

@@ -16,6 +16,7 @@ export interface TrackerSnapshot {
   remoteShift: Shift | null;
   hasAcceptedDisclosure: boolean;
   access: LocationAccess | null;
+  batteryPercent: number | null;
   isLocationMocked: boolean;
   hasStartFailed: boolean;
   queuedPointCount: number;
@@ -34,6 +35,7 @@ export const detachedSnapshot: TrackerSnapshot = {
   remoteShift: null,
   hasAcceptedDisclosure: false,
   access: null,
+  batteryPercent: null,
   isLocationMocked: false,
   hasStartFailed: false,
   queuedPointCount: 0,

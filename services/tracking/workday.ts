@@ -37,6 +37,7 @@ export class Workday {
       remoteShift: uploader.remoteShift,
       hasAcceptedDisclosure: log.state.hasAcceptedDisclosure,
       access: locationUpdates.access,
+      batteryPercent: locationUpdates.batteryPercent,
       isLocationMocked: locationUpdates.isMocked,
       hasStartFailed: locationUpdates.hasStartFailed,
       queuedPointCount: log.outbox.pointCount,

@@ -1,6 +1,6 @@
 import type { Coordinate, LocationPermission } from '@/types/api.gen';
 
-/** The localStorage key of the settings, as JSON. Missing fields take their defaults. */
+/** The sessionStorage key of the settings, as JSON. Missing fields take their defaults. */
 export const DEVICE_SETTINGS_KEY = 'simulatedDevice';
 
 export interface DeviceSettings {

@@ -7,7 +7,7 @@ export type SettingsStore = Pick<DeviceControls, 'getSettings' | 'updateSettings
 /** The settings survive a reload, as a phone's survive a restart of the app. */
 export function createSettingsStore(): SettingsStore {
   const changes = createEmitter();
-  const storedSettings = JSON.parse(localStorage.getItem(DEVICE_SETTINGS_KEY) ?? '{}') as Partial<DeviceSettings>;
+  const storedSettings = JSON.parse(sessionStorage.getItem(DEVICE_SETTINGS_KEY) ?? '{}') as Partial<DeviceSettings>;
   let settings = { ...defaultDeviceSettings, ...storedSettings };
 
   return {
@@ -15,7 +15,7 @@ export function createSettingsStore(): SettingsStore {
     subscribe: changes.subscribe,
     updateSettings(changedSettings) {
       settings = { ...settings, ...changedSettings };
-      localStorage.setItem(DEVICE_SETTINGS_KEY, JSON.stringify(settings));
+      sessionStorage.setItem(DEVICE_SETTINGS_KEY, JSON.stringify(settings));
       changes.emit();
     },
   };

@@ -29,21 +29,21 @@ function drawPhoto(): string {
   return canvas.toDataURL('image/jpeg', 0.8);
 }
 
-/** Draws each photo and stores it in localStorage as a data URL. */
+/** Draws each photo and stores it in sessionStorage as a data URL. */
 export function createSimulatedCamera(): Camera {
-  const getPhotoUri = (fileName: string): string => localStorage.getItem(PHOTO_KEY_PREFIX + fileName) ?? '';
+  const getPhotoUri = (fileName: string): string => sessionStorage.getItem(PHOTO_KEY_PREFIX + fileName) ?? '';
 
   return {
     getPhotoUri,
     async takePhoto() {
       const fileName = `${Date.now()}.jpg`;
-      localStorage.setItem(PHOTO_KEY_PREFIX + fileName, drawPhoto());
+      sessionStorage.setItem(PHOTO_KEY_PREFIX + fileName, drawPhoto());
       return { status: 'taken', fileName };
     },
     async readPhoto(fileName) {
       const uri = getPhotoUri(fileName);
       return uri ? (await fetch(uri)).arrayBuffer() : null;
     },
-    deletePhoto: async (fileName) => localStorage.removeItem(PHOTO_KEY_PREFIX + fileName),
+    deletePhoto: async (fileName) => sessionStorage.removeItem(PHOTO_KEY_PREFIX + fileName),
   };
 }

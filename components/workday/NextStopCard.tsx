@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { StopStateBadge } from '@/components/stops/StopStateBadge';
+import { useStopCaption } from '@/components/stops/useStopCaption';
+import { Badge, Button, ButtonRow, Card, Row, SectionLabel, Text } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTrackerSelector } from '@/hooks/useTrackerSelector';
+import type { Stop } from '@/types/api.gen';
+import { joinCaption } from '@/utils/format';
+import { calculateDistanceM } from '@/utils/geo';
+import { getStopStatus } from '@/utils/stops';
+
+import { StopMap } from './StopMap';
+import { useStopActions } from './useStopActions';
+
+export function NextStopCard({ stop, onOpen }: { stop: Stop; onOpen: () => void }): ReactElement {
+  const { t } = useTranslation('workday');
+  const { formatDistance, formatTime } = useFormatters();
+  const { completeStop, openDirections } = useStopActions(stop);
+  const scheduleCaption = useStopCaption(stop);
+  const position = useTrackerSelector(({ shift }) => shift?.lastPoint);
+  const distance = position ? formatDistance(calculateDistanceM(position, stop.place)) : undefined;
+  const status = getStopStatus(stop);
+  const isOnSchedule = status === 'pending';
+  const estimate = stop.estimatedArrivalAt && t('stops.estimate', { time: formatTime(stop.estimatedArrivalAt) });
+  // The badge of a stop on schedule already shows the due time.
+  const timing = isOnSchedule ? estimate : scheduleCaption;
+
+  return (
+    <>
+      <SectionLabel>{t(status === 'arrived' ? 'stops.current' : 'stops.next')}</SectionLabel>
+      <Card padded={false}>
+        <StopMap stop={stop} height={132} />
+        <View style={styles.body}>
+          <Row
+            title={stop.place.name}
+            caption={joinCaption(stop.place.address, distance)}
+            onPress={onOpen}
+            trailing={
+              isOnSchedule ? (
+                <Badge tone="warning" label={t('stops.due', { time: formatTime(stop.dueAt) })} />
+              ) : (
+                <StopStateBadge stop={stop} />
+              )
+            }
+          >
+            {timing ? (
+              <Text variant="caption" color="textSecondary">
+                {timing}
+              </Text>
+            ) : null}
+          </Row>
+          <ButtonRow>
+            <Button variant="secondary" label={t('stop.openInMaps')} onPress={openDirections} />
+            <Button icon="checkmark" label={t('stop.markDone')} onPress={completeStop} />
+          </ButtonRow>
+        </View>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type IconName, IconTile, Text } from '@/components/ui';
+import { spacing, type Tone } from '@/constants/theme';
+
+export interface WorkdayStatus {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  caption: string;
+}
+
+/** The tracking indicator. */
+export function StatusHeading({ icon, tone, title, caption }: WorkdayStatus): ReactElement {
+  return (
+    <View style={styles.container}>
+      <IconTile icon={icon} tone={tone} size={48} />
+      <View style={styles.texts}>
+        <Text role="heading" aria-live="polite" variant="cardTitle">
+          {title}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {caption}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  texts: { flex: 1 },
+});
