@@ -31,8 +31,8 @@ async function seedStorage(page: Page, { session, device }: PhoneOptions): Promi
   const settings: Partial<DeviceSettings> = { isPanelVisible: false, movement: 'manual', ...device };
   await page.addInitScript(
     ({ settingsKey, settingsJson, token }) => {
-      if (location.protocol !== 'http:' || localStorage.getItem(settingsKey)) return;
-      localStorage.setItem(settingsKey, settingsJson);
+      if (location.protocol !== 'http:' || sessionStorage.getItem(settingsKey)) return;
+      sessionStorage.setItem(settingsKey, settingsJson);
       if (token) sessionStorage.setItem('sessionToken', token);
     },
     { settingsKey: DEVICE_SETTINGS_KEY, settingsJson: JSON.stringify(settings), token: session?.token },
