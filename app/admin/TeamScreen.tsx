@@ -1,3 +1,112 @@
-export function TeamScreen(): null {
-  return null;
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
+import { PromotionBanner } from '@/components/plan/PromotionBanner';
+import { InviteForm } from '@/components/team/InviteForm';
+import { InviteSheet } from '@/components/team/InviteSheet';
+import { MemberRow } from '@/components/team/MemberRow';
+import { MemberSheet } from '@/components/team/MemberSheet';
+import { TeamSummary } from '@/components/team/TeamSummary';
+import { Button, EmptyState, ErrorState, GroupedList, Header, Screen, SearchField, SkeletonRows } from '@/components/ui';
+import { inputLimits } from '@/constants/inputLimits.gen';
+import { useCompany, useMembership } from '@/hooks/useAccount';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useErrorText } from '@/hooks/useErrorText';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useServerNow } from '@/hooks/useServerNow';
+import { useListMembersInfiniteQuery } from '@/store/membersApi';
+import type { Membership, Role } from '@/types/api.gen';
+import type { ScreenProps } from '@/types/navigation';
+import { getMemberGroup, MEMBER_GROUPS } from '@/utils/members';
+
+const MIN_SEARCHABLE_WORKER_COUNT = 8;
+
+export function TeamScreen({ navigation, route }: ScreenProps<'Team'>): ReactElement {
+  const { t } = useTranslation('team');
+  const company = useCompany();
+  const ownMembership = useMembership();
+  const getErrorText = useErrorText();
+  const nowMs = useServerNow(60_000);
+  const [searchText, setSearchText] = useState('');
+  const [selectedMember, setSelectedMember] = useState<Membership>();
+  const [chosenInviteRole, setChosenInviteRole] = useState<Role>();
+  const inviteRole = route.params?.isInviting ? 'worker' : chosenInviteRole;
+
+  const query = useDebouncedValue(searchText.trim());
+  const membersQuery = useListMembersInfiniteQuery({ query });
+  const refreshProps = usePullToRefresh(membersQuery.refetch);
+  // `data` keeps the previous results during a search, but they must not pass for the results of a failed one.
+  const data = membersQuery.error ? membersQuery.currentData : membersQuery.data;
+  const sections = useMemo(() => {
+    const members = data?.pages.flatMap((page) => page.members) ?? [];
+    return MEMBER_GROUPS.map((group) => ({
+      key: group,
+      title: t(`sections.${group}`),
+      data: members.filter((member) => getMemberGroup(member) === group),
+    }));
+  }, [data, t]);
+
+  function closeInviteForm(createdInvite?: Membership): void {
+    navigation.setParams({ isInviting: false });
+    setChosenInviteRole(undefined);
+    setSelectedMember(createdInvite);
+  }
+
+  function renderMember(member: Membership): ReactElement {
+    const isCurrentUser = member.id === ownMembership.id;
+    return (
+      <MemberRow
+        member={member}
+        isCurrentUser={isCurrentUser}
+        nowMs={nowMs}
+        onPress={() => (isCurrentUser ? navigation.navigate('Settings') : setSelectedMember(member))}
+      />
+    );
+  }
+
+  function renderPlaceholder(): ReactElement {
+    if (data) return <EmptyState icon="search" title={t('noMatchTitle')} message={t('noMatchMessage')} />;
+    if (!membersQuery.error) return <SkeletonRows count={4} />;
+    return <ErrorState message={getErrorText(membersQuery.error)} onRetry={() => void membersQuery.refetch()} />;
+  }
+
+  return (
+    <Screen
+      scroll={false}
+      header={<Header overline={company.name} title={t('title')} />}
+      banner={<ConnectionBanner query={membersQuery} />}
+    >
+      <GroupedList
+        {...refreshProps}
+        sections={sections}
+        getKey={(member) => member.id}
+        renderRow={renderMember}
+        onEndReached={() => membersQuery.hasNextPage && void membersQuery.fetchNextPage()}
+        empty={renderPlaceholder()}
+        header={
+          <>
+            <TeamSummary onInvite={() => setChosenInviteRole('worker')} />
+            <PromotionBanner />
+            {(company.workerSeatCount >= MIN_SEARCHABLE_WORKER_COUNT || searchText !== '') && (
+              <SearchField
+                value={searchText}
+                onChangeText={setSearchText}
+                placeholder={t('search')}
+                maxLength={inputLimits.Name.maxLength}
+              />
+            )}
+          </>
+        }
+        footer={data && <Button variant="text" label={t('invite.admin')} onPress={() => setChosenInviteRole('admin')} />}
+      />
+      {inviteRole && <InviteForm role={inviteRole} onCreate={closeInviteForm} onDismiss={() => closeInviteForm()} />}
+      {selectedMember?.status === 'invited' && (
+        <InviteSheet invite={selectedMember} nowMs={nowMs} onDismiss={() => setSelectedMember(undefined)} />
+      )}
+      {selectedMember?.status === 'active' && (
+        <MemberSheet member={selectedMember} onDismiss={() => setSelectedMember(undefined)} />
+      )}
+    </Screen>
+  );
 }

@@ -1,3 +1,53 @@
-export function WelcomeScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SessionNoticeBanner } from '@/components/auth/SessionNoticeBanner';
+import { WelcomeHeader } from '@/components/auth/WelcomeHeader';
+import { Banner, Button, IconTile, Text, useBottomInset } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { useServices } from '@/hooks/useServices';
+import { useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/types/navigation';
+
+const HIGHLIGHTS = [
+  { key: 'liveMap', icon: 'navigate', tone: 'accent' },
+  { key: 'alerts', icon: 'notifications', tone: 'warning' },
+  { key: 'privacy', icon: 'shield-checkmark', tone: 'success' },
+] as const;
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const { t } = useTranslation('auth');
+  const { WelcomeAccessory } = useServices();
+  const bottomInset = useBottomInset();
+  const hasInvite = useAppSelector((state) => state.session.pendingInviteCode !== undefined);
+
+  return (
+    <ScrollView bounces={false} contentContainerStyle={[styles.page, { paddingBottom: bottomInset }]}>
+      <WelcomeHeader />
+      <View style={styles.content}>
+        <SessionNoticeBanner />
+        {hasInvite && <Banner tone="success" icon="mail-open" message={t('welcome.invited')} />}
+        <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+          {t('welcome.headline')}
+        </Text>
+        {HIGHLIGHTS.map(({ key, icon, tone }) => (
+          <View key={key} style={styles.highlight}>
+            <IconTile icon={icon} tone={tone} size={34} />
+            <Text style={styles.highlightText}>{t(`welcome.${key}`)}</Text>
+          </View>
+        ))}
+        <Button label={t('welcome.start')} onPress={() => navigation.navigate('SignIn')} style={styles.action} />
+        {WelcomeAccessory && <WelcomeAccessory />}
+      </View>
+    </ScrollView>
+  );
 }
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1 },
+  content: { gap: spacing.gap, padding: spacing.gutter },
+  highlight: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  highlightText: { flex: 1 },
+  action: { marginTop: spacing.sm },
+});

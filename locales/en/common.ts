@@ -26,9 +26,9 @@ export const common = {
   timeZone: {
     label: 'Time zone',
     hint: 'Dates and due times follow it on every phone.',
-    search: 'Search for a city',
+    search: 'Search by city or country',
     noMatchTitle: 'No time zone found',
-    noMatchMessage: 'Try the largest city of your country or region.',
+    noMatchMessage: 'Try the name of your country.',
   },
   renderError: {
     title: 'Something went wrong',

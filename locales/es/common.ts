@@ -28,9 +28,9 @@ export const common: typeof english = {
   timeZone: {
     label: 'Zona horaria',
     hint: 'Las fechas y horas la siguen en todos los teléfonos.',
-    search: 'Busca una ciudad',
+    search: 'Busca por ciudad o país',
     noMatchTitle: 'No encontramos esa zona',
-    noMatchMessage: 'Prueba con la ciudad más grande de tu país o región.',
+    noMatchMessage: 'Prueba con el nombre de tu país.',
   },
   renderError: {
     title: 'Algo salió mal',

@@ -1,0 +1,15 @@
+import type { Company, Membership } from '@/types/api.gen';
+
+export const MEMBER_GROUPS = ['invited', 'admin', 'worker'] as const;
+
+export function getMemberGroup({ role, status }: Membership): (typeof MEMBER_GROUPS)[number] {
+  return status === 'invited' ? 'invited' : role;
+}
+
+export function isInviteExpired({ inviteExpiresAt }: Membership, nowMs: number): boolean {
+  return inviteExpiresAt !== undefined && Date.parse(inviteExpiresAt) <= nowMs;
+}
+
+export function isWorkerLimitReached({ limits, workerSeatCount }: Company): boolean {
+  return limits.maxWorkers !== undefined && workerSeatCount >= limits.maxWorkers;
+}
