@@ -39,5 +39,10 @@ export const billingApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useCreateSupportTicketMutation, useListPlanOffersQuery, useListPlansQuery, useRequestUpgradeMutation } =
-  billingApi;
+export const {
+  useCreateSupportTicketMutation,
+  useListPlanOffersQuery,
+  useListPlansQuery,
+  useRecordPurchaseMutation,
+  useRequestUpgradeMutation,
+} = billingApi;

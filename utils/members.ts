@@ -1,4 +1,4 @@
-import type { Company, Membership } from '@/types/api.gen';
+import type { Membership } from '@/types/api.gen';
 
 export const MEMBER_GROUPS = ['invited', 'admin', 'worker'] as const;
 
@@ -8,8 +8,4 @@ export function getMemberGroup({ role, status }: Membership): (typeof MEMBER_GRO
 
 export function isInviteExpired({ inviteExpiresAt }: Membership, nowMs: number): boolean {
   return inviteExpiresAt !== undefined && Date.parse(inviteExpiresAt) <= nowMs;
-}
-
-export function isWorkerLimitReached({ limits, workerSeatCount }: Company): boolean {
-  return limits.maxWorkers !== undefined && workerSeatCount >= limits.maxWorkers;
 }

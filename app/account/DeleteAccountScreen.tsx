@@ -1,3 +1,42 @@
-export function DeleteAccountScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BulletList } from '@/components/account/BulletList';
+import { useAccountDeletion } from '@/components/account/useAccountDeletion';
+import { Banner, Button, Card, EmptyState, Header, Screen } from '@/components/ui';
+import { useAccount } from '@/hooks/useAccount';
+import type { ScreenProps } from '@/types/navigation';
+
+export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
+  const { t } = useTranslation('account', { keyPrefix: 'deletion' });
+  const { company, membership, user } = useAccount();
+  const { isDeleting, confirmDeletion } = useAccountDeletion();
+  const isAdmin = membership?.role === 'admin';
+  const deletedItems = [t('profile'), t('sessions')];
+  if (membership) deletedItems.push(t(membership.role, { company: company?.name }));
+
+  return (
+    <Screen
+      header={<Header title={t('title')} onBack={() => navigation.goBack()} />}
+      footer={
+        <Button
+          variant="danger"
+          icon="trash"
+          label={t('action')}
+          loading={isDeleting}
+          onPress={() => void confirmDeletion()}
+        />
+      }
+    >
+      <View>
+        <EmptyState icon="warning" tone="danger" title={t('heading')} message={t('message', { email: user.email })} />
+      </View>
+      <Card>
+        <BulletList variant="cross" items={deletedItems} />
+      </Card>
+      {isAdmin && <Banner icon="business-outline" message={t('lastAdminNote')} />}
+      {isAdmin && company?.plan !== 'free' && <Banner icon="card-outline" message={t('subscriptionNote')} />}
+    </Screen>
+  );
 }

@@ -8,7 +8,16 @@ import { InviteSheet } from '@/components/team/InviteSheet';
 import { MemberRow } from '@/components/team/MemberRow';
 import { MemberSheet } from '@/components/team/MemberSheet';
 import { TeamSummary } from '@/components/team/TeamSummary';
-import { Button, EmptyState, ErrorState, GroupedList, Header, Screen, SearchField, SkeletonRows } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  GroupedList,
+  Header,
+  Screen,
+  SearchField,
+  SkeletonRows,
+} from '@/components/ui';
 import { inputLimits } from '@/constants/inputLimits.gen';
 import { useCompany, useMembership } from '@/hooks/useAccount';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
@@ -98,7 +107,9 @@ export function TeamScreen({ navigation, route }: ScreenProps<'Team'>): ReactEle
             )}
           </>
         }
-        footer={data && <Button variant="text" label={t('invite.admin')} onPress={() => setChosenInviteRole('admin')} />}
+        footer={
+          data && <Button variant="text" label={t('invite.admin')} onPress={() => setChosenInviteRole('admin')} />
+        }
       />
       {inviteRole && <InviteForm role={inviteRole} onCreate={closeInviteForm} onDismiss={() => closeInviteForm()} />}
       {selectedMember?.status === 'invited' && (

@@ -36,7 +36,9 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>): ReactEle
   }
 
   return (
-    <Screen header={<Header overline={t('common:appName')} title={t('code.title')} onBack={() => navigation.goBack()} />}>
+    <Screen
+      header={<Header overline={t('common:appName')} title={t('code.title')} onBack={() => navigation.goBack()} />}
+    >
       <Introduction heading={t('code.heading')} message={t('code.message', { email })} />
       <CodeInput
         kind="numeric"

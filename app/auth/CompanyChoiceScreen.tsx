@@ -29,7 +29,11 @@ export function CompanyChoiceScreen({ navigation }: ScreenProps<'CompanyChoice'>
           overline={t('common:appName')}
           title={t('choice.title')}
           actions={[
-            { icon: 'settings-outline', label: t('account:settings.title'), onPress: () => navigation.navigate('Settings') },
+            {
+              icon: 'settings-outline',
+              label: t('account:settings.title'),
+              onPress: () => navigation.navigate('Settings'),
+            },
           ]}
         />
       }

@@ -12,7 +12,9 @@ export function JoinScreen({ navigation, route }: ScreenProps<'Join'>): ReactEle
   const linkCode = route.params?.code;
 
   return (
-    <Screen header={<Header overline={t('common:appName')} title={t('join.title')} onBack={() => navigation.goBack()} />}>
+    <Screen
+      header={<Header overline={t('common:appName')} title={t('join.title')} onBack={() => navigation.goBack()} />}
+    >
       {linkCode ? (
         <Introduction heading={t('join.linkHeading')} message={t('join.linkMessage')} />
       ) : (

@@ -40,7 +40,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
 
   return (
     <Screen
-      header={<Header overline={t('common:appName')} title={t('signIn.title')} onBack={() => navigation.popTo('Welcome')} />}
+      header={
+        <Header overline={t('common:appName')} title={t('signIn.title')} onBack={() => navigation.popTo('Welcome')} />
+      }
     >
       <SessionNoticeBanner />
       <Introduction heading={t('signIn.heading')} message={t('signIn.message')} />

@@ -9,7 +9,10 @@ import { useTheme } from '@/hooks/useTheme';
 export function Logo({ size }: { size: number }): ReactElement {
   const { colors, gradients } = useTheme();
   return (
-    <Gradient colors={gradients.centerTab} style={[styles.tile, { width: size, height: size, borderRadius: size * 0.28 }]}>
+    <Gradient
+      colors={gradients.centerTab}
+      style={[styles.tile, { width: size, height: size, borderRadius: size * 0.28 }]}
+    >
       <Svg aria-hidden width={size * 0.8} height={size * 0.8} viewBox="0 0 100 100">
         <Path d={logoShapes.pinPath} fill={colors.onBrand} fillRule="evenodd" />
         <Path

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { Button, FormTextField, Sheet, useDiscardConfirmation } from '@/components/ui';
 import { inputLimits } from '@/constants/inputLimits.gen';
@@ -8,9 +9,7 @@ import { useTextRules } from '@/hooks/useTextRules';
 
 interface NameSheetProps {
   title: string;
-  label: string;
   hint?: string;
-  requiredMessage: string;
   submitLabel: string;
   initialName?: string;
   /** A rejection is shown beside the field, and the sheet keeps what was typed. */
@@ -20,7 +19,8 @@ interface NameSheetProps {
 
 /** A form for the name of a person or a company. */
 export function NameSheet(props: NameSheetProps): ReactElement {
-  const { title, label, hint, requiredMessage, submitLabel, initialName = '', onSubmit, onDismiss } = props;
+  const { title, hint, submitLabel, initialName = '', onSubmit, onDismiss } = props;
+  const { t } = useTranslation();
   const getErrorText = useErrorText();
   const buildTextRules = useTextRules();
   const { control, formState, handleSubmit, setError } = useForm({ defaultValues: { name: initialName } });
@@ -49,8 +49,8 @@ export function NameSheet(props: NameSheetProps): ReactElement {
       <FormTextField
         control={control}
         name="name"
-        rules={buildTextRules(inputLimits.Name, requiredMessage)}
-        label={label}
+        rules={buildTextRules(inputLimits.Name, t('validation.nameRequired'))}
+        label={t('name')}
         hint={hint}
         autoCapitalize="words"
         autoFocus

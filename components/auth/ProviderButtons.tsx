@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { Button, type IconName, Text, useToast } from '@/components/ui';
+import { useErrorToast } from '@/components/connection/useErrorToast';
+import { Button, type IconName, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { useErrorText } from '@/hooks/useErrorText';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useListAuthProvidersQuery } from '@/store/authApi';
@@ -23,8 +23,7 @@ export function ProviderButtons(): ReactElement | null {
   const { t } = useTranslation('auth');
   const { config } = useServices();
   const dispatch = useAppDispatch();
-  const showToast = useToast();
-  const getErrorText = useErrorText();
+  const showErrorToast = useErrorToast();
   const { data } = useListAuthProvidersQuery(config.platform);
   const [pendingProviderId, setPendingProviderId] = useState<string>();
 
@@ -33,7 +32,7 @@ export function ProviderButtons(): ReactElement | null {
     try {
       await dispatch(signInWithProvider(provider));
     } catch (error) {
-      showToast({ message: getErrorText(error), tone: 'danger' });
+      showErrorToast(error);
     }
     setPendingProviderId(undefined);
   }

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useErrorToast } from '@/components/connection/useErrorToast';
 import { Button, Text, useToast } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useCountdown } from '@/hooks/useCountdown';
-import { useErrorText } from '@/hooks/useErrorText';
 import { selectLanguage } from '@/locales/i18n';
 import { useSendSignInCodeMutation } from '@/store/authApi';
 
@@ -15,14 +15,14 @@ const RESEND_DELAY_SECONDS = 30;
 export function ResendCodeButton({ email, onResend }: { email: string; onResend: () => void }): ReactElement {
   const { t, i18n } = useTranslation('auth');
   const showToast = useToast();
-  const getErrorText = useErrorText();
+  const showErrorToast = useErrorToast();
   const [sendSignInCode, { isLoading }] = useSendSignInCodeMutation();
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
 
   async function resendCode(): Promise<void> {
     const { error } = await sendSignInCode({ email, language: selectLanguage([i18n.language]) });
     if (error) {
-      showToast({ message: getErrorText(error), tone: 'danger' });
+      showErrorToast(error);
       return;
     }
     restartCountdown();

@@ -9,6 +9,9 @@ export function SessionNoticeBanner(): ReactElement | null {
   const notice = useAppSelector((state) => state.session.notice);
   if (!notice) return null;
   return (
-    <Banner tone={notice.type === 'accountDeleted' ? 'success' : 'warning'} message={t(`notice.${notice.type}`, notice)} />
+    <Banner
+      tone={notice.type === 'accountDeleted' ? 'success' : 'warning'}
+      message={t(`notice.${notice.type}`, notice)}
+    />
   );
 }

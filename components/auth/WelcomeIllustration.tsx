@@ -23,7 +23,15 @@ export function WelcomeIllustration(): ReactElement {
     >
       <G transform="rotate(8 195 220)" fill="none" strokeLinecap="round" strokeLinejoin="round">
         <Path d={STREETS_PATH} stroke={colors.headerCircle} strokeWidth={12} />
-        <Circle cx={320} cy={150} r={44} fill={colors.track} fillOpacity={0.2} stroke={colors.track} strokeWidth={1.5} />
+        <Circle
+          cx={320}
+          cy={150}
+          r={44}
+          fill={colors.track}
+          fillOpacity={0.2}
+          stroke={colors.track}
+          strokeWidth={1.5}
+        />
         <Path d="M205 220H250V150H320" stroke={colors.onBrand} strokeWidth={3.5} strokeDasharray="0.5 9" />
         <Path d="M70 290H140V220H205" stroke={colors.accent} strokeWidth={6} />
         <G stroke={colors.onBrand} strokeWidth={2.5}>

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { BulletList } from '@/components/account/BulletList';
 import { Button, EmptyState, Icon, type IconName, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useMembership } from '@/hooks/useAccount';
 
-import { BenefitList } from './BenefitList';
 import { PlanGradientCard } from './PlanGradientCard';
 
 const FEATURE_ICONS = { places: 'location', routes: 'git-branch', timesheets: 'time' } satisfies Record<
@@ -38,7 +38,7 @@ export function LockedFeature({ feature }: { feature: keyof typeof FEATURE_ICONS
             {t('proBadge')}
           </Text>
         </View>
-        <BenefitList isOnBrand benefits={benefits} />
+        <BulletList variant="checkOnBrand" items={benefits} />
         {role === 'admin' ? (
           <Button variant="inverse" label={t('seePlans')} onPress={() => navigation.navigate('Plan')} />
         ) : (

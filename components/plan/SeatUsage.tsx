@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ProgressBar } from '@/components/ui';
 import { useCompany } from '@/hooks/useAccount';
-import { isWorkerLimitReached } from '@/utils/members';
+import { isWorkerLimitReached } from '@/utils/plans';
 
 /** Returns "3 of 20 workers", or "3 workers" on a plan without a limit. */
 export function useSeatUsageText(): string {

@@ -7,7 +7,7 @@ import { useCompany } from '@/hooks/useAccount';
 import { getErrorCode } from '@/services/api/apiError';
 import { useCreateInviteMutation } from '@/store/membersApi';
 import type { Membership, Role } from '@/types/api.gen';
-import { isWorkerLimitReached } from '@/utils/members';
+import { isWorkerLimitReached } from '@/utils/plans';
 
 interface InviteFormProps {
   role: Role;
@@ -42,9 +42,7 @@ export function InviteForm({ role, onCreate, onDismiss }: InviteFormProps): Reac
   return (
     <NameSheet
       title={t(`invite.${role}`)}
-      label={t('invite.name')}
       hint={t(`invite.${role}Hint`)}
-      requiredMessage={t('invite.nameRequired')}
       submitLabel={t('invite.create')}
       onSubmit={submitInvite}
       onDismiss={onDismiss}

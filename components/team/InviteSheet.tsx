@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useErrorToast } from '@/components/connection/useErrorToast';
 import { Banner, Button, ButtonRow, Card, Sheet, Text, useToast } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useCompany } from '@/hooks/useAccount';
-import { useErrorText } from '@/hooks/useErrorText';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import type { Membership } from '@/types/api.gen';
@@ -48,20 +48,16 @@ function InviteCode({ displayName, code, expiresAt }: InviteCodeProps): ReactEle
   const company = useCompany();
   const { formatDate, getDate } = useFormatters();
   const showToast = useToast();
-  const getErrorText = useErrorText();
+  const showErrorToast = useErrorToast();
   const date = formatDate(getDate(expiresAt), 'long');
-
-  function showError(error: unknown): void {
-    showToast({ message: getErrorText(error), tone: 'danger' });
-  }
 
   function shareInvite(): void {
     const values = { name: getFirstName(displayName), company: company.name, code, link: buildInviteLink(code), date };
-    sharing.shareText(t('invite.message', values)).catch(showError);
+    sharing.shareText(t('invite.message', values)).catch(showErrorToast);
   }
 
   function copyCode(): void {
-    sharing.copyText(code).then(() => showToast({ message: t('invite.copied') }), showError);
+    sharing.copyText(code).then(() => showToast({ message: t('invite.copied') }), showErrorToast);
   }
 
   return (

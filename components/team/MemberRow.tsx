@@ -43,7 +43,9 @@ export function MemberRow({ member, isCurrentUser, nowMs, onPress }: MemberRowPr
       leading={<IconTile isRound icon="mail-outline" tone="warning" size={44} />}
       title={displayName}
       caption={captions.filter(Boolean).join(' · ')}
-      trailing={isExpired ? <Badge tone="danger" label={t('invite.expired')} /> : <Badge tone="warning" label={inviteCode} />}
+      trailing={
+        isExpired ? <Badge tone="danger" label={t('invite.expired')} /> : <Badge tone="warning" label={inviteCode} />
+      }
       onPress={onPress}
     />
   );

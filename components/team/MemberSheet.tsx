@@ -25,7 +25,11 @@ export function MemberSheet({ member, onDismiss }: { member: Membership; onDismi
     >
       {member.role === 'worker' ? (
         <RowGroup>
-          <Row leading={<IconTile icon="navigate" />} title={t('viewOnMap')} onPress={() => openScreen('WorkerDetail')} />
+          <Row
+            leading={<IconTile icon="navigate" />}
+            title={t('viewOnMap')}
+            onPress={() => openScreen('WorkerDetail')}
+          />
           <Row leading={<IconTile icon="time" />} title={t('viewHistory')} onPress={() => openScreen('History')} />
         </RowGroup>
       ) : (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useErrorToast } from '@/components/connection/useErrorToast';
 import { Button, useConfirm, useToast } from '@/components/ui';
-import { useErrorText } from '@/hooks/useErrorText';
 import { useRemoveMemberMutation } from '@/store/membersApi';
 import type { Membership } from '@/types/api.gen';
 import { getMemberGroup } from '@/utils/members';
@@ -12,7 +12,7 @@ export function RemoveMemberButton({ member, onRemove }: { member: Membership; o
   const { t } = useTranslation('team', { keyPrefix: `removal.${getMemberGroup(member)}` });
   const confirmAction = useConfirm();
   const showToast = useToast();
-  const getErrorText = useErrorText();
+  const showErrorToast = useErrorToast();
   const [removeMember, { isLoading }] = useRemoveMemberMutation();
 
   async function confirmRemoval(): Promise<void> {
@@ -26,7 +26,7 @@ export function RemoveMemberButton({ member, onRemove }: { member: Membership; o
 
     const { error } = await removeMember(member.id);
     if (error) {
-      showToast({ message: getErrorText(error), tone: 'danger' });
+      showErrorToast(error);
       return;
     }
     showToast({ message: t('done', { name: member.displayName }) });

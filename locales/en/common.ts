@@ -1,5 +1,6 @@
 export const common = {
   appName: 'Jornada',
+  name: 'Name',
   save: 'Save',
   saved: 'Saved',
   signOut: 'Sign out',
@@ -21,6 +22,7 @@ export const common = {
     dataAge: 'Last updated {{age}} ago',
   },
   validation: {
+    nameRequired: 'Enter a name',
     tooLong: 'Use {{maxLength}} characters or fewer',
   },
   timeZone: {

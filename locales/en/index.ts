@@ -3,6 +3,7 @@ import { alerts } from './alerts';
 import { auth } from './auth';
 import { common } from './common';
 import { errors } from './errors';
+import { help } from './help';
 import { history } from './history';
 import { imports } from './imports';
 import { map } from './map';
@@ -20,6 +21,7 @@ export const en = {
   auth,
   common,
   errors,
+  help,
   history,
   imports,
   map,

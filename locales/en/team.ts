@@ -12,8 +12,6 @@ export const team = {
     admin: 'Invite administrator',
     workerHint: "You'll get a code to send them.",
     adminHint: 'Administrators see every worker and can change the team and the plan.',
-    name: 'Name',
-    nameRequired: 'Enter their name',
     create: 'Create invite',
     title: 'Invite for {{name}}',
     code: 'Invite code',
@@ -40,7 +38,8 @@ export const team = {
     worker: {
       action: 'Remove from team',
       title: 'Remove {{name}}?',
-      message: 'Their workday ends now and they lose access. Their past trips stay for as long as your plan keeps history.',
+      message:
+        'Their workday ends now and they lose access. Their past trips stay for as long as your plan keeps history.',
       confirm: 'Remove',
       done: '{{name}} was removed',
     },

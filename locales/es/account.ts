@@ -1,3 +1,80 @@
 import type { account as english } from '../en/account';
 
-export const account: typeof english = {};
+export const account: typeof english = {
+  profile: {
+    title: 'Perfil',
+    roleAt: '{{role}} en {{company}}',
+    settingsCaption: 'Nombre, idioma, unidades y notificaciones',
+  },
+  settings: {
+    title: 'Ajustes',
+    sections: {
+      account: 'Cuenta',
+      company: 'Empresa',
+      notifications: 'Notificaciones',
+      information: 'Ayuda y privacidad',
+    },
+    name: 'Tu nombre',
+    email: 'Correo electrónico',
+    companyName: 'Nombre de la empresa',
+    timeZoneTitle: '¿Cambiar la zona horaria a {{city}}?',
+    timeZoneMessage: 'Todos verán las fechas y horas en esa zona, también las de las rutas ya planificadas.',
+    timeZoneConfirm: 'Cambiar zona horaria',
+    language: 'Idioma',
+    distanceUnit: 'Distancias',
+    distanceUnits: { km: 'Kilómetros', mi: 'Millas' },
+  },
+  notifications: {
+    types: {
+      arrival: 'Llegadas',
+      late: 'Paradas con retraso',
+      latePredicted: 'Paradas en riesgo',
+      stopFailed: 'Entregas fallidas',
+      trackingInterrupted: 'Señal perdida',
+      route: 'Cambios de ruta',
+      shiftCorrected: 'Cambios en mis horas',
+    },
+    lockedTitle: 'Las notificaciones requieren Pro',
+    lockedCaption: 'El plan de tu empresa no las incluye.',
+    disabled: 'Las notificaciones están desactivadas en este teléfono.',
+    allow: 'Activar notificaciones',
+    openSettings: 'Abrir Ajustes',
+  },
+  signOut: {
+    title: '¿Cerrar sesión?',
+    message: 'Tendrás que iniciar sesión de nuevo para usar Jornada en este teléfono.',
+    workdayMessage: 'Esto termina tu jornada y deja de compartir tu ubicación.',
+    unsentMessage: 'Queda en este teléfono y se enviará la próxima vez que inicies sesión aquí con conexión.',
+    unsentConfirm: 'Cerrar sesión igual',
+  },
+  unsentTitle: 'Parte de tu jornada aún no se envió',
+  leave: {
+    action: 'Salir de la empresa',
+    title: '¿Salir de {{company}}?',
+    workerMessage:
+      'Tu jornada termina y pierdes el acceso a tus rutas y horas. Para volver necesitarás otra invitación.',
+    adminMessage: 'Pierdes el acceso a su mapa, equipo y plan. Para volver necesitarás otra invitación.',
+    confirm: 'Salir',
+    unsentMessage: 'Si sales ahora, tu empresa nunca la recibirá. Conéctate a internet primero para conservarla.',
+    unsentConfirm: 'Salir igual',
+  },
+  deletion: {
+    title: 'Eliminar cuenta',
+    heading: 'Esto no se puede deshacer',
+    message: 'Al eliminar {{email}} se borra:',
+    profile: 'Tu nombre, correo y ajustes',
+    sessions: 'Tu sesión en todos los teléfonos',
+    worker: 'Tus ubicaciones registradas y tu puesto en {{company}}',
+    admin: 'Tu acceso a {{company}}',
+    lastAdminNote: 'Si nadie más la administra, la empresa también se elimina. Te preguntaremos antes.',
+    subscriptionNote: 'Eliminar tu cuenta no cancela una suscripción. Cancélala en tu cuenta de la tienda.',
+    action: 'Eliminar mi cuenta',
+    confirmTitle: '¿Eliminar tu cuenta?',
+    confirmMessage: 'Tu cuenta y tus datos personales se eliminan para siempre.',
+    confirm: 'Eliminar para siempre',
+    companyTitle: '¿Eliminar también {{company}}?',
+    companyMessage:
+      'Nadie más la administra. Su equipo, lugares, rutas e historial se eliminan para siempre. Para conservarla, invita antes a otro administrador.',
+    companyConfirm: 'Eliminar empresa y cuenta',
+  },
+};

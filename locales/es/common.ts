@@ -2,6 +2,7 @@ import type { common as english } from '../en/common';
 
 export const common: typeof english = {
   appName: 'Jornada',
+  name: 'Nombre',
   save: 'Guardar',
   saved: 'Guardado',
   signOut: 'Cerrar sesión',
@@ -23,6 +24,7 @@ export const common: typeof english = {
     dataAge: 'Actualizado hace {{age}}',
   },
   validation: {
+    nameRequired: 'Escribe un nombre',
     tooLong: 'Usa {{maxLength}} caracteres o menos',
   },
   timeZone: {

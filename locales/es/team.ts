@@ -14,8 +14,6 @@ export const team: typeof english = {
     admin: 'Invitar administrador',
     workerHint: 'Recibirás un código para enviarle.',
     adminHint: 'Los administradores ven a todos y pueden cambiar el equipo y el plan.',
-    name: 'Nombre',
-    nameRequired: 'Escribe su nombre',
     create: 'Crear invitación',
     title: 'Invitación para {{name}}',
     code: 'Código de invitación',
@@ -42,7 +40,8 @@ export const team: typeof english = {
     worker: {
       action: 'Quitar del equipo',
       title: '¿Quitar a {{name}}?',
-      message: 'Su jornada termina ahora y pierde el acceso. Sus recorridos se conservan mientras tu plan guarde el historial.',
+      message:
+        'Su jornada termina ahora y pierde el acceso. Sus recorridos se conservan mientras tu plan guarde el historial.',
       confirm: 'Quitar',
       done: 'Quitaste a {{name}}',
     },
