@@ -35,6 +35,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       <Card>
         <BulletList variant="cross" items={deletedItems} />
       </Card>
+      {membership?.role === 'worker' && <Banner tone="accent" message={t('workerNote')} />}
       {isAdmin && <Banner icon="business-outline" message={t('lastAdminNote')} />}
       {isAdmin && company?.plan !== 'free' && <Banner icon="card-outline" message={t('subscriptionNote')} />}
     </Screen>
