@@ -41,8 +41,8 @@ func newAccountLimiter(maxRequestsPerMinute int) *accountLimiter {
 	}
 }
 
-// acquire waits until the account may run another request. After a nil result the caller must call release.
-func (l *accountLimiter) acquire(w http.ResponseWriter, r *http.Request, account string) error {
+// admitRequest waits until the account may run another request. A nil result needs a call of finishRequest.
+func (l *accountLimiter) admitRequest(w http.ResponseWriter, r *http.Request, account string) error {
 	if l.rateLimiter.OnLimit(w, r, account) {
 		return apperror.New(api.ErrorCodeRateLimited, "an account is limited to %d requests a minute",
 			l.maxRequestsPerMinute).WithLimit(l.maxRequestsPerMinute)
@@ -56,7 +56,7 @@ func (l *accountLimiter) acquire(w http.ResponseWriter, r *http.Request, account
 	return nil
 }
 
-func (l *accountLimiter) release(account string) {
+func (l *accountLimiter) finishRequest(account string) {
 	l.mutex.Lock()
 	defer l.mutex.Unlock()
 	queue := l.queues[account]

@@ -71,10 +71,10 @@ func (g *guard) serveRequest(w http.ResponseWriter, r *http.Request, next http.H
 		if err != nil {
 			return err
 		}
-		if err := g.accountLimiter.acquire(w, r, claims.Subject); err != nil {
+		if err := g.accountLimiter.admitRequest(w, r, claims.Subject); err != nil {
 			return err
 		}
-		defer g.accountLimiter.release(claims.Subject)
+		defer g.accountLimiter.finishRequest(claims.Subject)
 
 		state := getRequestState(r.Context())
 		if state.caller, err = g.sessions.GetCaller(r.Context(), claims.SessionID); err != nil {

@@ -95,6 +95,13 @@ func New(t testing.TB, options ...Option) *Server {
 	return s
 }
 
+// NewExternal returns a Server for a process that already listens at url. It supports only requests.
+func NewExternal(t testing.TB, url string) *Server {
+	httpClient := newHTTPClient()
+	t.Cleanup(httpClient.CloseIdleConnections)
+	return &Server{T: t, URL: url, httpClient: httpClient}
+}
+
 // StartReplica starts another server with the same database, clock and stand-ins.
 func (s *Server) StartReplica() *Server {
 	s.T.Helper()
@@ -143,7 +150,7 @@ func (s *Server) startServing() {
 	require.NoError(s.T, err)
 	s.URL = "http://" + listener.Addr().String()
 	s.EventsURL = "ws://" + listener.Addr().String() + "/events"
-	s.httpClient = &http.Client{Transport: &http.Transport{MaxIdleConnsPerHost: 32}, Timeout: responseTimeout}
+	s.httpClient = newHTTPClient()
 
 	ctx, cancel := context.WithCancel(context.Background())
 	result := make(chan error, 1)
@@ -154,4 +161,8 @@ func (s *Server) startServing() {
 		assert.NoError(s.T, <-result)
 	})
 	s.T.Cleanup(s.Stop)
+}
+
+func newHTTPClient() *http.Client {
+	return &http.Client{Transport: &http.Transport{MaxIdleConnsPerHost: 32}, Timeout: responseTimeout}
 }
