@@ -1434,6 +1434,7 @@ components:
         providerId: { type: string, maxLength: 60 }
         idToken: { type: string, maxLength: 16384 }
         nonce: { type: string, maxLength: 200 }
+        language: { $ref: '#/components/schemas/Language' }
 
     # Account and team
     Language: { type: string, enum: [en, es] }
