@@ -1,0 +1,44 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildMapWorker, buildPoint, buildPositionEvent } from '@/dev/api/mapFixtures';
+import { renderApp } from '@/dev/testing/renderApp';
+
+const mockRenderedTexts: unknown[] = [];
+
+// Every pin, cluster, row and control contains a Text, so its renders stand for theirs.
+jest.mock('@/components/ui/Text', () => {
+  const { Text } = jest.requireActual('@/components/ui/Text');
+  return {
+    Text: (props) => {
+      mockRenderedTexts.push(props.children);
+      return <Text {...props} />;
+    },
+  };
+});
+
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-12T13:20:00Z') }));
+afterAll(() => jest.useRealTimers());
+
+it("renders only the worker's own pin and row for a position event among 500 workers", async () => {
+  const timeMs = Date.now() - 30_000;
+  const otherWorkers = Array.from({ length: 499 }, (_, index) =>
+    buildMapWorker({
+      membershipId: `membership-${index}`,
+      displayName: `Worker ${index}`,
+      lastPoint: buildPoint({ northM: 10_000 + (index % 25) * 500, eastM: Math.floor(index / 25) * 500, timeMs }),
+    }),
+  );
+  const workers = [buildMapWorker({ lastPoint: buildPoint({ timeMs }) }), ...otherWorkers];
+  const { services } = await renderApp({ data: { map: { workers, places: [], hasMorePlaces: false } } });
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  const lastPoint = buildPoint({ northM: 50 });
+  mockRenderedTexts.length = 0;
+
+  services.events.emitEvent(buildPositionEvent({ lastPoint }));
+  await act(() => jest.advanceTimersByTimeAsync(250));
+
+  const pinTexts = ['MS', 'Mateo', '0 s'];
+  const rowTexts = ['MS', 'Mateo Silva', 'Started 10:19 · updated 0 s ago', 'On shift'];
+  expect(mockRenderedTexts).toEqual([...pinTexts, ...rowTexts]);
+  expect(screen.getByLabelText(/Position of Mateo Silva/)).toHaveProp('lat', lastPoint.lat);
+});
