@@ -1,0 +1,181 @@
+package demo
+
+import (
+	"encoding/binary"
+	"math/rand/v2"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+
+	"jornada/api"
+	"jornada/internal/routing"
+)
+
+// situation is a moment of a workday that the demo shows when it starts.
+type situation int
+
+const (
+	situationStarting situation = iota
+	situationDriving
+	situationAtStop
+	situationOnBreak
+	situationAtRisk
+	situationLate
+	situationStale
+)
+
+const (
+	stopsPerRound      = 7
+	delayProbability   = 0.3
+	outageProbability  = 0.12
+	failureProbability = 0.04
+	outageDuration     = 22 * time.Minute
+	// situationStopIndex is the stop around which the situations occur, so that some stops are done by then.
+	situationStopIndex = 3
+)
+
+// delayMinutes holds the lateness of consecutive stops on a day on which the worker falls behind and recovers.
+var delayMinutes = []int{2, 9, 18, 24, 8}
+
+// workday is everything that a worker does in one shift: a round of stops, a break at the depot, and a second round.
+// Its times are offsets from the start. It depends only on shiftID, so a restarted simulator can continue a shift.
+type workday struct {
+	shiftID              uuid.UUID
+	points               []trackPoint
+	visits               []visit
+	breakStart, breakEnd time.Duration
+	// outageStart is the time at which the battery runs out, or 0.
+	outageStart time.Duration
+	duration    time.Duration
+	situations  map[situation]time.Duration
+}
+
+type visit struct {
+	site                          *site
+	departure, arrival, done, due time.Duration
+	instructions                  string
+	// failure is nil for a successful delivery.
+	failure *api.StopFailure
+}
+
+// findWorkday returns the first workday after the shift previousID in which expected occurs.
+func (c *city) findWorkday(previousID uuid.UUID, expected situation) *workday {
+	for {
+		day := c.generateWorkday(uuid.NewSHA1(previousID, nil))
+		if _, occurs := day.situations[expected]; occurs {
+			return day
+		}
+		previousID = day.shiftID
+	}
+}
+
+func (c *city) generateWorkday(shiftID uuid.UUID) *workday {
+	random := rand.New(rand.NewPCG(binary.BigEndian.Uint64(shiftID[:8]), binary.BigEndian.Uint64(shiftID[8:])))
+	customers := slices.Clone(c.customers)
+	random.Shuffle(len(customers), func(left, right int) { customers[left], customers[right] = customers[right], customers[left] })
+
+	day := &workday{shiftID: shiftID}
+	recorder := &trackRecorder{streets: c.streets, site: c.depot}
+	recorder.parkFor(drawMinutes(random, 8, 15))
+	day.visits = c.driveRound(recorder, customers[:stopsPerRound], random)
+	day.breakStart = recorder.offset + time.Second
+	day.breakEnd = day.breakStart + drawMinutes(random, 30, 45)
+	recorder.offset = day.breakEnd
+	day.visits = append(day.visits, c.driveRound(recorder, customers[stopsPerRound:2*stopsPerRound], random)...)
+	day.points, day.duration = recorder.points, recorder.offset+time.Second
+
+	day.situations = map[situation]time.Duration{
+		situationStarting: 0,
+		situationDriving:  day.visits[stopsPerRound+situationStopIndex].departure + time.Minute,
+		situationAtStop:   day.visits[situationStopIndex].done - 2*time.Minute,
+		situationOnBreak:  day.breakEnd - 8*time.Minute,
+	}
+	if random.Float64() < delayProbability {
+		day.addDelay()
+	} else if random.Float64() < outageProbability {
+		day.addOutage()
+	}
+	return day
+}
+
+// driveRound visits customers and returns to the depot.
+func (c *city) driveRound(recorder *trackRecorder, customers []*site, random *rand.Rand) []visit {
+	customers = c.orderRound(customers)
+	if random.IntN(2) == 0 {
+		slices.Reverse(customers)
+	}
+	speedMps := 4.5 + random.Float64()
+	visits := make([]visit, len(customers))
+	for index, customer := range customers {
+		current := visit{site: customer, departure: recorder.offset}
+		recorder.driveTo(customer, speedMps)
+		current.arrival = recorder.offset
+		recorder.parkFor(drawMinutes(random, 4, 8))
+		current.done, current.due = recorder.offset, current.arrival+5*time.Minute
+		current.instructions = sampleInstructions[random.IntN(len(sampleInstructions))]
+		if random.Float64() < failureProbability {
+			current.failure = &sampleFailures[random.IntN(len(sampleFailures))]
+		}
+		visits[index] = current
+	}
+	recorder.driveTo(c.depot, speedMps)
+	recorder.parkFor(drawMinutes(random, 5, 10))
+	return visits
+}
+
+// orderRound returns customers in the order of the shortest round trip from the depot.
+func (c *city) orderRound(customers []*site) []*site {
+	route := routing.Route{Origin: &c.depot.zone.Center, Destination: &c.depot.zone.Center}
+	for _, customer := range customers {
+		route.Stops = append(route.Stops, routing.Stop{Position: customer.zone.Center})
+	}
+	ordered := make([]*site, len(customers))
+	for index, stopIndex := range routing.OptimizeOrder(route) {
+		ordered[index] = customers[stopIndex]
+	}
+	return ordered
+}
+
+func (d *workday) addDelay() {
+	delayedVisits := d.visits[situationStopIndex-1:]
+	for index, minutes := range delayMinutes {
+		delayedVisits[index].due = delayedVisits[index].arrival - time.Duration(minutes)*time.Minute
+	}
+	for index := len(d.visits) - 2; index >= 0; index-- {
+		d.visits[index].due = min(d.visits[index].due, d.visits[index+1].due-dueTimeResolution)
+	}
+	mostDelayed := delayedVisits[slices.Index(delayMinutes, slices.Max(delayMinutes))]
+	d.situations = map[situation]time.Duration{
+		situationStarting: 0,
+		situationAtRisk:   delayedVisits[0].departure + 30*time.Second,
+		situationLate:     max(mostDelayed.departure+30*time.Second, mostDelayed.due+15*time.Minute),
+	}
+}
+
+func (d *workday) addOutage() {
+	d.outageStart = d.visits[situationStopIndex].departure + time.Minute
+	d.points = slices.DeleteFunc(d.points, func(point trackPoint) bool { return d.isDuringOutage(point.offset) })
+	for index := range d.visits {
+		if d.isDuringOutage(d.visits[index].done) {
+			d.visits[index].done = d.outageStart + outageDuration
+		}
+	}
+	d.situations = map[situation]time.Duration{situationStarting: 0, situationStale: d.outageStart + 9*time.Minute}
+}
+
+func (d *workday) isDuringOutage(offset time.Duration) bool {
+	return offset > d.outageStart && offset < d.outageStart+outageDuration
+}
+
+func (d *workday) getBatteryPercent(offset time.Duration) int {
+	const timePerPercent = 5 * time.Minute
+	if offset <= d.outageStart {
+		return 3 + int((d.outageStart-offset)/timePerPercent)
+	}
+	return 96 - int(offset/timePerPercent)
+}
+
+func drawMinutes(random *rand.Rand, minMinutes, maxMinutes int) time.Duration {
+	return time.Duration(minMinutes+random.IntN(maxMinutes-minMinutes+1)) * time.Minute
+}
