@@ -12,7 +12,6 @@ import (
 	"jornada/internal/auth"
 	"jornada/internal/itinerary"
 	"jornada/internal/push"
-	"jornada/internal/timezone"
 )
 
 // A date or time outside these years is a client error.
@@ -88,22 +87,18 @@ func lockActiveWorkers(ctx context.Context, tx pgx.Tx, companyID uuid.UUID, work
 	return nil
 }
 
-// notifyWorkers stores a route notification for each worker whose plan for today or a later date changed.
+// notifyWorkers stores a route notification for each worker whose itinerary changed.
 func (s *Service) notifyWorkers(ctx context.Context, tx pgx.Tx, caller auth.Caller, edited []*itinerary.Itinerary) error {
-	now := s.Clock.Now()
-	today := timezone.GetLocalDate(now, caller.Location)
 	var changes []push.RouteChange
 	for _, changed := range filterChanged(edited) {
-		if !changed.Key.Date.Before(today) {
-			changes = append(changes, push.RouteChange{
-				MembershipID:      changed.Key.MembershipID,
-				Date:              changed.Key.Date,
-				PreviousStopCount: changed.GetStoredStopCount(),
-				StopCount:         len(changed.Stops),
-			})
-		}
+		changes = append(changes, push.RouteChange{
+			MembershipID:      changed.Key.MembershipID,
+			Date:              changed.Key.Date,
+			PreviousStopCount: changed.GetStoredStopCount(),
+			StopCount:         len(changed.Stops),
+		})
 	}
-	return push.CreateRouteNotifications(ctx, tx, now, caller.CompanyID, changes)
+	return push.CreateRouteNotifications(ctx, tx, s.Clock.Now(), caller.CompanyID, changes)
 }
 
 func checkYear(field string, value time.Time) error {

@@ -13,6 +13,7 @@ import (
 	"jornada/internal/auth"
 	"jornada/internal/clock"
 	"jornada/internal/itinerary"
+	"jornada/internal/push"
 	"jornada/internal/timezone"
 )
 
@@ -86,7 +87,7 @@ func (s *Service) updateStop(
 		}
 		keys = []itinerary.Key{previous.Key, stop.Key}
 		if stop.Key != previous.Key {
-			if err := itinerary.IncrementVersions(ctx, tx, keys); err != nil {
+			if err := s.recordStopMove(ctx, tx, caller, previous.Key, stop.Key); err != nil {
 				return err
 			}
 		}
@@ -104,6 +105,28 @@ func (s *Service) updateStop(
 	s.publishItineraries(keys...)
 	s.Announcer.Announce(changedAlerts)
 	return stop.Stop, nil
+}
+
+// recordStopMove makes the drafts of both itineraries outdated, after the caller's outcome or its undo moved a stop from
+// source to target, and notifies the other worker.
+func (s *Service) recordStopMove(ctx context.Context, tx pgx.Tx, caller auth.Caller, source, target itinerary.Key) error {
+	if err := itinerary.IncrementVersions(ctx, tx, []itinerary.Key{source, target}); err != nil {
+		return err
+	}
+	otherKey, addedCount := target, 1
+	if target.MembershipID == caller.MembershipID {
+		otherKey, addedCount = source, -1
+	}
+	stops, err := itinerary.ListStops(ctx, tx, otherKey)
+	if err != nil {
+		return err
+	}
+	return push.CreateRouteNotifications(ctx, tx, s.Clock.Now(), caller.CompanyID, []push.RouteChange{{
+		MembershipID:      otherKey.MembershipID,
+		Date:              otherKey.Date,
+		PreviousStopCount: len(stops) - addedCount,
+		StopCount:         len(stops),
+	}})
 }
 
 // updateStopAlerts retracts the alert of a failure that was undone and creates the alert of the stop's new state. It

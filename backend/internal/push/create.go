@@ -11,6 +11,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"jornada/api"
+	"jornada/internal/timezone"
 )
 
 // AlertDetails holds what the notification of an alert says.
@@ -80,6 +81,7 @@ func CreateAlertNotifications(ctx context.Context, tx pgx.Tx, now time.Time, ale
 }
 
 // CreateRouteNotifications stores one notification for each worker in changes, however many of their dates changed.
+// A change of a past date makes none.
 func CreateRouteNotifications(
 	ctx context.Context, tx pgx.Tx, now time.Time, companyID uuid.UUID, changes []RouteChange,
 ) error {
@@ -94,17 +96,23 @@ func CreateRouteNotifications(
 	if err != nil {
 		return err
 	}
-	notifications := make([]notification, len(workers))
-	for index, worker := range workers {
-		workerChanges := changesByWorker[worker.membershipID]
+	var notifications []notification
+	for _, worker := range workers {
+		today := timezone.GetLocalDate(now, worker.location)
+		workerChanges := slices.DeleteFunc(changesByWorker[worker.membershipID], func(change RouteChange) bool {
+			return change.Date.Before(today)
+		})
+		if len(workerChanges) == 0 {
+			continue
+		}
 		first := slices.MinFunc(workerChanges, func(a, b RouteChange) int { return a.Date.Compare(b.Date) })
-		notifications[index] = notification{
+		notifications = append(notifications, notification{
 			recipient:        worker,
 			notificationType: api.NotificationTypeRoute,
 			content:          getTranslation(worker.language).formatRouteChange(first, len(workerChanges)),
 			membershipID:     worker.membershipID,
 			date:             &first.Date,
-		}
+		})
 	}
 	return insertNotifications(ctx, tx, now, notifications)
 }

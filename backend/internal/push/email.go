@@ -44,7 +44,7 @@ func SendLateEmails(ctx context.Context, db postgres.Querier, sender mail.Sender
 		FROM notifications n
 		JOIN memberships m ON m.company_id = n.company_id AND m.id = n.recipient_membership_id AND m.status = 'active'
 		JOIN users u ON u.id = m.user_id AND n.type <> ALL(u.muted_notification_types)
-		WHERE n.email_due_at BETWEEN $1 AND $2
+		WHERE n.email_due_at BETWEEN $1 AND $2 AND `+isStillAccurate+`
 		GROUP BY m.company_id, m.id, u.id`,
 		now.Add(-maxLateEmailAge), now)
 	emails, err := pgx.CollectRows(rows, pgx.RowToStructByPos[lateEmail])

@@ -17,6 +17,12 @@ const (
 	deletionBatchSize = 5000
 	// retentionPeriod spans a long weekend, so a route that was planned on Friday is still announced on Tuesday.
 	retentionPeriod = 4 * 24 * time.Hour
+
+	// isStillAccurate excludes a late notification n once a backlog has shown that its stop was reached in time.
+	isStillAccurate = `(n.type <> 'late' OR (
+		SELECT s.is_on_time FROM alerts a
+		JOIN stops s ON s.company_id = a.company_id AND s.id = a.stop_id
+		WHERE a.company_id = n.company_id AND a.id = n.alert_id) IS NOT TRUE)`
 )
 
 // ListUndelivered returns a member's undelivered notifications, oldest first, and cancels the emails of the late alerts
@@ -26,8 +32,8 @@ func ListUndelivered(
 ) ([]api.Notification, error) {
 	rows, _ := db.Query(ctx, `
 		SELECT id, type, title, body, membership_id, date, created_at
-		FROM notifications
-		WHERE company_id = $1 AND recipient_membership_id = $2 AND delivered_at IS NULL
+		FROM notifications n
+		WHERE company_id = $1 AND recipient_membership_id = $2 AND delivered_at IS NULL AND `+isStillAccurate+`
 		ORDER BY created_at, id
 		LIMIT $3`,
 		companyID, membershipID, maxPageSize)

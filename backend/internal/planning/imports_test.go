@@ -1,0 +1,94 @@
+package planning_test
+
+import (
+	"fmt"
+	"testing"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"jornada/api"
+	"jornada/internal/auth"
+	"jornada/internal/planning"
+	"jornada/internal/server/servertest"
+	"jornada/internal/timezone"
+)
+
+// newImport returns Ana's stops for today, without due times, the given meters north of Bakery.
+func (f *fixture) newImport(northMeters ...float64) planning.StopImport {
+	f.T.Helper()
+	return planning.StopImport{
+		Date:    f.admin.GetItinerary(f.worker, today).Date,
+		StartAt: servertest.GetLocalTime("10:00"),
+		Stops: mapSlice(northMeters, func(northM float64) planning.ImportedStop {
+			return planning.ImportedStop{MembershipID: f.worker.MembershipID, Place: f.admin.CreatePlace(fmt.Sprint(northM), northM)}
+		}),
+	}
+}
+
+func (f *fixture) appendImportedStops(stopImport planning.StopImport) (result planning.StopImportResult) {
+	f.T.Helper()
+	location, err := timezone.Load(servertest.TimeZone)
+	require.NoError(f.T, err)
+	caller := auth.Caller{CompanyID: f.admin.CompanyID, MembershipID: f.admin.MembershipID, Location: location}
+	service := planning.Service{Clock: f.Clock}
+	require.NoError(f.T, pgx.BeginFunc(f.T.Context(), f.Pool, func(tx pgx.Tx) error {
+		result, err = service.AppendImportedStops(f.T.Context(), tx, caller, stopImport)
+		return err
+	}))
+	return result
+}
+
+func TestImportEstimatesMissingDueTimesFromStart(t *testing.T) {
+	f := newFixture(t)
+
+	f.appendImportedStops(f.newImport(0, 1000))
+
+	assert.Equal(t, []string{"10:00", "10:10"}, listDueTimes(f.listStops()))
+}
+
+func TestImportEstimatesNoDueTimeInThePast(t *testing.T) {
+	f := newFixture(t)
+	f.setLocalTime("14:00")
+
+	f.appendImportedStops(f.newImport(0, 1000))
+
+	assert.Equal(t, []string{"14:00", "14:10"}, listDueTimes(f.listStops()))
+}
+
+func TestImportEstimatesDueTimeAfterGivenOne(t *testing.T) {
+	f := newFixture(t)
+	stopImport := f.newImport(0, 1000, 2000)
+	stopImport.Stops[1].DueAt = new(servertest.GetLocalTime("15:00"))
+
+	f.appendImportedStops(stopImport)
+
+	assert.Equal(t, []string{"10:00", "15:00", "15:10"}, listDueTimes(f.listStops()))
+}
+
+func TestImportStoresBestOrder(t *testing.T) {
+	f := newFixture(t)
+	f.startShift()
+	f.recordTrack(500)
+	stopImport := f.newImport(1000, 3000, 2000)
+	stopImport.OptimizeOrder = true
+
+	result := f.appendImportedStops(stopImport)
+
+	assert.Equal(t, 1000, result.SavedDistanceM)
+	assert.Equal(t, []string{"1000", "2000", "3000"}, mapSlice(f.listStops(), func(stop api.Stop) string { return stop.Place.Name }))
+}
+
+func TestRepeatedImportChangesNothing(t *testing.T) {
+	f := newFixture(t)
+	stopImport := f.newImport(0, 1000)
+	stopImport.Stops = append(stopImport.Stops, stopImport.Stops[0])
+	stopImport.Stops[2].DueAt = new(servertest.GetLocalTime("15:00"))
+	require.Equal(t, 3, f.appendImportedStops(stopImport).CreatedStopCount)
+
+	result := f.appendImportedStops(stopImport)
+
+	assert.Equal(t, 3, result.DuplicateCount)
+	assert.Empty(t, result.ChangedKeys)
+}
