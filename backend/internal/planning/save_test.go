@@ -149,7 +149,7 @@ func TestSaveItineraryNamesLimitOf50Stops(t *testing.T) {
 	f := newFixture(t)
 	stops := slices.Repeat([]api.StopInput{servertest.NewStopInput(f.place, "10:00")}, 51)
 
-	problem := f.putItinerary(nil, stops...).RequireError(api.ErrorCodeInvalidRequest)
+	problem := f.putItinerary(nil, stops...).RequireError(api.ErrorCodeStopLimitExceeded)
 
 	assert.Equal(t, new(50), problem.Limit)
 }
