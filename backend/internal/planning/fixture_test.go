@@ -7,8 +7,8 @@ import (
 	"time"
 
 	"jornada/api"
-	"jornada/internal/geo"
 	"jornada/internal/server/servertest"
+	"jornada/internal/tracking/trackingtest"
 )
 
 const (
@@ -132,10 +132,8 @@ func (f *fixture) uploadTrack(startAt time.Time, northMeters ...float64) {
 	f.T.Helper()
 	batch := api.PointBatch{ShiftID: f.shift.ID}
 	for index, northM := range northMeters {
-		recordedAt := startAt.Add(time.Duration(index) * 30 * time.Second).Format(time.RFC3339)
-		batch.Points = append(batch.Points, api.PointInput{
-			RecordedAt: &recordedAt, Lat: new(40 + northM/geo.MetersPerDegree), Lon: new(-3.0), AccuracyM: new(10.0),
-		})
+		recordedAt := startAt.Add(time.Duration(index) * 30 * time.Second)
+		batch.Points = append(batch.Points, trackingtest.NewPointAt(recordedAt, northM))
 	}
 	servertest.Decode[api.PointBatchResult](f.worker.Post("/points/batch", batch))
 }

@@ -3,7 +3,6 @@ package planning_test
 import (
 	"net/http"
 	"slices"
-	"sync"
 	"testing"
 	"time"
 
@@ -107,15 +106,12 @@ func TestSaveItineraryAcceptsVersionAfterChangeOfStopState(t *testing.T) {
 
 func TestSaveItineraryAcceptsOneOfConcurrentEdits(t *testing.T) {
 	f := newFixture(t)
-	statuses := make([]int, 3)
-	var group sync.WaitGroup
 
-	for index := range statuses {
-		group.Go(func() { statuses[index] = f.putItinerary(new(0), servertest.NewStopInput(f.place, "10:00")).Status })
-	}
-	group.Wait()
+	counts := servertest.CountStatuses(3, func(int) *servertest.Response {
+		return f.putItinerary(new(0), servertest.NewStopInput(f.place, "10:00"))
+	})
 
-	assert.ElementsMatch(t, []int{http.StatusOK, http.StatusConflict, http.StatusConflict}, statuses)
+	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusConflict: 2}, counts)
 }
 
 func TestSaveItineraryNamesDueTimeOutsideDate(t *testing.T) {
