@@ -1,14 +1,15 @@
 package httpapi
 
 import (
+	"errors"
 	"net/http"
-	"sync"
 	"time"
 
 	"github.com/go-chi/httprate"
 
 	"jornada/api"
 	"jornada/internal/apperror"
+	"jornada/internal/batcher"
 )
 
 const (
@@ -21,15 +22,7 @@ const (
 type accountLimiter struct {
 	maxRequestsPerMinute int
 	rateLimiter          *httprate.RateLimiter
-
-	mutex  sync.Mutex
-	queues map[string]*accountQueue
-}
-
-type accountQueue struct {
-	semaphore chan struct{}
-	// pendingCount counts running and waiting requests.
-	pendingCount int
+	semaphore            *batcher.KeyedSemaphore[string]
 }
 
 func newAccountLimiter(maxRequestsPerMinute int) *accountLimiter {
@@ -37,48 +30,20 @@ func newAccountLimiter(maxRequestsPerMinute int) *accountLimiter {
 	return &accountLimiter{
 		maxRequestsPerMinute: maxRequestsPerMinute,
 		rateLimiter:          httprate.NewRateLimiter(maxRequestsPerMinute, time.Minute, withoutHeaders),
-		queues:               map[string]*accountQueue{},
+		semaphore:            batcher.NewKeyedSemaphore[string](maxRunningRequestsPerAccount, maxPendingRequestsPerAccount),
 	}
 }
 
-// admitRequest waits until the account may run another request. A nil result needs a call of finishRequest.
-func (l *accountLimiter) admitRequest(w http.ResponseWriter, r *http.Request, account string) error {
+// admitRequest waits until account may run another request. The caller calls release when the request ends.
+func (l *accountLimiter) admitRequest(w http.ResponseWriter, r *http.Request, account string) (release func(), err error) {
 	if l.rateLimiter.OnLimit(w, r, account) {
-		return apperror.New(api.ErrorCodeRateLimited, "an account is limited to %d requests a minute",
+		return nil, apperror.New(api.ErrorCodeRateLimited, "an account is limited to %d requests a minute",
 			l.maxRequestsPerMinute).WithLimit(l.maxRequestsPerMinute)
 	}
-	queue := l.enqueueRequest(account)
-	if queue == nil {
-		return apperror.New(api.ErrorCodeRateLimited, "an account is limited to %d concurrent requests",
+	release, err = l.semaphore.Acquire(r.Context(), account)
+	if errors.Is(err, batcher.ErrCallerLimit) {
+		return nil, apperror.New(api.ErrorCodeRateLimited, "an account is limited to %d concurrent requests",
 			maxPendingRequestsPerAccount).WithLimit(maxPendingRequestsPerAccount)
 	}
-	queue.semaphore <- struct{}{}
-	return nil
-}
-
-func (l *accountLimiter) finishRequest(account string) {
-	l.mutex.Lock()
-	defer l.mutex.Unlock()
-	queue := l.queues[account]
-	<-queue.semaphore
-	queue.pendingCount--
-	if queue.pendingCount == 0 {
-		delete(l.queues, account)
-	}
-}
-
-// enqueueRequest returns nil if the account's queue is full.
-func (l *accountLimiter) enqueueRequest(account string) *accountQueue {
-	l.mutex.Lock()
-	defer l.mutex.Unlock()
-	queue := l.queues[account]
-	if queue == nil {
-		queue = &accountQueue{semaphore: make(chan struct{}, maxRunningRequestsPerAccount)}
-		l.queues[account] = queue
-	}
-	if queue.pendingCount == maxPendingRequestsPerAccount {
-		return nil
-	}
-	queue.pendingCount++
-	return queue
+	return release, err
 }

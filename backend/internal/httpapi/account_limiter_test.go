@@ -13,7 +13,7 @@ import (
 	"jornada/internal/apperror"
 )
 
-func acquireForAccount(limiter *accountLimiter, account string) error {
+func acquireForAccount(limiter *accountLimiter, account string) (func(), error) {
 	return limiter.admitRequest(httptest.NewRecorder(), httptest.NewRequest(http.MethodGet, "/me", nil), account)
 }
 
@@ -23,10 +23,10 @@ func fillAccountQueue(t *testing.T, limiter *accountLimiter, account string) int
 	var runningCount atomic.Int32
 	for range maxPendingRequestsPerAccount {
 		go func() {
-			if acquireForAccount(limiter, account) == nil {
+			if release, err := acquireForAccount(limiter, account); err == nil {
 				runningCount.Add(1)
 				<-t.Context().Done()
-				limiter.finishRequest(account)
+				release()
 			}
 		}()
 	}
@@ -45,7 +45,10 @@ func TestAccountLimiterRefusesOnlyAccountWithFullQueue(t *testing.T) {
 		limiter := newAccountLimiter(1000)
 		fillAccountQueue(t, limiter, "ana")
 
-		assert.True(t, apperror.HasCode(acquireForAccount(limiter, "ana"), api.ErrorCodeRateLimited))
-		assert.NoError(t, acquireForAccount(limiter, "bruno"))
+		_, sameAccountErr := acquireForAccount(limiter, "ana")
+		_, otherAccountErr := acquireForAccount(limiter, "bruno")
+
+		assert.True(t, apperror.HasCode(sameAccountErr, api.ErrorCodeRateLimited))
+		assert.NoError(t, otherAccountErr)
 	})
 }

@@ -71,10 +71,11 @@ func (g *guard) serveRequest(w http.ResponseWriter, r *http.Request, next http.H
 		if err != nil {
 			return err
 		}
-		if err := g.accountLimiter.admitRequest(w, r, claims.Subject); err != nil {
+		release, err := g.accountLimiter.admitRequest(w, r, claims.Subject)
+		if err != nil {
 			return err
 		}
-		defer g.accountLimiter.finishRequest(claims.Subject)
+		defer release()
 
 		state := getRequestState(r.Context())
 		if state.caller, err = g.sessions.GetCaller(r.Context(), claims.SessionID); err != nil {

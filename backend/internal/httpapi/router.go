@@ -28,12 +28,6 @@ type Handlers struct {
 	TrackingHandlers
 	PlanningHandlers
 	DataHandlers
-	missingHandlers
-}
-
-// missingHandlers supplies the methods that no other embedded type has.
-type missingHandlers struct {
-	api.StrictServerInterface
 }
 
 // Options holds what the router needs besides the handlers.

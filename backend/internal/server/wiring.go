@@ -42,8 +42,6 @@ type wiring struct {
 	hub       *realtime.Hub
 	sessions  *auth.Sessions
 	planningServices
-	trackingServices
-	dataServices
 
 	handlers httpapi.Handlers
 	jobs     []scheduler.Job
