@@ -13,13 +13,8 @@ import (
 
 	"golang.org/x/sync/errgroup"
 
-	"jornada/dev/directorystore"
-	"jornada/dev/fakes"
-	"jornada/dev/oidcissuer"
-	"jornada/dev/pushlog"
-	"jornada/internal/mail"
+	"jornada/dev/demo"
 	"jornada/internal/postgres"
-	"jornada/internal/server"
 )
 
 func main() {
@@ -52,49 +47,24 @@ func runServer(ctx context.Context) (err error) {
 		return fmt.Errorf("set HTTP_ADDR to a free address: %w", err)
 	}
 	address := options.getPublicAddress(listener)
-	app, err := buildServer(options, address, storage, logger)
+	app, err := newDevServer(options, address, storage, logger)
 	if err != nil {
 		return err
 	}
-	fmt.Printf("Dev server listening on http://%s\n", address)
 
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return app.Serve(ctx, listener) })
 	group.Go(func() error { return app.Scheduler.Run(ctx) })
+	var fleet *demo.Fleet
+	if options.shouldSeed {
+		// The demo company is editable, so a failed seed leaves the server running.
+		if fleet, err = app.seedDemo(ctx, address); err != nil && ctx.Err() == nil {
+			logger.Error("the demo company is incomplete", "error", err)
+		}
+	}
+	fmt.Printf("Dev server listening on http://%s\n", address)
+	if fleet != nil {
+		fleet.Run(ctx, logger)
+	}
 	return group.Wait()
-}
-
-func buildServer(options options, address string, storage *storage, logger *slog.Logger) (*server.Server, error) {
-	objectStore, err := directorystore.New(storage.objectDirectory)
-	if err != nil {
-		return nil, err
-	}
-	issuer, err := oidcissuer.New(address)
-	if err != nil {
-		return nil, err
-	}
-	clock, mailbox, pushLog := &fakes.RunningClock{}, &fakes.Mailbox{OnMessage: printMessage}, pushlog.New()
-
-	app, err := server.New(server.Dependencies{
-		Settings:         options.buildSettings(issuer.BuildProvider(options.getPreviewURL())),
-		Pool:             storage.pool,
-		Clock:            clock,
-		Logger:           logger,
-		MailSender:       mailbox,
-		PurchaseVerifier: fakes.SandboxVerifier{Clock: clock},
-		ObjectStore:      objectStore,
-		WrapPushSender:   pushLog.Wrap,
-	})
-	if err != nil {
-		return nil, err
-	}
-	routes := devRoutes{clock: clock, mailbox: mailbox, pushLog: pushLog, scheduler: app.Scheduler}
-	app.Router.Route("/dev", routes.registerRoutes)
-	app.Router.Mount(oidcissuer.PathPrefix, issuer)
-	return app, nil
-}
-
-// printMessage shows sign-in codes, which are in the subject.
-func printMessage(message mail.Message) {
-	fmt.Printf("Email to %s: %s\n", message.To, message.Subject)
 }

@@ -7,19 +7,7 @@ import (
 
 	"github.com/go-chi/chi/v5"
 	"github.com/go-chi/chi/v5/middleware"
-
-	"jornada/dev/fakes"
-	"jornada/dev/pushlog"
-	"jornada/internal/scheduler"
 )
-
-// devRoutes exposes the stand-ins under /dev, for end-to-end tests and test logins.
-type devRoutes struct {
-	clock     *fakes.RunningClock
-	mailbox   *fakes.Mailbox
-	pushLog   *pushlog.Log
-	scheduler *scheduler.Scheduler
-}
 
 type mailSummary struct {
 	Subject string `json:"subject"`
@@ -30,7 +18,8 @@ type clockState struct {
 	Now time.Time `json:"now"`
 }
 
-func (d devRoutes) registerRoutes(router chi.Router) {
+// registerRoutes exposes the stand-ins to end-to-end tests and test logins.
+func (d *devServer) registerRoutes(router chi.Router) {
 	router.Get("/mail", d.listMail)
 	router.Get("/push", d.listPushNotifications)
 	router.Put("/clock", d.setClock)
@@ -38,7 +27,7 @@ func (d devRoutes) registerRoutes(router chi.Router) {
 	router.Mount("/debug", middleware.Profiler())
 }
 
-func (d devRoutes) listMail(w http.ResponseWriter, r *http.Request) {
+func (d *devServer) listMail(w http.ResponseWriter, r *http.Request) {
 	summaries := []mailSummary{}
 	for _, message := range d.mailbox.ListMessages(r.URL.Query().Get("to")) {
 		summaries = append(summaries, mailSummary{Subject: message.Subject, Body: message.Body})
@@ -46,11 +35,11 @@ func (d devRoutes) listMail(w http.ResponseWriter, r *http.Request) {
 	writeJSON(w, map[string]any{"messages": summaries})
 }
 
-func (d devRoutes) listPushNotifications(w http.ResponseWriter, _ *http.Request) {
+func (d *devServer) listPushNotifications(w http.ResponseWriter, _ *http.Request) {
 	writeJSON(w, map[string]any{"notifications": d.pushLog.ListNotifications()})
 }
 
-func (d devRoutes) setClock(w http.ResponseWriter, r *http.Request) {
+func (d *devServer) setClock(w http.ResponseWriter, r *http.Request) {
 	var state clockState
 	if err := json.NewDecoder(r.Body).Decode(&state); err != nil || state.Now.IsZero() {
 		http.Error(w, `the body must be {"now": <RFC 3339 time>}`, http.StatusBadRequest)
@@ -60,8 +49,8 @@ func (d devRoutes) setClock(w http.ResponseWriter, r *http.Request) {
 	writeJSON(w, clockState{Now: d.clock.Now()})
 }
 
-func (d devRoutes) runJobs(w http.ResponseWriter, r *http.Request) {
-	if err := d.scheduler.RunAllJobs(r.Context()); err != nil {
+func (d *devServer) runJobs(w http.ResponseWriter, r *http.Request) {
+	if err := d.Scheduler.RunAllJobs(r.Context()); err != nil {
 		http.Error(w, err.Error(), http.StatusInternalServerError)
 		return
 	}

@@ -82,13 +82,17 @@ func (p *Providers) SignIn(ctx context.Context, input api.ProviderTokenVerificat
 		return "", err
 	}
 
+	language := api.LanguageEn
+	if input.Language != nil {
+		language = *input.Language
+	}
 	now := p.clock.Now()
 	var token string
 	err = pgx.BeginFunc(ctx, p.pool, func(tx pgx.Tx) error {
 		if err := redeemNonce(ctx, tx, input.Nonce, now); err != nil {
 			return err
 		}
-		userID, err := resolveUser(ctx, tx, verified, now)
+		userID, err := resolveUser(ctx, tx, verified, language, now)
 		if err != nil {
 			return err
 		}
@@ -103,7 +107,7 @@ func (p *Providers) SignIn(ctx context.Context, input api.ProviderTokenVerificat
 
 // resolveUser returns the user of a known identity. A new identity is linked to the user with its email, but only if the
 // provider verified that email: otherwise anyone could claim another person's account.
-func resolveUser(ctx context.Context, tx pgx.Tx, verified identity, now time.Time) (uuid.UUID, error) {
+func resolveUser(ctx context.Context, tx pgx.Tx, verified identity, language api.Language, now time.Time) (uuid.UUID, error) {
 	userID, err := findUserIDByIdentity(ctx, tx, verified)
 	if err != nil || userID != uuid.Nil {
 		return userID, err
@@ -112,7 +116,7 @@ func resolveUser(ctx context.Context, tx pgx.Tx, verified identity, now time.Tim
 	if err != nil || !verified.isEmailVerified {
 		return uuid.Nil, apperror.New(api.ErrorCodeProviderEmailUnverified, "idToken has no verified email")
 	}
-	if userID, err = user.GetOrCreate(ctx, tx, email, api.LanguageEn, now); err != nil {
+	if userID, err = user.GetOrCreate(ctx, tx, email, language, now); err != nil {
 		return uuid.Nil, err
 	}
 	return userID, insertIdentity(ctx, tx, verified, userID)
