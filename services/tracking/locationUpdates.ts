@@ -22,11 +22,15 @@ export class LocationUpdates {
     private readonly shouldRun: () => boolean,
   ) {}
 
-  observeFixes(fixes: LocationFix[]): void {
+  /** A task invocation without fixes is an error event, which a change of access may explain. */
+  async observeFixes(fixes: LocationFix[]): Promise<void> {
     const lastFix = fixes.at(-1);
-    if (!lastFix) return;
-    this.isMocked = lastFix.isMocked;
-    this.hasStartFailed = false;
+    if (lastFix) {
+      this.isMocked = lastFix.isMocked;
+      this.hasStartFailed = false;
+    } else {
+      await this.refreshAccess();
+    }
   }
 
   /** Returns undefined when the system does not answer: points are uploaded without a status. */

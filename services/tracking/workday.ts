@@ -98,8 +98,8 @@ export class Workday {
   /** The body of the location task. Points are stored before any request, since the system may end the task. */
   async handleFixes(fixes: LocationFix[]): Promise<void> {
     const { log, locationUpdates, notifications } = this.components;
-    locationUpdates.observeFixes(fixes);
     await this.recordFixes(fixes);
+    await locationUpdates.observeFixes(fixes);
     await this.enforceLimits();
     // The task never starts updates: Android refuses that in the background.
     if (!isRecording(log.state.shift)) await locationUpdates.synchronize();

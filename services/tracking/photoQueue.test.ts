@@ -1,0 +1,89 @@
+import { WORKER_MEMBERSHIP_ID } from '@/dev/api/accountFixtures';
+import { buildItinerary, buildStop } from '@/dev/api/planningFixtures';
+import { defineRoute, ProblemError } from '@/dev/api/route';
+import {
+  createPhoneOnShift,
+  driveNorth,
+  MINUTE_MS,
+  reconnectPhone,
+  restartPhone,
+  SHIFT_START_MS,
+  waitUntilIdle,
+} from '@/dev/testing/testPhone';
+
+beforeEach(() => jest.useFakeTimers({ now: SHIFT_START_MS }));
+afterEach(() => jest.useRealTimers());
+
+async function createPhoneWithStops() {
+  const phone = await createPhoneOnShift();
+  const stops = [buildStop({ id: 'stop-1' }), buildStop({ id: 'stop-2' })];
+  phone.api.data.itineraries = [buildItinerary({ stops })];
+  return { phone, stops };
+}
+
+async function takePhoto({ camera, tracker }, stopId = 'stop-1') {
+  const { fileName } = await camera.takePhoto();
+  await tracker.getWorkday().addPhoto({ stopId, fileName });
+  await waitUntilIdle();
+}
+
+it('deletes the file after its upload', async () => {
+  const { phone, stops } = await createPhoneWithStops();
+  await takePhoto(phone);
+
+  expect(stops[0].hasPhoto).toBe(true);
+  expect(phone.camera.files.size).toBe(0);
+});
+
+it('uploads points while a photo upload hangs', async () => {
+  const { phone } = await createPhoneWithStops();
+  phone.api.overrideRoute(defineRoute('put', '/stops/{stopId}/photo', () => new Promise(() => undefined)));
+  await takePhoto(phone);
+
+  await driveNorth(phone, 3);
+
+  expect(phone.api.data.points.size).toBe(3);
+});
+
+it('uploads a photo taken offline after a restart', async () => {
+  const { phone: firstRun, stops } = await createPhoneWithStops();
+  firstRun.connectivity.setOnline(false);
+  await takePhoto(firstRun);
+
+  const phone = restartPhone(firstRun);
+  await phone.tracker.attachMember(WORKER_MEMBERSHIP_ID);
+  await reconnectPhone(phone);
+
+  expect(stops[0].hasPhoto).toBe(true);
+});
+
+it('keeps only the latest queued photo of a stop', async () => {
+  const { phone } = await createPhoneWithStops();
+  phone.connectivity.setOnline(false);
+  await takePhoto(phone);
+  await takePhoto(phone);
+
+  expect([...phone.camera.files.keys()]).toEqual(['photo-2.jpg']);
+});
+
+it('uploads the other photos while one gets HTTP 500', async () => {
+  const { phone, stops } = await createPhoneWithStops();
+  const failFirstStop = ({ params }) => {
+    if (params.stopId === 'stop-1') throw new ProblemError(500, 'internalError');
+    return stops[1];
+  };
+  phone.api.overrideRoute(defineRoute('put', '/stops/{stopId}/photo', failFirstStop));
+  await takePhoto(phone, 'stop-1');
+  await takePhoto(phone, 'stop-2');
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect(phone.tracker.getSnapshot().queuedPhotos).toMatchObject([{ stopId: 'stop-1' }]);
+});
+
+it('removes a photo that the server rejects permanently', async () => {
+  const { phone } = await createPhoneWithStops();
+  phone.api.failRoute('put', '/stops/{stopId}/photo', new ProblemError(400, 'photoInvalid'));
+  await takePhoto(phone);
+
+  expect(phone.tracker.getSnapshot().queuedPhotos).toEqual([]);
+});
