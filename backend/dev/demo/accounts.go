@@ -97,7 +97,7 @@ func discardNotifications(ctx context.Context, session *client) error {
 func IsDemoEmail(email string) bool {
 	emails := []string{proAdmin.email, testWorker.email, freeAdmin.email}
 	for _, simulated := range simulatedWorkers {
-		emails = append(emails, simulated.email)
+		emails = append(emails, simulated.person.email)
 	}
 	return slices.Contains(emails, email)
 }

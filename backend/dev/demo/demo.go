@@ -127,7 +127,7 @@ func (f *Fleet) seedWorkers(ctx context.Context) error {
 				return err
 			}
 			f.workers[index] = worker
-			return worker.catchUp(ctx, activeShift, simulated.situation, now)
+			return worker.catchUp(ctx, activeShift, simulated.opening, now)
 		})
 	}
 	group.Go(func() error { return f.seedTestWorker(ctx, now) })

@@ -1,6 +1,9 @@
 package demo
 
-import "jornada/api"
+import (
+	"jornada/api"
+	"jornada/internal/geo"
+)
 
 const timeZone = "America/Montevideo"
 
@@ -15,17 +18,23 @@ var (
 	freeAdmin  = person{"Paula Núñez", "free@jornada.test"}
 )
 
-// simulatedWorkers lists each worker with the situation that they are in when the demo starts.
-var simulatedWorkers = []struct {
-	person
+// opening is the state of a simulated worker when the demo starts.
+type opening struct {
 	situation situation
+	// position is approximate. The positions are far apart, so that the pins do not form a cluster.
+	position geo.Point
+}
+
+var simulatedWorkers = []struct {
+	person  person
+	opening opening
 }{
-	{person{"Mateo Silva", "mateo@rutanorte.test"}, situationAtRisk},
-	{person{"Valeria Rodríguez", "valeria@rutanorte.test"}, situationLate},
-	{person{"Lucía Pereira", "lucia@rutanorte.test"}, situationAtStop},
-	{person{"Diego Ferreira", "diego@rutanorte.test"}, situationStale},
-	{person{"Sofía Acosta", "sofia@rutanorte.test"}, situationOnBreak},
-	{person{"Joaquín Techera", "joaquin@rutanorte.test"}, situationDriving},
+	{person{"Mateo Silva", "mateo@rutanorte.test"}, opening{situationAtRisk, geo.Point{Lat: -34.896, Lon: -56.182}}},
+	{person{"Valeria Rodríguez", "valeria@rutanorte.test"}, opening{situationLate, geo.Point{Lat: -34.912, Lon: -56.15}}},
+	{person{"Lucía Pereira", "lucia@rutanorte.test"}, opening{situationAtStop, geo.Point{Lat: -34.905, Lon: -56.21}}},
+	{person{"Diego Ferreira", "diego@rutanorte.test"}, opening{situationStale, geo.Point{Lat: -34.916, Lon: -56.178}}},
+	{person{"Sofía Acosta", "sofia@rutanorte.test"}, opening{situation: situationOnBreak}},
+	{person{"Joaquín Techera", "joaquin@rutanorte.test"}, opening{situationDriving, geo.Point{Lat: -34.885, Lon: -56.157}}},
 }
 
 type samplePlace struct {

@@ -1,6 +1,7 @@
 package demo
 
 import (
+	"cmp"
 	"encoding/binary"
 	"math/rand/v2"
 	"slices"
@@ -9,6 +10,7 @@ import (
 	"github.com/google/uuid"
 
 	"jornada/api"
+	"jornada/internal/geo"
 	"jornada/internal/routing"
 )
 
@@ -16,8 +18,7 @@ import (
 type situation int
 
 const (
-	situationStarting situation = iota
-	situationDriving
+	situationDriving situation = iota
 	situationAtStop
 	situationOnBreak
 	situationAtRisk
@@ -59,15 +60,25 @@ type visit struct {
 	failure *api.StopFailure
 }
 
-// findWorkday returns the first workday after the shift previousID in which expected occurs.
-func (c *city) findWorkday(previousID uuid.UUID, expected situation) *workday {
-	for {
-		day := c.generateWorkday(uuid.NewSHA1(previousID, nil))
-		if _, occurs := day.situations[expected]; occurs {
-			return day
+// findWorkday generates workdays after the shift previousID, and returns the one that best fits expected.
+func (c *city) findWorkday(previousID uuid.UUID, expected opening) *workday {
+	const candidateCount = 12
+	var candidates []*workday
+	for day := c.generateNextWorkday(previousID); len(candidates) < candidateCount; day = c.generateNextWorkday(day.shiftID) {
+		if _, occurs := day.situations[expected.situation]; occurs {
+			candidates = append(candidates, day)
 		}
-		previousID = day.shiftID
 	}
+	measureDistance := func(day *workday) float64 {
+		return geo.DistanceM(day.getLastPosition(day.situations[expected.situation]), expected.position)
+	}
+	return slices.MinFunc(candidates, func(left, right *workday) int {
+		return cmp.Compare(measureDistance(left), measureDistance(right))
+	})
+}
+
+func (c *city) generateNextWorkday(previousID uuid.UUID) *workday {
+	return c.generateWorkday(uuid.NewSHA1(previousID, nil))
 }
 
 func (c *city) generateWorkday(shiftID uuid.UUID) *workday {
@@ -86,10 +97,9 @@ func (c *city) generateWorkday(shiftID uuid.UUID) *workday {
 	day.points, day.duration = recorder.points, recorder.offset+time.Second
 
 	day.situations = map[situation]time.Duration{
-		situationStarting: 0,
-		situationDriving:  day.visits[stopsPerRound+situationStopIndex].departure + time.Minute,
-		situationAtStop:   day.visits[situationStopIndex].done - 2*time.Minute,
-		situationOnBreak:  day.breakEnd - 8*time.Minute,
+		situationDriving: day.visits[stopsPerRound+1].departure + time.Minute,
+		situationAtStop:  day.visits[situationStopIndex].done - 2*time.Minute,
+		situationOnBreak: day.breakEnd - 8*time.Minute,
 	}
 	if random.Float64() < delayProbability {
 		day.addDelay()
@@ -147,9 +157,8 @@ func (d *workday) addDelay() {
 	}
 	mostDelayed := delayedVisits[slices.Index(delayMinutes, slices.Max(delayMinutes))]
 	d.situations = map[situation]time.Duration{
-		situationStarting: 0,
-		situationAtRisk:   delayedVisits[0].departure + 30*time.Second,
-		situationLate:     max(mostDelayed.departure+30*time.Second, mostDelayed.due+15*time.Minute),
+		situationAtRisk: delayedVisits[0].departure + 30*time.Second,
+		situationLate:   max(mostDelayed.departure+30*time.Second, mostDelayed.due+15*time.Minute),
 	}
 }
 
@@ -161,11 +170,16 @@ func (d *workday) addOutage() {
 			d.visits[index].done = d.outageStart + outageDuration
 		}
 	}
-	d.situations = map[situation]time.Duration{situationStarting: 0, situationStale: d.outageStart + 9*time.Minute}
+	d.situations = map[situation]time.Duration{situationStale: d.outageStart + 9*time.Minute}
 }
 
 func (d *workday) isDuringOutage(offset time.Duration) bool {
 	return offset > d.outageStart && offset < d.outageStart+outageDuration
+}
+
+func (d *workday) getLastPosition(offset time.Duration) geo.Point {
+	nextIndex := slices.IndexFunc(d.points, func(point trackPoint) bool { return point.offset > offset })
+	return d.points[nextIndex-1].position
 }
 
 func (d *workday) getBatteryPercent(offset time.Duration) int {

@@ -49,7 +49,7 @@ func (f *Fleet) loadWorker(ctx context.Context, user person) (*simulatedWorker, 
 }
 
 // catchUp continues activeShift, which may be nil, fills the days since then, and leaves the worker on shift.
-func (w *simulatedWorker) catchUp(ctx context.Context, activeShift *api.Shift, opening situation, now time.Time) error {
+func (w *simulatedWorker) catchUp(ctx context.Context, activeShift *api.Shift, expected opening, now time.Time) error {
 	if activeShift != nil {
 		if err := w.playWorkday(ctx, w.fleet.city.generateWorkday(activeShift.ID), activeShift.StartedAt, now); err != nil {
 			return err
@@ -58,8 +58,8 @@ func (w *simulatedWorker) catchUp(ctx context.Context, activeShift *api.Shift, o
 	if err := w.fillHistory(ctx, now); err != nil || w.lastEndedAt.After(now) {
 		return err
 	}
-	day := w.fleet.city.findWorkday(w.lastShiftID, opening)
-	startedAt := now.Add(-day.situations[opening])
+	day := w.fleet.city.findWorkday(w.lastShiftID, expected)
+	startedAt := now.Add(-day.situations[expected.situation])
 	if startedAt.Before(w.lastEndedAt) {
 		startedAt = w.lastEndedAt
 	}
@@ -78,7 +78,7 @@ func (w *simulatedWorker) fillHistory(ctx context.Context, now time.Time) error 
 		if isDayOff || startedAt.Before(w.lastEndedAt) {
 			continue
 		}
-		if err := w.playWorkday(ctx, w.fleet.city.findWorkday(w.lastShiftID, situationStarting), startedAt, now); err != nil {
+		if err := w.playWorkday(ctx, w.fleet.city.generateNextWorkday(w.lastShiftID), startedAt, now); err != nil {
 			return err
 		}
 	}
@@ -94,7 +94,7 @@ func (w *simulatedWorker) advanceTo(ctx context.Context, now time.Time) error {
 	if now.Sub(w.lastEndedAt) < timeBetweenShifts {
 		return nil
 	}
-	return w.playWorkday(ctx, w.fleet.city.findWorkday(w.lastShiftID, situationStarting), now, now)
+	return w.playWorkday(ctx, w.fleet.city.generateNextWorkday(w.lastShiftID), now, now)
 }
 
 func (w *simulatedWorker) playWorkday(ctx context.Context, day *workday, startedAt, now time.Time) error {
