@@ -6,6 +6,7 @@ import (
 	"cmp"
 	"fmt"
 	"slices"
+	"strings"
 
 	"jornada/api"
 	"jornada/internal/geo"
@@ -65,7 +66,21 @@ func (g *Geocoder) ResolveAddress(address string, center geo.Point) (matches []a
 	if exact := selectExactCandidates(candidates, center); len(exact) == 1 {
 		return listMatches(exact, 1), true
 	}
+	// A candidate that lacks some words and shares only a name with the address is usually in another town.
+	candidates = slices.DeleteFunc(candidates, func(c candidate) bool {
+		return c.missingTermCount > 0 && (c.houseNumber == 0 || c.lacksHouseNumber())
+	})
+	if len(candidates) == 0 {
+		candidates = g.findCities(address[strings.LastIndex(address, ",")+1:], center)
+	}
 	return listMatches(candidates, maxResolutionMatchCount), false
+}
+
+// findCities returns the cities with exactly that name, as starting points for setting a pin.
+func (g *Geocoder) findCities(name string, center geo.Point) []candidate {
+	return slices.DeleteFunc(g.rankCandidates(parseTerms(name, false), center), func(c candidate) bool {
+		return c.getLocality().kind != api.AddressKindCity || c.isNamePartial || c.missingTermCount+c.prefixTermCount > 0
+	})
 }
 
 // rankCandidates returns the entries that lack the fewest terms. Those with the query's house number come first.
@@ -119,7 +134,7 @@ func selectExactCandidates(candidates []candidate, center geo.Point) []candidate
 		return !c.isStreet() || c.missingTermCount > 0 || c.prefixTermCount > 0
 	})
 	// Part of a name, such as a surname, is enough when no other street has it.
-	acceptsPartialName := len(streets) == 1
+	acceptsPartialName := len(streets) == 1 && len(candidates) < maxSearchMatchCount
 	return slices.DeleteFunc(streets, func(c candidate) bool {
 		isLocalityKnown := c.localityTermCount > 0 ||
 			geo.DistanceM(center, c.house.getPosition()) <= maxImpliedLocalityDistanceM

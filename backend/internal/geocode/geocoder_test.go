@@ -57,6 +57,7 @@ func TestSearchAddressesRanksExpectedMatchFirst(t *testing.T) {
 		"abbreviations":         {"Bv. Gral. Artigas 1550", "Bulevar General Artigas 1550, Montevideo"},
 		"number in street name": {"Av. 18 de Julio 1360", "Avenida 18 de Julio 1360, Montevideo"},
 		"added street type":     {"calle Maldonado Nº 1345", "Maldonado 1345, Montevideo"},
+		"attached number":       {"Maldonado Nº1345", "Maldonado 1345, Montevideo"},
 		"unit and postcode":     {"Apto 901, Maldonado 1345, 11200 Montevideo", "Maldonado 1345, Montevideo"},
 		"unknown district":      {"Maldonado 1345, Barrio", "Maldonado 1345, Montevideo"},
 		"incomplete word":       {"maldon", "Maldonado, Montevideo"},
@@ -157,4 +158,11 @@ func TestResolveAddressIsCertainOnlyWithoutGuess(t *testing.T) {
 			assert.Equal(t, testCase.expected, isCertain)
 		})
 	}
+}
+
+func TestResolveAddressSuggestsTownOfUnknownStreet(t *testing.T) {
+	matches, _ := loadGeocoder(t).ResolveAddress("Vicuña Mackenna 890, Ovalle", montevideo)
+
+	require.Len(t, matches, 1)
+	assert.Equal(t, "Ovalle, Chile", matches[0].Address)
 }

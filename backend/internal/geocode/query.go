@@ -1,6 +1,7 @@
 package geocode
 
 import (
+	"regexp"
 	"slices"
 	"strconv"
 	"strings"
@@ -14,6 +15,9 @@ const (
 	minPrefixLength = 3
 )
 
+// attachedNumberPattern matches a number that is written without a space, as in "Nº1345" or "apto301".
+var attachedNumberPattern = regexp.MustCompile(`(\pL\pL)(\d)`)
+
 // term is one word of a query.
 type term struct {
 	word     string
@@ -26,7 +30,7 @@ type term struct {
 
 // parseTerms splits a query into terms. isTyping means that its last word may be incomplete.
 func parseTerms(query string, isTyping bool) []term {
-	words := removeUnits(textmatch.SplitWords(query))
+	words := removeUnits(textmatch.SplitWords(attachedNumberPattern.ReplaceAllString(query, "$1 $2")))
 	terms := make([]term, min(len(words), maxTermCount))
 	for termIndex := range terms {
 		word := words[termIndex]

@@ -19,8 +19,12 @@ const (
 	maxSampleLength    = 200
 )
 
-// degreesPattern has enough decimals to tell a coordinate from a time such as 09.30.
-var degreesPattern = regexp.MustCompile(`^-?\d{1,3}[.,]\d{3,}$`)
+var (
+	// degreesPattern has enough decimals to tell a coordinate from a time such as 09.30.
+	degreesPattern       = regexp.MustCompile(`^-?\d{1,3}[.,]\d{3,}$`)
+	letterOrDigitPattern = regexp.MustCompile(`[\pL\pN]`)
+	totalsRowPattern     = regexp.MustCompile(`(?i)^ *(total|totals|totales|sum|suma)\PL*$`)
+)
 
 // table is a file's data rows, with a field for each column.
 type table struct {
@@ -32,17 +36,21 @@ func readTable(content []byte, options api.PreviewImportParams, workers *workerD
 	rows, err := spreadsheet.ReadRows(content, spreadsheet.Options{
 		IsWindows1252: options.Encoding != nil,
 		MaxRowCount:   maxHeadingRowCount + maxRowCount + 1,
+		IsDataSheet: func(rows []spreadsheet.Row) bool {
+			header, dataRows := cutHeader(rows)
+			return len(header.Cells) > 1 && len(dataRows) > 0
+		},
 	})
 	if err != nil {
 		return table{}, err
 	}
 	header, rows := cutHeader(rows)
-	if len(rows) == 0 {
-		return table{}, apperror.New(api.ErrorCodeImportEmpty, "the file has no data rows")
-	}
 	if len(rows) > maxRowCount {
 		return table{}, apperror.New(api.ErrorCodeImportRowLimitExceeded, "the file must have at most %d data rows", maxRowCount).
 			WithLimit(maxRowCount)
+	}
+	if rows = removeDecorationRows(rows); len(rows) == 0 {
+		return table{}, apperror.New(api.ErrorCodeImportEmpty, "the file has no data rows")
 	}
 
 	columns := describeColumns(header, rows)
@@ -109,6 +117,21 @@ func isUnrecognizedHeader(first, second spreadsheet.Row) bool {
 	degreesIndex := slices.IndexFunc(second.Cells, degreesPattern.MatchString)
 	return degreesIndex >= 0 && first.GetCell(degreesIndex) != "" ||
 		slices.ContainsFunc(first.Cells, func(cell string) bool { return recognizeHeader(cell) == meaningAddress })
+}
+
+// removeDecorationRows drops rules such as "-----" and a final row of totals, whose sums could pass as coordinates.
+func removeDecorationRows(rows []spreadsheet.Row) []spreadsheet.Row {
+	rows = slices.DeleteFunc(rows, func(row spreadsheet.Row) bool {
+		return !slices.ContainsFunc(row.Cells, letterOrDigitPattern.MatchString)
+	})
+	// Total is also a chain of service stations, so the label must occur in no other row.
+	totalsIndex := slices.IndexFunc(rows, func(row spreadsheet.Row) bool {
+		return totalsRowPattern.MatchString(strings.Join(row.Cells, " "))
+	})
+	if totalsIndex > 0 && totalsIndex == len(rows)-1 {
+		return rows[:totalsIndex]
+	}
+	return rows
 }
 
 func hasNumber(row spreadsheet.Row) bool {

@@ -46,6 +46,7 @@ func TestReadTableAssignsFields(t *testing.T) {
 		"order number":        {"Address,Order number\nx", "address ignored"},
 		"row counter":         {"Stop,Customer name\n1,Shop", "ignored name"},
 		"title rows":          {"Customer list\nExported,2027-01-12\n\nName,Address\nx", "name address"},
+		"rule and totals":     {"name,lat,lon\n---,---,---\nx,1.5,2.5\nTotal,1.5,2.5", "name lat lon"},
 		"list of addresses":   {"Dirección de entrega\nColonia 1680, Montevideo", "address address"},
 		"unknown header":      {"Kunde;Breite;Länge\nLaden;52,5200;13,4050", "name lat lon"},
 		"no header":           {"Tienda Inglesa\tCalle Colonia 1680\tMateo\t09.30", "name address worker dueTime"},

@@ -42,6 +42,8 @@ type Options struct {
 	IsWindows1252 bool
 	// MaxRowCount is the number of rows after which reading stops.
 	MaxRowCount int
+	// IsDataSheet tells a workbook's sheet of data from a cover sheet.
+	IsDataSheet func(rows []Row) bool
 }
 
 // ReadRows returns the non-empty rows of content.
@@ -49,7 +51,7 @@ func ReadRows(content []byte, options Options) ([]Row, error) {
 	collector := &rowCollector{maxRowCount: options.MaxRowCount}
 	var err error
 	if bytes.HasPrefix(content, zipSignature) {
-		err = readWorkbook(content, collector)
+		err = readWorkbook(content, options.IsDataSheet, collector)
 	} else {
 		err = readDelimitedText(content, options.IsWindows1252, collector)
 	}

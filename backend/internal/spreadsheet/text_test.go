@@ -14,7 +14,10 @@ import (
 	"jornada/internal/spreadsheet"
 )
 
-var defaultOptions = spreadsheet.Options{MaxRowCount: 100}
+var defaultOptions = spreadsheet.Options{
+	MaxRowCount: 100,
+	IsDataSheet: func(rows []spreadsheet.Row) bool { return len(rows) > 1 },
+}
 
 func readCells(t *testing.T, content string) [][]string {
 	t.Helper()

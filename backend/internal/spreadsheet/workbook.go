@@ -19,12 +19,13 @@ const (
 	// Workbooks that spreadsheet programs save expand about tenfold.
 	maxExpansionRatio = 100
 	maxExpandedBytes  = 32 << 20
-	// maxSheetCount bounds the search for a sheet with content.
+	// maxSheetCount bounds the search for a sheet of data.
 	maxSheetCount = 10
 )
 
-// readWorkbook reads the sheet that was open when the workbook was saved or, if it is empty, the first with content.
-func readWorkbook(content []byte, collector *rowCollector) error {
+// readWorkbook reads the first sheet of data, or else the first with any content. It starts from the sheet that was
+// open when the workbook was saved.
+func readWorkbook(content []byte, isDataSheet func([]Row) bool, collector *rowCollector) error {
 	if err := checkExpandedSize(content); err != nil {
 		return err
 	}
@@ -37,11 +38,17 @@ func readWorkbook(content []byte, collector *rowCollector) error {
 	defer workbook.Close()
 
 	sheets := slices.Insert(workbook.GetSheetList(), 0, workbook.GetSheetName(workbook.GetActiveSheetIndex()))
-	for _, sheet := range sheets[:min(len(sheets), maxSheetCount)] {
-		if err := readSheet(workbook, sheet, collector); err != nil || len(collector.rows) > 0 {
+	var firstContent []Row
+	for _, sheet := range slices.Compact(sheets[:min(len(sheets), maxSheetCount)]) {
+		collector.rows = nil
+		if err := readSheet(workbook, sheet, collector); err != nil || isDataSheet(collector.rows) {
 			return err
 		}
+		if firstContent == nil {
+			firstContent = collector.rows
+		}
 	}
+	collector.rows = firstContent
 	return nil
 }
 

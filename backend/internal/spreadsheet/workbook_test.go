@@ -68,6 +68,16 @@ func TestReadRowsSkipsEmptySheet(t *testing.T) {
 	assert.Equal(t, [][]string{{"", "Óptica"}}, readCells(t, encodeWorkbook(t, workbook)))
 }
 
+func TestReadRowsSkipsCoverSheet(t *testing.T) {
+	workbook := excelize.NewFile()
+	_, err := workbook.NewSheet("Stops")
+	require.NoError(t, err)
+	require.NoError(t, workbook.SetCellValue("Sheet1", "A1", "Read me"))
+	require.NoError(t, workbook.SetSheetCol("Stops", "A1", &[]string{"name", "Óptica"}))
+
+	assert.Equal(t, [][]string{{"name"}, {"Óptica"}}, readCells(t, encodeWorkbook(t, workbook)))
+}
+
 func TestReadRowsRefusesWorkbookThatExpandsThousandfold(t *testing.T) {
 	assertRefused(t, api.ErrorCodeRequestTooLarge, encodeArchive(t, "xl/worksheets/sheet1.xml", make([]byte, 8<<20)))
 }
