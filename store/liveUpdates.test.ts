@@ -1,6 +1,7 @@
 import { WORKER_MEMBERSHIP_ID } from '@/dev/api/accountFixtures';
-import { buildHistory, buildMapWorker, buildPoint, buildPositionEvent, buildShift } from '@/dev/api/mapFixtures';
+import { buildHistory, buildMapWorker, buildPoint, buildPositionEvent } from '@/dev/api/mapFixtures';
 import { ProblemError } from '@/dev/api/route';
+import { buildShift } from '@/dev/api/trackingFixtures';
 import { createTestServices } from '@/dev/testing/testServices';
 
 import { createStore } from './createStore';

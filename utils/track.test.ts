@@ -1,4 +1,5 @@
-import { buildHistory, buildPoint, buildPositionEvent, buildShift } from '@/dev/api/mapFixtures';
+import { buildHistory, buildPoint, buildPositionEvent } from '@/dev/api/mapFixtures';
+import { buildShift } from '@/dev/api/trackingFixtures';
 
 import { canAppendPosition, getReplayFrame } from './track';
 

@@ -1,10 +1,9 @@
-import type { Alert, History, LocationPoint, MapWorker, Notification, PositionEvent, Shift } from '@/types/api.gen';
+import type { Alert, History, LocationPoint, MapWorker, Notification, PositionEvent } from '@/types/api.gen';
 import { offsetCoordinate } from '@/utils/geo';
 
 import { buildCompany, COMPANY_ID, WORKER_MEMBERSHIP_ID } from './accountFixtures';
 
 const STALE_AFTER_MS = 5 * 60_000;
-const MAX_SHIFT_DURATION_MS = 14 * 3_600_000;
 
 /** Builds a point relative to the centre of the company's map. */
 export function buildPoint({ northM = 0, eastM = 0, timeMs = Date.now() } = {}): LocationPoint {
@@ -43,21 +42,6 @@ export function buildPositionEvent({
     acceptedCount: 1,
     staleAt: getStaleAt(lastPoint),
     distanceM: 0,
-    ...overrides,
-  };
-}
-
-/** Builds a shift that is active unless it has `endedAt`. */
-export function buildShift({ startedAt = new Date().toISOString(), ...overrides }: Partial<Shift> = {}): Shift {
-  return {
-    id: 'shift-1',
-    membershipId: WORKER_MEMBERSHIP_ID,
-    startedAt,
-    state: overrides.endedAt ? 'ended' : 'active',
-    distanceM: 0,
-    workedSeconds: 0,
-    breaks: [],
-    autoEndAt: new Date(Date.parse(startedAt) + MAX_SHIFT_DURATION_MS).toISOString(),
     ...overrides,
   };
 }
