@@ -25,7 +25,8 @@ CREATE TABLE places (
 );
 
 CREATE INDEX places_by_name ON places (company_id, is_listed, folded_name, id) WHERE archived_at IS NULL;
-CREATE INDEX places_by_address ON places (company_id, folded_address) WHERE archived_at IS NULL;
+-- Without statistics, the planner takes any index that starts with company_id for any query of a company.
+CREATE INDEX places_by_address ON places (folded_address, company_id) WHERE archived_at IS NULL;
 CREATE INDEX places_with_alert_by_bounds ON places (company_id, south, west, north, east)
     WHERE alert_on_arrival AND archived_at IS NULL;
 
@@ -79,8 +80,8 @@ CREATE TABLE stops (
 );
 
 CREATE INDEX stops_by_itinerary ON stops (company_id, membership_id, date);
-CREATE INDEX stops_by_date ON stops (company_id, date);
-CREATE INDEX stops_by_place ON stops (company_id, place_id);
+CREATE INDEX stops_by_date ON stops (company_id, date, membership_id);
+CREATE INDEX stops_by_place ON stops (place_id, company_id);
 CREATE INDEX stops_unreached_by_due_time ON stops (state, due_at) WHERE state IN ('pending', 'late') AND is_visible;
 
 -- A worker has at most one repeating route on each weekday. The rows of one route share their source_date.

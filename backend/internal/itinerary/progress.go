@@ -40,7 +40,7 @@ func queryProgress(
 ) (map[uuid.UUID]*api.ItineraryProgress, error) {
 	rows, _ := db.Query(ctx, `
 		SELECT membership_id, stop_count, done_count, failed_count, late_count, missed_count,
-		       (SELECT name FROM places WHERE company_id = $1 AND id = open_place_ids[1]), open_due_times[1],
+		       (SELECT name FROM places WHERE company_id = $1 AND id = place_ids[next_index]), due_times[next_index],
 		       (SELECT predicted_delay_seconds FROM itineraries i
 		        WHERE i.company_id = $1 AND i.membership_id = totals.membership_id AND i.date = $2 AND pending_count > 0)
 		FROM (
@@ -50,8 +50,8 @@ func queryProgress(
 			       count(*) FILTER (WHERE state = 'failed') AS failed_count,
 			       count(*) FILTER (WHERE state = 'late') AS late_count,
 			       count(*) FILTER (WHERE state = 'missed') AS missed_count,
-			       array_agg(place_id ORDER BY seq) FILTER (WHERE state IN ('pending', 'late', 'arrived')) AS open_place_ids,
-			       array_agg(due_at ORDER BY seq) FILTER (WHERE state IN ('pending', 'late', 'arrived')) AS open_due_times
+			       array_agg(place_id) AS place_ids, array_agg(due_at) AS due_times,
+			       array_position(array_agg(seq), min(seq) FILTER (WHERE state IN ('pending', 'late', 'arrived'))) AS next_index
 			FROM stops
 			WHERE company_id = $1 AND date = $2 AND is_visible `+workerCondition+`
 			GROUP BY membership_id

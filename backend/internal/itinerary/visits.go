@@ -51,6 +51,9 @@ type Visit struct {
 // QueueListVisitableStops queues one query for the stops whose place's bounding box overlaps each scope. Once the batch
 // has run, element i of the result holds the stops of scopes[i] by due time.
 func QueueListVisitableStops(batch *pgx.Batch, scopes []VisitScope) [][]VisitableStop {
+	if len(scopes) == 0 {
+		return nil
+	}
 	// pgx encodes [16]byte directly, and uuid.UUID through its text form.
 	var companyIDs, membershipIDs [][16]byte
 	var fromDates, toDates, sinceTimes []time.Time
@@ -63,6 +66,7 @@ func QueueListVisitableStops(batch *pgx.Batch, scopes []VisitScope) [][]Visitabl
 		norths, easts = append(norths, scope.Bounds.North), append(easts, scope.Bounds.East)
 	}
 	stopsByScope := make([][]VisitableStop, len(scopes))
+	// LIMIT makes each place a lookup by key. With a join, outdated statistics can cause a scan of the company's places.
 	batch.Queue(`
 		SELECT scope.ordinal - 1, stop.*
 		FROM unnest($1::uuid[], $2::uuid[], $3::date[], $4::date[], $5::timestamptz[],
@@ -70,8 +74,7 @@ func QueueListVisitableStops(batch *pgx.Batch, scopes []VisitScope) [][]Visitabl
 		     WITH ORDINALITY AS scope (company_id, membership_id, from_date, to_date, since, south, west, north, east, ordinal),
 		LATERAL (
 			SELECT s.id, s.date, s.due_at, s.arrived_at, s.left_at, s.done_at, s.place_id, p.name, p.lat, p.lon, p.radius_m
-			FROM stops s
-			JOIN places p ON p.company_id = s.company_id AND p.id = s.place_id
+			FROM stops s, LATERAL (SELECT * FROM places WHERE company_id = s.company_id AND id = s.place_id LIMIT 1) p
 			WHERE s.company_id = scope.company_id AND s.membership_id = scope.membership_id
 			  AND s.date BETWEEN scope.from_date AND scope.to_date
 			  AND s.is_visible AND (s.done_at IS NULL OR s.done_at >= scope.since)

@@ -20,6 +20,9 @@ type Area struct {
 // QueueListNearby queues one query for the places with an arrival alert whose bounding box overlaps each area. Once the
 // batch has run, element i of the result holds the places of areas[i].
 func QueueListNearby(batch *pgx.Batch, areas []Area) [][]api.Place {
+	if len(areas) == 0 {
+		return nil
+	}
 	// pgx encodes [16]byte directly, and uuid.UUID through its text form.
 	var companyIDs [][16]byte
 	var souths, wests, norths, easts []float64
@@ -29,6 +32,7 @@ func QueueListNearby(batch *pgx.Batch, areas []Area) [][]api.Place {
 		norths, easts = append(norths, area.Bounds.North), append(easts, area.Bounds.East)
 	}
 	placesByArea := make([][]api.Place, len(areas))
+	// ORDER BY makes the planner use places_with_alert_by_bounds for each area, also before the table is analyzed.
 	batch.Queue(`
 		SELECT p.*, area.ordinal - 1
 		FROM unnest($1::uuid[], $2::float8[], $3::float8[], $4::float8[], $5::float8[])
@@ -38,7 +42,7 @@ func QueueListNearby(batch *pgx.Batch, areas []Area) [][]api.Place {
 			WHERE company_id = area.company_id AND alert_on_arrival AND archived_at IS NULL
 			  AND south BETWEEN area.south - $6 AND area.north AND north >= area.south
 			  AND west <= area.east AND east >= area.west
-			ORDER BY radius_m DESC, id
+			ORDER BY south
 		) p`,
 		companyIDs, souths, wests, norths, easts, maxBoundsHeight,
 	).Query(func(rows pgx.Rows) error {

@@ -35,7 +35,7 @@ func (s *Service) MarkAlertsRead(
 
 // ListNotifications returns the caller's undelivered notifications.
 func (s *Service) ListNotifications(ctx context.Context, caller auth.Caller) ([]api.Notification, error) {
-	return push.ListUndelivered(ctx, s.Pool, caller.CompanyID, caller.MembershipID)
+	return push.ListUndelivered(ctx, s.Pool, s.Clock.Now(), caller.CompanyID, caller.MembershipID)
 }
 
 // AcknowledgeNotifications marks notifications of the caller as delivered.

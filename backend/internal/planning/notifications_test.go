@@ -166,6 +166,17 @@ func TestAcknowledgementByAnotherMemberIsIgnored(t *testing.T) {
 	assert.Len(t, f.worker.ListNotifications(), 1)
 }
 
+func TestArrivalNotificationIsListedFor15Minutes(t *testing.T) {
+	f := newFixture(t)
+	f.createAlerts(api.AlertTypeArrival, 1)
+	f.setLocalTime("09:15")
+	require.Len(t, f.admin.ListNotifications(), 1)
+
+	f.setLocalTime("09:16")
+
+	assert.Empty(t, f.admin.ListNotifications())
+}
+
 func TestNotificationExpiresAfterFourDays(t *testing.T) {
 	f := newFixture(t)
 	f.planStop("10:00")

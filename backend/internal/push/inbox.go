@@ -26,17 +26,18 @@ const (
 )
 
 // ListUndelivered returns a member's undelivered notifications, oldest first, and cancels the emails of the late alerts
-// among them.
+// among them. It omits arrivals older than MaxEventAge, or an admin who opens the app would get a day's worth at once.
 func ListUndelivered(
-	ctx context.Context, db postgres.Querier, companyID, membershipID uuid.UUID,
+	ctx context.Context, db postgres.Querier, now time.Time, companyID, membershipID uuid.UUID,
 ) ([]api.Notification, error) {
 	rows, _ := db.Query(ctx, `
 		SELECT id, type, title, body, membership_id, date, created_at
 		FROM notifications n
 		WHERE company_id = $1 AND recipient_membership_id = $2 AND delivered_at IS NULL AND `+isStillAccurate+`
+		  AND (type <> 'arrival' OR created_at >= $4)
 		ORDER BY created_at, id
 		LIMIT $3`,
-		companyID, membershipID, maxPageSize)
+		companyID, membershipID, maxPageSize, now.Add(-MaxEventAge))
 	notifications, err := pgx.CollectRows(rows, func(row pgx.CollectableRow) (api.Notification, error) {
 		return scanNotification(row)
 	})
