@@ -136,13 +136,12 @@ func (i *Itinerary) setStops(stops []*Stop) {
 func (i *Itinerary) ExcludeDuplicates(candidates []*Stop) []*Stop {
 	unmatched := slices.Clone(i.Stops)
 	candidates = slices.DeleteFunc(slices.Clone(candidates), func(candidate *Stop) bool {
-		return nil != takeFirst(&unmatched, func(stop *Stop) bool {
-			return stop.PlaceID == candidate.PlaceID && stop.DueAt.Equal(candidate.DueAt)
-		})
+		isSame := func(stop *Stop) bool { return stop.PlaceID == candidate.PlaceID && stop.DueAt.Equal(candidate.DueAt) }
+		return takeFirst(&unmatched, isSame) != nil
 	})
 	return slices.DeleteFunc(candidates, func(candidate *Stop) bool {
-		return candidate.DueAt.IsZero() &&
-			nil != takeFirst(&unmatched, func(stop *Stop) bool { return stop.PlaceID == candidate.PlaceID })
+		hasSamePlace := func(stop *Stop) bool { return stop.PlaceID == candidate.PlaceID }
+		return candidate.DueAt.IsZero() && takeFirst(&unmatched, hasSamePlace) != nil
 	})
 }
 

@@ -64,11 +64,6 @@ func GetByIDs(
 	return placesByID, nil
 }
 
-// ListSaved returns every listed place.
-func ListSaved(ctx context.Context, db postgres.Querier, companyID uuid.UUID) ([]api.Place, error) {
-	return queryPlaces(ctx, db, selectUnarchived+` AND is_listed ORDER BY folded_name, id`, companyID)
-}
-
 // ListByFoldedText returns the unarchived places, listed ones first, whose name is in names or whose address is in
 // addresses. The comparison is that of textmatch.NormalizeWords.
 func ListByFoldedText(

@@ -22,7 +22,8 @@ func (f *fixture) newImport(northMeters ...float64) planning.StopImport {
 		Date:    f.admin.GetItinerary(f.worker, today).Date,
 		StartAt: servertest.GetLocalTime("10:00"),
 		Stops: mapSlice(northMeters, func(northM float64) planning.ImportedStop {
-			return planning.ImportedStop{MembershipID: f.worker.MembershipID, Place: f.admin.CreatePlace(fmt.Sprint(northM), northM)}
+			place := f.admin.CreatePlace(fmt.Sprint(northM), northM)
+			return planning.ImportedStop{MembershipID: f.worker.MembershipID, Place: place}
 		}),
 	}
 }
@@ -76,8 +77,9 @@ func TestImportStoresBestOrder(t *testing.T) {
 
 	result := f.appendImportedStops(stopImport)
 
+	placeNames := mapSlice(f.listStops(), func(stop api.Stop) string { return stop.Place.Name })
 	assert.Equal(t, 1000, result.SavedDistanceM)
-	assert.Equal(t, []string{"1000", "2000", "3000"}, mapSlice(f.listStops(), func(stop api.Stop) string { return stop.Place.Name }))
+	assert.Equal(t, []string{"1000", "2000", "3000"}, placeNames)
 }
 
 func TestRepeatedImportChangesNothing(t *testing.T) {

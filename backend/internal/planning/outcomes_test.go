@@ -2,6 +2,8 @@ package planning_test
 
 import (
 	"net/http"
+	"slices"
+	"sync"
 	"testing"
 	"time"
 
@@ -113,6 +115,20 @@ func TestOfflineOutcomeNotifiesWorkerWhoLosesTransferredStop(t *testing.T) {
 	assert.Equal(t, []string{"New route", "Your route was cleared"}, listTitles(target.ListNotifications()))
 }
 
+func TestOutcomeCountsDuringConcurrentTransfer(t *testing.T) {
+	f := newFixture(t)
+	target := f.admin.AddWorker("Bruno")
+
+	for _, stop := range f.planStops(slices.Repeat([]string{"10:00"}, 10)...) {
+		var group sync.WaitGroup
+		group.Go(func() { f.transferStop(stop, target) })
+		group.Go(func() { f.worker.Post(getStopPath(stop, "complete"), nil) })
+		group.Wait()
+	}
+
+	assert.Equal(t, slices.Repeat([]api.StopState{api.StopStateDone}, 10), listStates(f.listStops()))
+}
+
 func TestOfflineFailureDoesNotReplaceDeliveryOfAnotherWorker(t *testing.T) {
 	f := newFixture(t)
 	stop, target := f.planTransferredStop()
@@ -131,7 +147,8 @@ func TestFailStopStoresReasonNoteAndTapTime(t *testing.T) {
 
 	f.worker.Post(getStopPath(stop, "fail"), failure).RequireStatus(http.StatusOK)
 
-	stop.State, stop.FailureReason, stop.Note, stop.DoneAt = api.StopStateFailed, &failure.Reason, "Gate locked", failure.FailedAt
+	stop.State, stop.FailureReason = api.StopStateFailed, &failure.Reason
+	stop.Note, stop.DoneAt = "Gate locked", failure.FailedAt
 	assert.Equal(t, []api.Stop{stop}, f.listStops())
 }
 

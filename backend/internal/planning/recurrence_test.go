@@ -23,7 +23,8 @@ const (
 func (f *fixture) setRecurrence(date string, weekdays ...int) api.Itinerary {
 	f.T.Helper()
 	recurrence := api.Recurrence{Weekdays: append([]int{}, weekdays...)}
-	return servertest.Decode[api.Itinerary](f.admin.Put(servertest.GetItineraryPath(f.worker, date)+"/recurrence", recurrence))
+	path := servertest.GetItineraryPath(f.worker, date) + "/recurrence"
+	return servertest.Decode[api.Itinerary](f.admin.Put(path, recurrence))
 }
 
 func (f *fixture) planStopOn(date, dueTime string) {
