@@ -19,8 +19,7 @@ export interface PlanningDay {
   nowMs: number;
 }
 
-export const DEFAULT_START_TIME = '09:00';
-
+const DEFAULT_START_TIME = '09:00';
 const LAST_DUE_TIME = '23:59';
 const SUGGESTED_INTERVAL_MS = 20 * 60_000;
 const ROUNDING_MS = 5 * 60_000;

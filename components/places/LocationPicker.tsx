@@ -81,7 +81,9 @@ export function LocationPicker({
       />
       <FieldError message={error} />
       {search.error ? <Banner message={getErrorText(search.error)} /> : null}
-      {search.matches?.length === 0 && <Banner tone="neutral" message={t('location.noMatch')} />}
+      {search.matches?.length === 0 && (
+        <Banner tone="neutral" message={t(searchText.includes('://') ? 'location.shortLink' : 'location.noMatch')} />
+      )}
       {search.matches && search.matches.length > 0 && (
         <RowGroup>
           {search.matches.slice(0, MAX_VISIBLE_MATCH_COUNT).map((match, index) => (

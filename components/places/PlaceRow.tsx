@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, IconTile, Row } from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Place } from '@/types/api.gen';
+import { joinCaption } from '@/utils/format';
 
 export function PlaceRow({ place, onPress }: { place: Place; onPress: () => void }): ReactElement {
   const { t } = useTranslation('places');
@@ -12,7 +13,7 @@ export function PlaceRow({ place, onPress }: { place: Place; onPress: () => void
     <Row
       showChevron
       title={place.name}
-      caption={[place.address, formatDistance(place.radiusM)].filter(Boolean).join(' · ')}
+      caption={joinCaption(place.address, formatDistance(place.radiusM))}
       captionLineCount={2}
       leading={<IconTile icon="location" />}
       trailing={place.alertOnArrival && <Badge label={t('alertOn')} tone="accent" />}

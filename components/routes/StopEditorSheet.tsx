@@ -21,6 +21,8 @@ export function StopEditorSheet({ draft, stop, onDueTimePress, onDismiss }: Stop
   const { formatTime } = useFormatters();
   const { stops, setStops, updateStop } = draft;
   const index = stops.indexOf(stop);
+  // The server keeps a stop with an outcome even when a save omits it.
+  const hasOutcome = draft.findSavedStop(stop)?.doneAt !== undefined;
 
   function removeStop(): void {
     onDismiss();
@@ -36,7 +38,9 @@ export function StopEditorSheet({ draft, stop, onDueTimePress, onDismiss }: Stop
       onDismiss={onDismiss}
       footer={
         <ButtonRow>
-          <Button variant="dangerText" icon="trash-outline" label={t('stopEditor.remove')} onPress={removeStop} />
+          {!hasOutcome && (
+            <Button variant="dangerText" icon="trash-outline" label={t('stopEditor.remove')} onPress={removeStop} />
+          )}
           <Button label={t('stopEditor.done')} onPress={onDismiss} />
         </ButtonRow>
       }

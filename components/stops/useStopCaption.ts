@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Stop } from '@/types/api.gen';
+import { joinCaption } from '@/utils/format';
 import { getStopStatus } from '@/utils/stops';
 
 /** Returns the due time of `stop` followed by its latest event or its arrival estimate. */
@@ -19,5 +20,5 @@ export function useStopCaption(stop: Stop): string {
     return undefined;
   }
 
-  return [t('stopCaption.due', { time: formatTime(stop.dueAt) }), describeProgress()].filter(Boolean).join(' · ');
+  return joinCaption(t('stopCaption.due', { time: formatTime(stop.dueAt) }), describeProgress());
 }

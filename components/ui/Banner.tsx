@@ -44,7 +44,7 @@ export function Banner({
           <Text variant={title ? 'caption' : 'label'}>{message}</Text>
         </View>
         {action && (
-          <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
             <Text variant="bodyStrong" color={tone} style={styles.actionLabel}>
               {action.label}
             </Text>

@@ -33,7 +33,7 @@ export function Toast(props: ToastOptions & { onDismiss: () => void }): ReactEle
           { backgroundColor: colors.surface, borderColor: colors.border, boxShadow: shadows.floating },
         ]}
       >
-        <Touchable role="alert" onPress={onDismiss} style={styles.content}>
+        <Touchable role="alert" aria-label={message} onPress={onDismiss} style={styles.content}>
           <Icon name={toneIcons[tone]} size={24} color={tone} />
           <Text variant="label" style={styles.message}>
             {message}

@@ -47,6 +47,7 @@ export const places = {
     pinHint: 'Press and hold to drop the pin',
     moveHint: 'Press and hold to move the pin',
     marker: 'Chosen location',
+    shortLink: 'That link has no coordinates. Paste the full map link, or the coordinates themselves.',
     noMatch: 'No address found. Search for the town, then press and hold on the map.',
   },
   picker: {

@@ -138,7 +138,8 @@ export const routes = {
   repeat: {
     title: 'Repeat weekly',
     caption: 'On the weekdays you choose',
-    subtitle: 'These stops are planned again on the days you choose.',
+    subtitle:
+      "These stops are planned again on the days you choose, replacing the worker's other repeating route on those days.",
     active: 'Repeats {{weekdays}}',
     weekdaysRequired: 'Choose at least one day.',
     submit: 'Repeat route',

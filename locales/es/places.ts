@@ -49,6 +49,7 @@ export const places: typeof english = {
     pinHint: 'Mantén presionado para marcarlo',
     moveHint: 'Mantén presionado para moverlo',
     marker: 'Ubicación elegida',
+    shortLink: 'Ese enlace no tiene coordenadas. Pega el enlace completo del mapa o las coordenadas.',
     noMatch: 'No encontramos esa dirección. Busca la ciudad y luego mantén presionado el mapa.',
   },
   picker: {

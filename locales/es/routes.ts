@@ -140,7 +140,8 @@ export const routes: typeof english = {
   repeat: {
     title: 'Repetir cada semana',
     caption: 'Los días que elijas',
-    subtitle: 'Estas paradas se vuelven a planificar los días que elijas.',
+    subtitle:
+      'Estas paradas se vuelven a planificar los días que elijas y reemplazan la ruta que ya se repetía esos días.',
     active: 'Se repite: {{weekdays}}',
     weekdaysRequired: 'Elige al menos un día.',
     submit: 'Repetir ruta',

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type IconName, IconTile, Row, Text } from '@/components/ui';
+import type { Tone } from '@/constants/theme';
+import { joinCaption } from '@/utils/format';
+import type { CorrectedRow } from '@/utils/importRows';
+
+import { useRowErrorText } from './useRowErrorText';
+
+interface ImportRowItemProps {
+  row: CorrectedRow;
+  workerName?: string;
+  onPress: () => void;
+}
+
+const STATUS_TILES: Record<CorrectedRow['status'], { icon: IconName; tone: Tone }> = {
+  ready: { icon: 'checkmark', tone: 'success' },
+  invalid: { icon: 'warning', tone: 'warning' },
+  skipped: { icon: 'remove', tone: 'neutral' },
+};
+
+export function ImportRowItem({ row, workerName, onPress }: ImportRowItemProps): ReactElement {
+  const { t } = useTranslation('imports');
+  const errorText = useRowErrorText(row.errors);
+  return (
+    <Row
+      showChevron
+      title={row.name || t('preview.unnamed')}
+      caption={joinCaption(t('rowNumber', { rowNumber: row.rowNumber }), workerName, row.address)}
+      captionLineCount={2}
+      leading={<IconTile {...STATUS_TILES[row.status]} />}
+      trailing={row.dueTime !== undefined && <Text variant="bodyStrong">{row.dueTime}</Text>}
+      onPress={onPress}
+    >
+      {row.status === 'invalid' && (
+        <Text variant="label" color="warning">
+          {errorText}
+        </Text>
+      )}
+    </Row>
+  );
+}
