@@ -1,5 +1,3 @@
-import 'maplibre-gl/dist/maplibre-gl.css';
-
 import type { FeatureCollection } from 'geojson';
 import { Map as MapLibreMap, type LngLatBoundsLike } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
@@ -13,6 +11,14 @@ import { createStreetLayers, STREET_SOURCE_ID } from './streetStyle';
 
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import makes tsc infer a type for 2 MB of JSON.
 const streets = require('./montevideo.gen.json') as FeatureCollection;
+
+/** `?map=unavailable` simulates tiles that fail to load. */
+const hasTiles = new URLSearchParams(location.search).get('map') !== 'unavailable';
+
+// The rules of MapLibre's style sheet that this map needs. `expo start --no-dev` does not serve imported CSS.
+const STYLE_SHEET = `
+  .maplibregl-canvas, .maplibregl-marker { position: absolute; top: 0; left: 0; outline: none }
+  .maplibregl-interactive { cursor: grab; touch-action: none; user-select: none }`;
 
 function toLngLatBounds({ south, west, north, east }: Bounds): LngLatBoundsLike {
   return [west, south, east, north];
@@ -46,7 +52,7 @@ export function PreviewMapView({ ref, insets, colors, children, ...props }: MapV
       newMap.addSource(STREET_SOURCE_ID, { type: 'geojson', data: streets, maxzoom: 14, tolerance: 0.1 });
       setMap(newMap);
       getProps().onReady();
-      getProps().onLoad();
+      if (hasTiles) getProps().onLoad();
     });
     newMap.on('moveend', () => getProps().onBoundsChange(getPaddedBounds(newMap)));
     newMap.on('click', () => getProps().onPress?.());
@@ -56,7 +62,7 @@ export function PreviewMapView({ ref, insets, colors, children, ...props }: MapV
   }, []);
 
   useEffect(() => {
-    if (!map) return;
+    if (!map || !hasTiles) return;
     const layers = createStreetLayers(colors);
     const [lowestOverlayId] = map.getLayersOrder();
     layers.forEach((layer) => map.addLayer(layer, lowestOverlayId));
@@ -73,7 +79,8 @@ export function PreviewMapView({ ref, insets, colors, children, ...props }: MapV
 
   return (
     <div style={{ position: 'absolute', inset: 0, isolation: 'isolate' }}>
-      <div ref={containerRef} style={{ position: 'absolute', inset: 0 }} />
+      <style>{STYLE_SHEET}</style>
+      <div ref={containerRef} style={{ position: 'absolute', inset: 0, overflow: 'clip' }} />
       <span
         style={{
           position: 'absolute',
