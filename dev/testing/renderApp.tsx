@@ -1,5 +1,5 @@
 import { createNavigationContainerRef, type InitialState, type NavigationContainerRef } from '@react-navigation/native';
-import { act, cleanup, render, userEvent } from '@testing-library/react-native';
+import { act, cleanup, configure, render, userEvent } from '@testing-library/react-native';
 
 import { createApp } from '@/app/createApp';
 import { buildAccount, SESSION_TOKEN } from '@/dev/api/accountFixtures';
@@ -34,6 +34,9 @@ export interface RenderedApp {
 }
 
 const TAB_NAMES: ScreenName[] = ['Routes', 'Places', 'Map', 'Team', 'Alerts', 'MyHours', 'Today', 'Profile'];
+
+// The default of 1 s is shorter than the app's first retry delay.
+configure({ asyncUtilTimeout: 10_000 });
 
 let runningApp: RenderedApp | undefined;
 

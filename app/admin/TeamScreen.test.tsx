@@ -1,0 +1,171 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildAccount, buildCompany, buildMembership, INVITE_CODE, WORKER_MEMBERSHIP_ID } from '@/dev/api/accountFixtures';
+import { ProblemError } from '@/dev/api/route';
+import { renderApp } from '@/dev/testing/renderApp';
+import { createTestServices } from '@/dev/testing/testServices';
+
+const UPGRADE_TITLE = 'Upgrade to add more workers';
+
+async function renderTeam({ company = {}, invites = [] } = {}) {
+  const account = { ...buildAccount({ role: 'admin' }), company: buildCompany(company) };
+  const members = [...invites, buildMembership({ role: 'admin' }), buildMembership({ role: 'worker' })];
+  const app = await renderApp({ screen: 'Team', data: { account, members } });
+  await screen.findByText('Mateo Silva');
+  return app;
+}
+
+function buildInvite(inviteExpiresAt = '2100-01-01T12:00:00Z') {
+  return buildMembership({ id: 'invite-1', status: 'invited', displayName: 'Lucía Pereira', inviteCode: INVITE_CODE, inviteExpiresAt });
+}
+
+async function pressButton(user, name) {
+  await user.press(await screen.findByRole('button', { name }));
+}
+
+async function createInvite(user, buttonName = 'Invite worker') {
+  await pressButton(user, buttonName);
+  await user.paste(screen.getByLabelText('Name'), 'Lucía Pereira');
+  await pressButton(user, 'Create invite');
+}
+
+describe('list', () => {
+  it.each([
+    ['free', '2 of 3 workers'],
+    ['enterprise', '2 workers'],
+  ])('shows the worker count on the %s plan', async (plan, expected) => {
+    await renderTeam({ company: { plan, workerSeatCount: 2 } });
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  it('marks an expired invite', async () => {
+    await renderTeam({ invites: [buildInvite('2020-01-01T12:00:00Z')] });
+
+    expect(screen.getByText('Expired')).toBeOnTheScreen();
+  });
+
+  it('searches a large team', async () => {
+    const { user } = await renderTeam({ company: { workerSeatCount: 12 } });
+
+    await user.paste(screen.getByRole('searchbox'), 'nobody');
+
+    expect(await screen.findByText('Nobody matches that')).toBeOnTheScreen();
+  });
+
+  it('loads on a retry after an error', async () => {
+    const services = createTestServices();
+    const restoreRoute = services.api.failRoute('get', '/members', new ProblemError(400, 'invalidRequest'));
+    const { user } = await renderApp({ screen: 'Team', services });
+    await screen.findByText("Couldn't load this");
+    restoreRoute();
+
+    await pressButton(user, 'Try again');
+
+    expect(await screen.findByText('Mateo Silva')).toBeOnTheScreen();
+  });
+});
+
+describe('invites', () => {
+  it('shares a new invite with its link', async () => {
+    const { services, user } = await renderTeam();
+    await createInvite(user);
+
+    await pressButton(user, 'Share invite');
+
+    expect(services.sharing.sharedTexts).toEqual([expect.stringContaining(`jornada://join/${INVITE_CODE}`)]);
+  });
+
+  it('copies the code of a pending invite', async () => {
+    const { services, user } = await renderTeam({ invites: [buildInvite()] });
+    await pressButton(user, /Lucía Pereira/);
+
+    await pressButton(user, 'Copy code');
+
+    expect(services.sharing.copiedTexts).toEqual([INVITE_CODE]);
+  });
+
+  it('revokes an invite', async () => {
+    const { user } = await renderTeam({ invites: [buildInvite()] });
+    await pressButton(user, /Lucía Pereira/);
+
+    await pressButton(user, 'Revoke invite');
+    await pressButton(user, 'Revoke');
+
+    await waitFor(() => expect(screen.queryByText('Lucía Pereira')).not.toBeOnTheScreen());
+  });
+
+  it('keeps the name when the server is unreachable', async () => {
+    const { api, user } = await renderTeam();
+    api.isReachable = false;
+
+    await createInvite(user);
+
+    expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Lucía Pereira');
+  });
+
+  it('opens the form for the isInviting parameter', async () => {
+    await renderApp({ screen: 'Team', params: { isInviting: true } });
+
+    expect(await screen.findByRole('button', { name: 'Create invite' })).toBeOnTheScreen();
+  });
+});
+
+describe('worker limit', () => {
+  const fullCompany = { plan: 'free', workerSeatCount: 3 };
+
+  it('blocks a fourth invite on Free with a prompt that leads to Plan', async () => {
+    const { navigation, user } = await renderTeam({ company: fullCompany });
+    await pressButton(user, 'Invite worker');
+    expect(screen.getByText(UPGRADE_TITLE)).toBeOnTheScreen();
+
+    await pressButton(user, 'See plans');
+
+    expect(navigation.getCurrentRoute().name).toBe('Plan');
+  });
+
+  it('shows the prompt when another admin took the last seat', async () => {
+    const { api, user } = await renderTeam({ company: { plan: 'free' } });
+    api.failRoute('post', '/invites', new ProblemError(402, 'workerLimitReached', { limit: 3 }));
+
+    await createInvite(user);
+
+    expect(await screen.findByText(UPGRADE_TITLE)).toBeOnTheScreen();
+  });
+
+  it('does not apply to administrators', async () => {
+    const { api, user } = await renderTeam({ company: fullCompany });
+
+    await createInvite(user, 'Invite administrator');
+
+    await screen.findByRole('button', { name: 'Share invite' });
+    expect(api.getRequests('post', '/invites')[0].body.role).toBe('admin');
+  });
+});
+
+describe('removal', () => {
+  async function openConfirmation() {
+    const app = await renderTeam();
+    await pressButton(app.user, /Mateo Silva/);
+    await pressButton(app.user, 'Remove from team');
+    return app;
+  }
+
+  it('removes a worker after a confirmation', async () => {
+    const { api, user } = await openConfirmation();
+
+    await pressButton(user, 'Remove');
+
+    expect(await screen.findByText('Mateo Silva was removed')).toBeOnTheScreen();
+    expect(api.data.members.map(({ id }) => id)).not.toContain(WORKER_MEMBERSHIP_ID);
+  });
+
+  it('keeps the worker when the admin cancels', async () => {
+    const { api, user } = await openConfirmation();
+
+    await pressButton(user, 'Cancel');
+
+    expect(api.getRequests('delete', '/members/{membershipId}')).toEqual([]);
+  });
+});
