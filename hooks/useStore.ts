@@ -1,7 +1,7 @@
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
-import type { AppDispatch, AppStore } from '@/store/createStore';
-import type { RootState } from '@/store/rootReducer';
+import type { AppStore } from '@/store/createStore';
+import type { AppDispatch, RootState } from '@/store/rootReducer';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();

@@ -1,14 +1,13 @@
-import { configureStore, type Store, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
+import { configureStore, type Store } from '@reduxjs/toolkit';
 
 import type { Services } from '@/services/services';
 
 import { baseApi } from './baseApi';
 import { createOfflineCacheMiddleware } from './offlineCacheMiddleware';
-import { rootReducer, type RootState } from './rootReducer';
+import { type AppDispatch, rootReducer, type RootState } from './rootReducer';
 import { createSessionMiddleware } from './sessionMiddleware';
 import { handleApiError } from './sessionThunks';
 
-export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type AppStore = { dispatch: AppDispatch } & Store<RootState>;
 
 export function createStore(services: Services): AppStore {

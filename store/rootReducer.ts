@@ -1,4 +1,4 @@
-import { combineSlices, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+import { combineSlices, type ThunkAction, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
 
 import type { Services } from '@/services/services';
 
@@ -10,4 +10,5 @@ export const rootReducer = combineSlices(baseApi, sessionSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;

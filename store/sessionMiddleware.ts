@@ -6,8 +6,9 @@ import type { Account } from '@/types/api.gen';
 import { accountApi } from './accountApi';
 import { baseApi } from './baseApi';
 import { billingApi } from './billingApi';
+import { synchronizeSubscription } from './billingThunks';
 import { companyApi } from './companyApi';
-import type { RootState } from './rootReducer';
+import type { AppDispatch, RootState } from './rootReducer';
 import { accountReceived, companyLeft, companyReceived, getOwnerKey } from './sessionSlice';
 
 const isAccountResponse = isAnyOf(
@@ -26,12 +27,13 @@ const isCompanyResponse = isAnyOf(
  * Copies each account and company response into the session, and drops the previous owner's data when the user or the
  * membership changes. It runs within the dispatch, so no screen ever renders the data of another membership.
  */
-export function createSessionMiddleware(services: Services): Middleware<object, RootState> {
+export function createSessionMiddleware(services: Services): Middleware<object, RootState, AppDispatch> {
   return (store) => {
     function copyResponseToSession(action: unknown): void {
       if (isAccountResponse(action)) {
         services.serverClock.synchronize(action.payload.serverTime);
         store.dispatch(accountReceived(action.payload));
+        if (action.payload.membership?.role === 'admin') void store.dispatch(synchronizeSubscription());
       } else if (isCompanyResponse(action)) {
         store.dispatch(companyReceived(action.payload));
       } else if (accountApi.endpoints.leaveCompany.matchFulfilled(action)) {

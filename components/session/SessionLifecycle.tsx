@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { LiveUpdates } from '@/components/live/LiveUpdates';
 import { TrackingLifecycle } from '@/components/tracking/TrackingLifecycle';
 import { useToast } from '@/components/ui';
-import { useAccount } from '@/hooks/useAccount';
+import { useMembership } from '@/hooks/useAccount';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useGetAccountQuery } from '@/store/accountApi';
-import { synchronizeSubscription } from '@/store/billingThunks';
 import { pendingInviteChanged } from '@/store/sessionSlice';
 
 /** Runs what must continue on every screen while a user is signed in. */
@@ -25,20 +24,14 @@ function MemberLifecycle(): ReactElement {
   const { t } = useTranslation('errors');
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const { membership, serverTime } = useAccount();
+  const { role } = useMembership();
   const pendingInviteCode = useAppSelector((state) => state.session.pendingInviteCode);
-  const role = membership?.role;
 
   useEffect(() => {
     if (!pendingInviteCode) return;
     dispatch(pendingInviteChanged(undefined));
     showToast({ message: t('alreadyMember'), tone: 'warning' });
   }, [dispatch, pendingInviteCode, showToast, t]);
-
-  // `serverTime` changes with each reload of the account, so a renewal is also picked up on foreground.
-  useEffect(() => {
-    if (role === 'admin') void dispatch(synchronizeSubscription());
-  }, [dispatch, role, serverTime]);
 
   return (
     <>

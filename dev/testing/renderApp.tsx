@@ -60,6 +60,9 @@ export async function restartApp({ services }: RenderedApp): Promise<RenderedApp
 }
 
 async function launchApp(services: TestServices, initialState?: InitialState): Promise<RenderedApp> {
+  // The whole app runs on real timers, so library timers update state between the steps of a test, outside act().
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+
   const store = createStore(services);
   const App = createApp(services, store);
   const navigation = createNavigationContainerRef<RootStackParams>();
