@@ -89,9 +89,12 @@ describe('Info.plist', () => {
     },
   );
 
-  it.each(['NSMotionUsageDescription', 'NSMicrophoneUsageDescription', 'NSFaceIDUsageDescription'])('has no %s', (key) => {
-    expect(getInfoPlist()).not.toHaveProperty(key);
-  });
+  it.each(['NSMotionUsageDescription', 'NSMicrophoneUsageDescription', 'NSFaceIDUsageDescription'])(
+    'has no %s',
+    (key) => {
+      expect(getInfoPlist()).not.toHaveProperty(key);
+    },
+  );
 
   it('refuses arbitrary HTTP loads', () => {
     expect(getInfoPlist().NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);

@@ -50,7 +50,11 @@ it('writes a burst of updates once', async () => {
 
 it('evicts the oldest queries at the size limit', async () => {
   const data = 'x'.repeat(MAX_CACHED_CHARACTERS * 0.4);
-  const storage = await storeQueries({ old: buildQuery(1, data), newest: buildQuery(3, data), newer: buildQuery(2, data) });
+  const storage = await storeQueries({
+    old: buildQuery(1, data),
+    newest: buildQuery(3, data),
+    newer: buildQuery(2, data),
+  });
 
   expect(Object.keys(await loadQueries(storage))).toEqual(['newest', 'newer']);
 });

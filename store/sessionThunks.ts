@@ -1,3 +1,4 @@
+import { selectLanguage } from '@/locales/i18n';
 import type { ApiError, ApiErrorCode } from '@/services/api/apiError';
 import type { AuthProvider, SignInCodeVerification } from '@/types/api.gen';
 
@@ -59,12 +60,12 @@ export function signInWithCode(verification: SignInCodeVerification): AppThunk<P
 
 /** Resolves without a session if the user cancels. */
 export function signInWithProvider(provider: AuthProvider): AppThunk<Promise<void>> {
-  return async (dispatch, _, { providerSignIn }) => {
+  return async (dispatch, _, { i18n, providerSignIn }) => {
     const { createNonce, verifyProviderToken } = authApi.endpoints;
     const { nonce } = await dispatch(createNonce.initiate(undefined, UNTRACKED)).unwrap();
     const idToken = await providerSignIn.requestIdToken(provider, nonce);
     if (idToken === null) return;
-    const verification = { providerId: provider.id, idToken, nonce };
+    const verification = { providerId: provider.id, idToken, nonce, language: selectLanguage([i18n.language]) };
     const { token } = await dispatch(verifyProviderToken.initiate(verification, UNTRACKED)).unwrap();
     await dispatch(startSession(token));
   };

@@ -7,9 +7,11 @@ it.each([buildInviteLink('K7M2QX'), 'jornada://join/k7m2qx', 'jornada://join/K7M
   },
 );
 
-it.each(['jornada://oauth?code=K7M2QX', 'jornada://join/', 'jornada://join/K7M2QX9', 'https://example.com/join/K7M2QX'])(
-  'ignores %s',
-  (url) => {
-    expect(parseInviteLink(url)).toBeUndefined();
-  },
-);
+it.each([
+  'jornada://oauth?code=K7M2QX',
+  'jornada://join/',
+  'jornada://join/K7M2QX9',
+  'https://example.com/join/K7M2QX',
+])('ignores %s', (url) => {
+  expect(parseInviteLink(url)).toBeUndefined();
+});

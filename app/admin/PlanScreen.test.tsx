@@ -154,7 +154,8 @@ describe('renewal of a Pro subscription', () => {
 });
 
 describe('without store billing', () => {
-  const renderProductionPlan = () => renderPlan({ services: createTestServices({ billing: createUnavailableBilling() }) });
+  const renderProductionPlan = () =>
+    renderPlan({ services: createTestServices({ billing: createUnavailableBilling() }) });
 
   it('says so and offers no purchase', async () => {
     await renderProductionPlan();

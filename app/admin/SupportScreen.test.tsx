@@ -27,7 +27,10 @@ it('sends the subject and message', async () => {
   await sendMessage(user, 'Invoice', 'Please add our tax number.');
 
   expect(await screen.findByText(/Message sent/)).toBeOnTheScreen();
-  expect(api.getRequests('post', '/support-tickets')[0].body).toEqual({ subject: 'Invoice', body: 'Please add our tax number.' });
+  expect(api.getRequests('post', '/support-tickets')[0].body).toEqual({
+    subject: 'Invoice',
+    body: 'Please add our tax number.',
+  });
 });
 
 it('requires a message', async () => {

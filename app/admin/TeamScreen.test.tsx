@@ -1,6 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildAccount, buildCompany, buildMembership, INVITE_CODE, WORKER_MEMBERSHIP_ID } from '@/dev/api/accountFixtures';
+import {
+  buildAccount,
+  buildCompany,
+  buildMembership,
+  INVITE_CODE,
+  WORKER_MEMBERSHIP_ID,
+} from '@/dev/api/accountFixtures';
 import { ProblemError } from '@/dev/api/route';
 import { renderApp } from '@/dev/testing/renderApp';
 import { createTestServices } from '@/dev/testing/testServices';
@@ -16,7 +22,13 @@ async function renderTeam({ company = {}, invites = [] } = {}) {
 }
 
 function buildInvite(inviteExpiresAt = '2100-01-01T12:00:00Z') {
-  return buildMembership({ id: 'invite-1', status: 'invited', displayName: 'Lucía Pereira', inviteCode: INVITE_CODE, inviteExpiresAt });
+  return buildMembership({
+    id: 'invite-1',
+    status: 'invited',
+    displayName: 'Lucía Pereira',
+    inviteCode: INVITE_CODE,
+    inviteExpiresAt,
+  });
 }
 
 async function pressButton(user, name) {

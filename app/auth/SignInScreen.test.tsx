@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { ProblemError } from '@/dev/api/route';
 import { renderApp } from '@/dev/testing/renderApp';
 
-const google = { id: 'google', name: 'Google', issuer: 'https://issuer.test', clientId: 'client', redirectUri: 'jornada://oauth' };
+const google = {
+  id: 'google',
+  name: 'Google',
+  issuer: 'https://issuer.test',
+  clientId: 'client',
+  redirectUri: 'jornada://oauth',
+};
 
 function renderSignIn(authProviders = []) {
   return renderApp({ role: 'signedOut', screen: 'SignIn', data: { authProviders } });

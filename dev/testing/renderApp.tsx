@@ -38,6 +38,7 @@ const TAB_NAMES: ScreenName[] = ['Routes', 'Places', 'Map', 'Team', 'Alerts', 'M
 // The default of 1 s is shorter than the app's first retry delay.
 configure({ asyncUtilTimeout: 10_000 });
 
+const launchedServices: TestServices[] = [];
 let runningApp: RenderedApp | undefined;
 
 /** Starts the whole app, signed in, against the in-memory API. */
@@ -66,6 +67,7 @@ async function launchApp(services: TestServices, initialState?: InitialState): P
   const store = createStore(services);
   const App = createApp(services, store);
   const navigation = createNavigationContainerRef<RootStackParams>();
+  launchedServices.push(services);
   runningApp = { api: services.api, navigation, services, store, user: userEvent.setup() };
   await render(<App initialNavigationState={initialState} navigationRef={navigation} />);
   // Lets the stored session load, so the first screen is mounted on return.
@@ -96,7 +98,7 @@ function buildNavigationState({ role, screen, params }: RenderOptions<ScreenName
 }
 
 afterEach(async () => {
-  const tracker = runningApp?.services.tracker;
   await stopApp();
-  await tracker?.detachMember();
+  // Not part of stopApp, because detaching changes the stored workday that restartApp must find.
+  for (const { tracker } of launchedServices.splice(0)) await tracker.detachMember();
 });

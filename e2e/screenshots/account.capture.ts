@@ -3,7 +3,11 @@ import { captureScreen, test } from '../support';
 test('admin settings', async ({ accounts, openPhone, t }) => {
   const admin = await accounts.createCompany('pro');
   const page = await openPhone({ session: admin });
-  const pressButton = (key) => page.getByRole('button', { name: t(key) }).last().click();
+  const pressButton = (key) =>
+    page
+      .getByRole('button', { name: t(key) })
+      .last()
+      .click();
 
   await page.getByRole('tab', { name: t('common:tabs.team') }).click();
   await page.getByText(admin.email).click();

@@ -20,7 +20,9 @@ function createClient(respond) {
 }
 
 function getRequestError(respond, request = {}) {
-  return createClient(respond).client.sendRequest({ url: '/me', ...request }).catch((error) => error);
+  return createClient(respond)
+    .client.sendRequest({ url: '/me', ...request })
+    .catch((error) => error);
 }
 
 it('returns the parsed body', async () => {

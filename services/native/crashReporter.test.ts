@@ -4,7 +4,10 @@ import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics'
 import { createNativeCrashReporter } from './crashReporter';
 
 jest.mock('@react-native-firebase/app', () => ({ getApps: jest.fn() }));
-jest.mock('@react-native-firebase/crashlytics', () => ({ getCrashlytics: jest.fn(() => 'crashlytics'), recordError: jest.fn() }));
+jest.mock('@react-native-firebase/crashlytics', () => ({
+  getCrashlytics: jest.fn(() => 'crashlytics'),
+  recordError: jest.fn(),
+}));
 
 let globalHandler;
 
@@ -12,7 +15,10 @@ beforeEach(() => {
   jest.clearAllMocks();
   getApps.mockReturnValue([{ name: '[DEFAULT]' }]);
   globalHandler = jest.fn();
-  global.ErrorUtils = { getGlobalHandler: () => globalHandler, setGlobalHandler: (handler) => (globalHandler = handler) };
+  global.ErrorUtils = {
+    getGlobalHandler: () => globalHandler,
+    setGlobalHandler: (handler) => (globalHandler = handler),
+  };
 });
 
 it('sends a non-fatal error without personal data', () => {

@@ -20,7 +20,13 @@ jest.mock('expo-auth-session', () => ({
   exchangeCodeAsync: jest.fn(async () => ({ idToken: 'id-token' })),
 }));
 
-const provider = { id: 'test', name: 'Test', issuer: 'https://issuer.test', clientId: 'client', redirectUri: 'jornada://oauth' };
+const provider = {
+  id: 'test',
+  name: 'Test',
+  issuer: 'https://issuer.test',
+  clientId: 'client',
+  redirectUri: 'jornada://oauth',
+};
 
 function redirectWith(parameters) {
   openAuthSessionAsync.mockImplementation(async (url) => {
