@@ -99,19 +99,20 @@ func (g *guard) serveRequest(w http.ResponseWriter, r *http.Request, next http.H
 		return err
 	}
 
+	ctx, cancel := context.WithTimeout(r.Context(), handlerTimeout)
+	defer cancel()
+	r = r.WithContext(ctx)
 	if operation.isHotPath {
-		// The batcher has its own timeout, and the response is too small to compress.
+		// The handler validates the body, and the response is too small to compress.
 		next.ServeHTTP(w, r)
 		return nil
 	}
 	if err := validateRequest(r, body, operation); err != nil {
 		return err
 	}
-	ctx, cancel := context.WithTimeout(r.Context(), handlerTimeout)
-	defer cancel()
 	w.Header().Set("Cache-Control", "no-store")
 	w.Header().Set("X-Content-Type-Options", "nosniff")
-	compressResponse(next).ServeHTTP(w, r.WithContext(ctx))
+	compressResponse(next).ServeHTTP(w, r)
 	return nil
 }
 

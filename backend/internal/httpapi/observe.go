@@ -77,7 +77,8 @@ func getLogLevel(status int) slog.Level {
 		return slog.LevelWarn
 	case status >= http.StatusInternalServerError:
 		return slog.LevelError
-	case status >= http.StatusBadRequest:
+	// A flood of requests must not become a flood of log records.
+	case status >= http.StatusBadRequest && status != http.StatusTooManyRequests:
 		return slog.LevelInfo
 	default:
 		return slog.LevelDebug

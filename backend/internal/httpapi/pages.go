@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"context"
 	"net/http"
 
 	"github.com/go-chi/chi/v5"
@@ -43,6 +44,10 @@ func (h pageHandlers) showPage(template site.Template) http.HandlerFunc {
 
 // submitDeletionForm serves every step on one path, so reloading or bookmarking a step leads to the first one.
 func (h pageHandlers) submitDeletionForm(w http.ResponseWriter, r *http.Request) {
+	ctx, cancel := context.WithTimeout(r.Context(), handlerTimeout)
+	defer cancel()
+	r = r.WithContext(ctx)
+
 	switch r.PostFormValue("action") {
 	case "deleteAccount":
 		h.deleteAccount(w, r, false)

@@ -184,6 +184,16 @@ func TestProviderSignInLinksVerifiedEmailToExistingAccount(t *testing.T) {
 	assert.Equal(t, expected.ID, actual.ID)
 }
 
+func TestProviderSignInGivesNewUserRequestedLanguage(t *testing.T) {
+	t.Parallel()
+	f := newProviderFixture(t)
+	verification := f.buildVerification(nil)
+
+	verification.Language = new(api.LanguageEs)
+
+	assert.Equal(t, api.LanguageEs, f.signInUser(verification).Language)
+}
+
 func TestProviderIdentityKeepsItsAccountAfterEmailChange(t *testing.T) {
 	t.Parallel()
 	f := newProviderFixture(t)

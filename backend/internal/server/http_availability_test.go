@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"net"
 	"net/http"
+	"slices"
 	"strings"
 	"testing"
 	"time"
@@ -13,16 +14,18 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"jornada/api"
+	"jornada/internal/config"
 	"jornada/internal/server"
 	"jornada/internal/server/servertest"
+	"jornada/internal/tracking/trackingtest"
 )
 
 // setDatabaseAvailability ends the connections to the test's own database, and allows or refuses new ones.
 func setDatabaseAvailability(t *testing.T, s *servertest.Server, isAvailable bool) {
-	config := s.Pool.Config().ConnConfig
-	name := config.Database
-	config.Database = "postgres"
-	conn, err := pgx.ConnectConfig(t.Context(), config)
+	connConfig := s.Pool.Config().ConnConfig
+	name := connConfig.Database
+	connConfig.Database = "postgres"
+	conn, err := pgx.ConnectConfig(t.Context(), connConfig)
 	require.NoError(t, err)
 	defer conn.Close(t.Context())
 
@@ -109,6 +112,30 @@ func TestRequestRateLimitCoversEverySessionOfOneAccount(t *testing.T) {
 
 	s.SignIn(signInEmail).Get("/me").RequireError(api.ErrorCodeRateLimited)
 	s.SignIn("other@example.com").Get("/me").RequireStatus(http.StatusOK)
+}
+
+func TestFourteenHourBacklogMeetsNoDefaultLimit(t *testing.T) {
+	t.Parallel()
+	defaults, err := config.Load([]string{
+		"DATABASE_URL=postgres:///jornada", "SESSION_SECRET=" + strings.Repeat("s", 32),
+		"OPERATOR_EMAIL=operator@example.com", "SMTP_HOST=smtp.example.com", "SMTP_FROM=jornada@example.com",
+	})
+	require.NoError(t, err)
+	s := servertest.New(t, func(dependencies *server.Dependencies) { dependencies.Settings = defaults.Settings })
+	worker := s.CreateCompany(api.PlanFree).AddWorker("Ana")
+	shift := servertest.Decode[api.Shift](worker.Post("/shifts", nil))
+	s.AdvanceTime(14 * time.Hour)
+	// At 90 km/h a phone records a point every 2 s.
+	points := make([]api.PointInput, 14*time.Hour/(2*time.Second))
+	for index := range points {
+		points[index] = trackingtest.NewPointAt(shift.StartedAt.Add(time.Duration(index)*2*time.Second), float64(index)*50)
+	}
+
+	for batch := range slices.Chunk(points, 200) {
+		worker.Post("/points/batch", api.PointBatch{ShiftID: shift.ID, Points: batch}).RequireStatus(http.StatusOK)
+	}
+
+	assert.Equal(t, len(points), s.CountRows("location_points"))
 }
 
 func TestShutdownFinishesRequestInFlight(t *testing.T) {
