@@ -3,7 +3,6 @@ package main
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"os"
 	"os/signal"
@@ -34,7 +33,7 @@ func main() {
 
 func runCommand(ctx context.Context, arguments []string) error {
 	if len(arguments) == 0 {
-		return errors.New("a command is required\n\n" + usage)
+		return fmt.Errorf("a command is required\n\n%s", usage)
 	}
 	switch command := arguments[0]; command {
 	case "serve":

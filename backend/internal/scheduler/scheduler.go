@@ -31,7 +31,7 @@ const (
 
 // Job is one row of the cron table.
 type Job struct {
-	// Name labels the job in logs and metrics.
+	// Name is a snake_case label for logs and metrics.
 	Name     string
 	Schedule string
 	// Run processes everything that is due at now. It must be safe on two replicas at once.

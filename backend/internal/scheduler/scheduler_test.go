@@ -49,9 +49,9 @@ func TestRunSkipsJobThatIsStillRunning(t *testing.T) {
 }
 
 func TestRunNamesInvalidSchedule(t *testing.T) {
-	err := newScheduler(scheduler.Job{Name: "markLateStops", Schedule: "often"}).Run(t.Context())
+	err := newScheduler(scheduler.Job{Name: "mark_late_stops", Schedule: "often"}).Run(t.Context())
 
-	assert.ErrorContains(t, err, `job markLateStops has the invalid schedule "often"`)
+	assert.ErrorContains(t, err, `job mark_late_stops has the invalid schedule "often"`)
 }
 
 func TestRunAllJobsContinuesAfterFailure(t *testing.T) {

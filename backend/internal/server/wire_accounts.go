@@ -33,8 +33,8 @@ func (w *wiring) wireAccounts() {
 	}
 
 	w.jobs = append(w.jobs,
-		scheduler.Job{Name: "mailSupportTickets", Schedule: scheduler.EveryMinute, Run: supportService.MailDueTickets},
-		scheduler.Job{Name: "deleteExpiredCredentials", Schedule: scheduler.Hourly, Run: w.deleteExpiredCredentials},
+		scheduler.Job{Name: "mail_support_tickets", Schedule: scheduler.EveryMinute, Run: supportService.MailDueTickets},
+		scheduler.Job{Name: "delete_expired_credentials", Schedule: scheduler.Hourly, Run: w.deleteExpiredCredentials},
 	)
 }
 
