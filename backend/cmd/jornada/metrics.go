@@ -24,7 +24,7 @@ func newMetricsRegistry(pool *pgxpool.Pool) *prometheus.Registry {
 			prometheus.GaugeOpts{Name: "jornada_database_connections_in_use", Help: "Connections acquired from the pool."},
 			func() float64 { return float64(pool.Stat().AcquiredConns()) }),
 		prometheus.NewCounterFunc(
-			prometheus.CounterOpts{Name: "jornada_database_wait_seconds_total", Help: "Time spent waiting for a connection."},
+			prometheus.CounterOpts{Name: "jornada_database_wait_seconds_total", Help: "Time waited for the pool."},
 			func() float64 { return pool.Stat().EmptyAcquireWaitTime().Seconds() }),
 	)
 	return registry

@@ -56,7 +56,9 @@ func (s *Service) DeleteAccountWithCode(ctx context.Context, attempt auth.CodeAt
 	return nil
 }
 
-func deleteUser(ctx context.Context, tx pgx.Tx, userID uuid.UUID, shouldDeleteCompany bool, now time.Time) ([]realtime.Event, error) {
+func deleteUser(
+	ctx context.Context, tx pgx.Tx, userID uuid.UUID, shouldDeleteCompany bool, now time.Time,
+) ([]realtime.Event, error) {
 	deletedUser, err := user.Lock(ctx, tx, userID)
 	if err != nil {
 		return nil, err
@@ -103,7 +105,9 @@ func deleteCompany(ctx context.Context, tx pgx.Tx, companyID uuid.UUID, now time
 	return []realtime.Event{realtime.NewCompanyDeleted(companyID)}, company.Delete(ctx, tx, companyID)
 }
 
-func erasePersonalData(ctx context.Context, tx pgx.Tx, member api.Membership, anonymousName string, now time.Time) error {
+func erasePersonalData(
+	ctx context.Context, tx pgx.Tx, member api.Membership, anonymousName string, now time.Time,
+) error {
 	if err := membership.SetDisplayName(ctx, tx, member.CompanyID, member.ID, anonymousName); err != nil {
 		return err
 	}

@@ -27,7 +27,9 @@ func DeleteCode(ctx context.Context, tx pgx.Tx, email string) error {
 	return nil
 }
 
-func saveCode(ctx context.Context, tx pgx.Tx, email string, hash []byte, language api.Language, expiresAt time.Time) error {
+func saveCode(
+	ctx context.Context, tx pgx.Tx, email string, hash []byte, language api.Language, expiresAt time.Time,
+) error {
 	_, err := tx.Exec(ctx, `
 		INSERT INTO sign_in_codes (email, code_hash, language, expires_at) VALUES ($1, $2, $3, $4)
 		ON CONFLICT (email) DO UPDATE

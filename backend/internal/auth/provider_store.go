@@ -13,7 +13,8 @@ import (
 )
 
 func insertNonce(ctx context.Context, db postgres.Querier, nonce string, expiresAt time.Time) error {
-	if _, err := db.Exec(ctx, `INSERT INTO provider_nonces (nonce, expires_at) VALUES ($1, $2)`, nonce, expiresAt); err != nil {
+	_, err := db.Exec(ctx, `INSERT INTO provider_nonces (nonce, expires_at) VALUES ($1, $2)`, nonce, expiresAt)
+	if err != nil {
 		return fmt.Errorf("insert nonce: %w", err)
 	}
 	return nil

@@ -107,7 +107,9 @@ func (p *Providers) SignIn(ctx context.Context, input api.ProviderTokenVerificat
 
 // resolveUser returns the user of a known identity. A new identity is linked to the user with its email, but only if the
 // provider verified that email: otherwise anyone could claim another person's account.
-func resolveUser(ctx context.Context, tx pgx.Tx, verified identity, language api.Language, now time.Time) (uuid.UUID, error) {
+func resolveUser(
+	ctx context.Context, tx pgx.Tx, verified identity, language api.Language, now time.Time,
+) (uuid.UUID, error) {
 	userID, err := findUserIDByIdentity(ctx, tx, verified)
 	if err != nil || userID != uuid.Nil {
 		return userID, err

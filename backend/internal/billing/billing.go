@@ -32,7 +32,9 @@ func NewService(pool *pgxpool.Pool, clock clock.Clock, verifier Verifier, publis
 }
 
 // RecordPurchase verifies a receipt, binds it to the company and applies its plan. Repeating it renews.
-func (s *Service) RecordPurchase(ctx context.Context, companyID uuid.UUID, input api.PurchaseInput) (api.Company, error) {
+func (s *Service) RecordPurchase(
+	ctx context.Context, companyID uuid.UUID, input api.PurchaseInput,
+) (api.Company, error) {
 	if err := entitlement.RequirePaidPlan(input.Plan); err != nil {
 		return api.Company{}, err
 	}
@@ -69,7 +71,9 @@ func (s *Service) RecordPurchase(ctx context.Context, companyID uuid.UUID, input
 }
 
 // SetPlan applies a plan without a receipt. A nil expiresAt means no expiry.
-func (s *Service) SetPlan(ctx context.Context, companyID uuid.UUID, plan api.Plan, expiresAt *time.Time) (api.Company, error) {
+func (s *Service) SetPlan(
+	ctx context.Context, companyID uuid.UUID, plan api.Plan, expiresAt *time.Time,
+) (api.Company, error) {
 	now := s.clock.Now()
 	err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
 		tenant, err := company.Lock(ctx, tx, companyID)
@@ -97,7 +101,9 @@ func isSuperseded(purchase Purchase, current entitlement.Subscription, now time.
 }
 
 // claimReceipt binds a subscription to a company, and reports whether this is its first use.
-func claimReceipt(ctx context.Context, tx pgx.Tx, companyID uuid.UUID, subscriptionID string, now time.Time) (bool, error) {
+func claimReceipt(
+	ctx context.Context, tx pgx.Tx, companyID uuid.UUID, subscriptionID string, now time.Time,
+) (bool, error) {
 	result, err := tx.Exec(ctx,
 		`INSERT INTO receipts (subscription_id, company_id, created_at) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING`,
 		subscriptionID, companyID, now)
@@ -114,7 +120,8 @@ func claimReceipt(ctx context.Context, tx pgx.Tx, companyID uuid.UUID, subscript
 		return false, fmt.Errorf("read receipt: %w", err)
 	}
 	if ownerID != companyID {
-		return false, apperror.New(api.ErrorCodeReceiptAlreadyUsed, "receipt belongs to another company").WithField("receipt")
+		return false, apperror.New(api.ErrorCodeReceiptAlreadyUsed, "receipt belongs to another company").
+			WithField("receipt")
 	}
 	return false, nil
 }

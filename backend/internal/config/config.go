@@ -46,7 +46,8 @@ func Load(variables []string) (Config, error) {
 	if err != nil {
 		return Config{}, err
 	}
-	return config, errors.Join(validateSettings(config.Settings), validateS3(config.S3), validateProviders(config.Providers))
+	err = errors.Join(validateSettings(config.Settings), validateS3(config.S3), validateProviders(config.Providers))
+	return config, err
 }
 
 // LoadDatabase is Load for DATABASE_URL alone.
@@ -59,7 +60,8 @@ func validateSettings(settings Settings) error {
 		return fmt.Errorf("SESSION_SECRET must have at least %d characters, got %d",
 			minSessionSecretLength, len(settings.SessionSecret))
 	}
-	if address, err := netmail.ParseAddress(settings.OperatorEmail); err != nil || address.Address != settings.OperatorEmail {
+	address, err := netmail.ParseAddress(settings.OperatorEmail)
+	if err != nil || address.Address != settings.OperatorEmail {
 		return fmt.Errorf("OPERATOR_EMAIL must be an address such as name@example.com, got %q", settings.OperatorEmail)
 	}
 	if settings.MaxAccountRequestsPerMinute < 1 {

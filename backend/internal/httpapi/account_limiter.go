@@ -35,7 +35,9 @@ func newAccountLimiter(maxRequestsPerMinute int) *accountLimiter {
 }
 
 // admitRequest waits until account may run another request. The caller calls release when the request ends.
-func (l *accountLimiter) admitRequest(w http.ResponseWriter, r *http.Request, account string) (release func(), err error) {
+func (l *accountLimiter) admitRequest(
+	w http.ResponseWriter, r *http.Request, account string,
+) (release func(), err error) {
 	if l.rateLimiter.OnLimit(w, r, account) {
 		return nil, apperror.New(api.ErrorCodeRateLimited, "an account is limited to %d requests a minute",
 			l.maxRequestsPerMinute).WithLimit(l.maxRequestsPerMinute)

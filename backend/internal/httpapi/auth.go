@@ -40,7 +40,9 @@ func (h *AuthHandlers) ListAuthProviders(
 	return api.ListAuthProviders200JSONResponse{Providers: h.Providers.ListProviders(request.Params.Platform)}, nil
 }
 
-func (h *AuthHandlers) CreateNonce(ctx context.Context, _ api.CreateNonceRequestObject) (api.CreateNonceResponseObject, error) {
+func (h *AuthHandlers) CreateNonce(
+	ctx context.Context, _ api.CreateNonceRequestObject,
+) (api.CreateNonceResponseObject, error) {
 	nonce, err := h.Providers.CreateNonce(ctx, getClientIP(ctx))
 	return api.CreateNonce200JSONResponse{Nonce: nonce}, err
 }

@@ -1,35 +1,28 @@
 package httpapi
 
 import (
+	"bytes"
 	"compress/gzip"
 	"context"
-	"errors"
+	"io"
 	"net/http"
 	"strings"
 	"time"
 
 	"github.com/go-chi/chi/v5/middleware"
-	"golang.org/x/sync/semaphore"
 
 	"jornada/api"
 	"jornada/internal/apperror"
 	"jornada/internal/auth"
 )
 
-const (
-	// handlerTimeout starts once the request body has arrived.
-	handlerTimeout = 30 * time.Second
-	// Each operation has its own budget for requests in flight, so an overload of one leaves room for the others.
-	operationBudgetBytes = 64 * mebibyte
-	requestOverheadBytes = 8 << 10
-)
-
-var errBudgetExhausted = errors.New("too many requests in flight")
+// handlerTimeout starts once the request body has arrived.
+const handlerTimeout = 30 * time.Second
 
 // guard applies an operation's rules before its handler runs.
 type guard struct {
 	operations     map[string]operation
-	budgets        map[string]*semaphore.Weighted
+	budgets        map[string]memoryBudget
 	sessions       *auth.Sessions
 	accountLimiter *accountLimiter
 }
@@ -39,9 +32,9 @@ func newGuard(sessions *auth.Sessions, maxAccountRequestsPerMinute int) (*guard,
 	if err != nil {
 		return nil, err
 	}
-	budgets := make(map[string]*semaphore.Weighted, len(operations))
+	budgets := make(map[string]memoryBudget, len(operations))
 	for route := range operations {
-		budgets[route] = semaphore.NewWeighted(operationBudgetBytes)
+		budgets[route] = newMemoryBudget()
 	}
 	return &guard{
 		operations:     operations,
@@ -86,22 +79,16 @@ func (g *guard) serveRequest(w http.ResponseWriter, r *http.Request, next http.H
 		}
 	}
 
-	if r.ContentLength > operation.maxBodyBytes {
-		return newTooLargeError(operation.maxBodyBytes)
-	}
-	costBytes := estimateRequestBytes(r, operation)
-	if !g.budgets[route].TryAcquire(costBytes) {
-		return apperror.NewUnavailable("the service", errBudgetExhausted)
-	}
-	defer g.budgets[route].Release(costBytes)
-	body, err := bufferBody(w, r, operation.maxBodyBytes)
+	body, releaseMemory, err := g.budgets[route].readBody(w, r, operation.maxBodyBytes)
 	if err != nil {
 		return err
 	}
+	defer releaseMemory()
 
 	ctx, cancel := context.WithTimeout(r.Context(), handlerTimeout)
 	defer cancel()
 	r = r.WithContext(ctx)
+	r.Body = io.NopCloser(bytes.NewReader(body))
 	if operation.isHotPath {
 		// The handler validates the body, and the response is too small to compress.
 		next.ServeHTTP(w, r)
@@ -138,11 +125,4 @@ func authorizeCaller(caller auth.Caller, operation operation) error {
 		return caller.RequireFeature(operation.feature)
 	}
 	return nil
-}
-
-func estimateRequestBytes(r *http.Request, operation operation) int64 {
-	if isLengthUnknown := r.ContentLength < 0; isLengthUnknown {
-		return requestOverheadBytes + operation.maxBodyBytes
-	}
-	return requestOverheadBytes + r.ContentLength
 }

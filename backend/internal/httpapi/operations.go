@@ -67,7 +67,9 @@ var loadOperations = sync.OnceValues(func() (map[string]operation, error) {
 	operations := map[string]operation{}
 	for path, pathItem := range specification.Paths.Map() {
 		for method, definition := range pathItem.Operations() {
-			route := &routers.Route{Spec: specification, Path: path, PathItem: pathItem, Method: method, Operation: definition}
+			route := &routers.Route{
+				Spec: specification, Path: path, PathItem: pathItem, Method: method, Operation: definition,
+			}
 			if operations[method+" "+path], err = parseOperation(route); err != nil {
 				return nil, fmt.Errorf("operation %s: %w", definition.OperationID, err)
 			}

@@ -56,7 +56,8 @@ func NewRouter(handlers *Handlers, options Options) (chi.Router, error) {
 		writeError(w, r, apperror.New(api.ErrorCodeNotFound, "path %.200q not found", r.URL.Path))
 	})
 	router.MethodNotAllowed(func(w http.ResponseWriter, r *http.Request) {
-		writeError(w, r, apperror.New(api.ErrorCodeMethodNotAllowed, "path %.200q has no method %.20s", r.URL.Path, r.Method))
+		writeError(w, r, apperror.New(api.ErrorCodeMethodNotAllowed,
+			"path %.200q has no method %.20s", r.URL.Path, r.Method))
 	})
 
 	pages := pageHandlers{settings: options.Settings, codes: handlers.Codes, accounts: handlers.AccountHandlers.Accounts}

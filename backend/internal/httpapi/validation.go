@@ -6,7 +6,6 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
-	"io"
 	"net/http"
 	"strings"
 	"unicode/utf8"
@@ -27,17 +26,6 @@ var validatorOptions = openapi3filter.Options{SkipSettingDefaults: true, KeepVal
 var codesByListField = map[string]api.ErrorCode{
 	"stops": api.ErrorCodeStopLimitExceeded,
 	"rows":  api.ErrorCodeImportRowLimitExceeded,
-}
-
-// bufferBody reads the whole body and makes it readable again. An interrupted upload is therefore a retryable error
-// here, and never a permanent decoding error that would make a phone discard its points.
-func bufferBody(w http.ResponseWriter, r *http.Request, maxBytes int64) ([]byte, error) {
-	body, err := io.ReadAll(http.MaxBytesReader(w, r.Body, maxBytes))
-	if err != nil {
-		return nil, apperror.NewUnavailable("the request body", err)
-	}
-	r.Body = io.NopCloser(bytes.NewReader(body))
-	return body, nil
 }
 
 // validateRequest checks the parameters and a JSON body against the OpenAPI file. A binary body is left to its handler.
@@ -98,7 +86,8 @@ func describeRequestError(requestError *openapi3filter.RequestError) error {
 	if schemaError.SchemaField == "maxItems" {
 		code = cmp.Or(codesByListField[field], code)
 	}
-	return apperror.New(code, "%s: %s, got %s", cmp.Or(field, "body"), schemaError.Reason, describeValue(schemaError.Value)).
+	value := describeValue(schemaError.Value)
+	return apperror.New(code, "%s: %s, got %s", cmp.Or(field, "body"), schemaError.Reason, value).
 		WithField(field).WithLimit(getExceededLimit(schemaError))
 }
 

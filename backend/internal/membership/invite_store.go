@@ -31,7 +31,8 @@ func InsertInvite(
 		}
 		invite := api.Invite{MembershipID: uuid.New(), Code: code, ExpiresAt: now.Add(inviteLifetime)}
 		result, err := tx.Exec(ctx, `
-			INSERT INTO memberships (company_id, id, role, status, display_name, folded_name, invite_code, invite_expires_at)
+			INSERT INTO memberships
+				(company_id, id, role, status, display_name, folded_name, invite_code, invite_expires_at)
 			VALUES ($1, $2, $3, 'invited', $4, $5, $6, $7)
 			ON CONFLICT DO NOTHING`,
 			companyID, invite.MembershipID, role, name, textmatch.FoldText(name), invite.Code, invite.ExpiresAt)

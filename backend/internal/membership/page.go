@@ -17,7 +17,9 @@ const pageSize = 100
 
 // ListPage returns invites, then admins, then workers, each by name. A name must contain every word of query. An empty
 // pageCursor selects the first page.
-func ListPage(ctx context.Context, db postgres.Querier, companyID uuid.UUID, query, pageCursor string) (api.MemberPage, error) {
+func ListPage(
+	ctx context.Context, db postgres.Querier, companyID uuid.UUID, query, pageCursor string,
+) (api.MemberPage, error) {
 	var afterSortKey string
 	var afterID uuid.UUID
 	if pageCursor != "" {

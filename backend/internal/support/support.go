@@ -49,13 +49,15 @@ func (s *Service) RequestUpgrade(ctx context.Context, caller auth.Caller, plan a
 	if err := messagesByCompany.AdmitEvent(ctx, s.pool, caller.CompanyID.String(), s.clock.Now()); err != nil {
 		return err
 	}
-	body := fmt.Sprintf("The company asks for the %[1]s plan. To apply it, run:\n\njornada set-plan -company %[2]s -plan %[1]s",
-		plan, caller.CompanyID)
+	command := fmt.Sprintf("jornada set-plan -company %s -plan %s", caller.CompanyID, plan)
+	body := fmt.Sprintf("The company asks for the %s plan. To apply it, run:\n\n%s", plan, command)
 	return s.mailOperator(ctx, caller.CompanyID, caller.UserID, "Upgrade request: "+string(plan), body)
 }
 
 // CreateTicket stores a ticket and emails it. After a mail failure the ticket still counts, and MailDueTickets sends it.
-func (s *Service) CreateTicket(ctx context.Context, caller auth.Caller, input api.SupportTicketInput) (api.SupportTicket, error) {
+func (s *Service) CreateTicket(
+	ctx context.Context, caller auth.Caller, input api.SupportTicketInput,
+) (api.SupportTicket, error) {
 	now := s.clock.Now()
 	if err := messagesByCompany.AdmitEvent(ctx, s.pool, caller.CompanyID.String(), now); err != nil {
 		return api.SupportTicket{}, err

@@ -74,7 +74,9 @@ func (s *Service) JoinCompany(ctx context.Context, userID uuid.UUID, code, clien
 }
 
 // findInvite looks up a code under the guessing limits.
-func (s *Service) findInvite(ctx context.Context, userID uuid.UUID, code, clientIP string, now time.Time) (api.Membership, error) {
+func (s *Service) findInvite(
+	ctx context.Context, userID uuid.UUID, code, clientIP string, now time.Time,
+) (api.Membership, error) {
 	if err := guessesByIP.CheckLimit(ctx, s.pool, clientIP, now); err != nil {
 		return api.Membership{}, err
 	}
@@ -92,7 +94,8 @@ func (s *Service) findInvite(ctx context.Context, userID uuid.UUID, code, client
 	if err := guessesByIP.CountEvent(ctx, s.pool, clientIP, now); err != nil {
 		return api.Membership{}, err
 	}
-	return api.Membership{}, apperror.New(api.ErrorCodeInviteCodeInvalid, "code %q matches no invite", code).WithField("code")
+	return api.Membership{}, apperror.New(api.ErrorCodeInviteCodeInvalid, "code %q matches no invite", code).
+		WithField("code")
 }
 
 func acceptInvite(ctx context.Context, tx pgx.Tx, companyID, membershipID, userID uuid.UUID, now time.Time) error {

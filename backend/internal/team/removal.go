@@ -32,7 +32,9 @@ func (s *Service) RemoveMember(ctx context.Context, companyID, membershipID uuid
 
 // EndMembership is RemoveMember inside the caller's transaction. It returns the events to publish after the commit. For
 // a company's only admin it changes nothing and returns a lastAdmin error.
-func EndMembership(ctx context.Context, tx pgx.Tx, companyID, membershipID uuid.UUID, now time.Time) ([]realtime.Event, error) {
+func EndMembership(
+	ctx context.Context, tx pgx.Tx, companyID, membershipID uuid.UUID, now time.Time,
+) ([]realtime.Event, error) {
 	// Without this lock, two admins who remove each other would each see the other one remain.
 	if _, err := company.Lock(ctx, tx, companyID); err != nil {
 		return nil, err

@@ -66,7 +66,9 @@ func (s *Service) CreateCompany(ctx context.Context, userID uuid.UUID, input api
 }
 
 // UpdateCompany changes the fields that are present in update.
-func (s *Service) UpdateCompany(ctx context.Context, companyID uuid.UUID, update api.CompanyUpdate) (api.Company, error) {
+func (s *Service) UpdateCompany(
+	ctx context.Context, companyID uuid.UUID, update api.CompanyUpdate,
+) (api.Company, error) {
 	err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
 		tenant, err := company.Lock(ctx, tx, companyID)
 		if err != nil {

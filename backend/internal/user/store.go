@@ -30,7 +30,9 @@ func Lock(ctx context.Context, tx pgx.Tx, userID uuid.UUID) (api.User, error) {
 }
 
 // GetOrCreate returns the ID of the user with a normalized email. language applies only to a new user.
-func GetOrCreate(ctx context.Context, tx pgx.Tx, email string, language api.Language, now time.Time) (uuid.UUID, error) {
+func GetOrCreate(
+	ctx context.Context, tx pgx.Tx, email string, language api.Language, now time.Time,
+) (uuid.UUID, error) {
 	var userID uuid.UUID
 	// DO NOTHING would return no row for an existing user.
 	err := tx.QueryRow(ctx, `
