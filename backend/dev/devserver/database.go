@@ -27,7 +27,7 @@ func openDatabase(ctx context.Context, databaseURL string) (*pgxpool.Pool, error
 }
 
 func dropDatabase(ctx context.Context, databaseURL string) error {
-	return executeOnServer(ctx, databaseURL, "DROP DATABASE IF EXISTS %s WITH (FORCE)")
+	return executeOnServer(ctx, databaseURL, "DROP DATABASE IF EXISTS %s")
 }
 
 // executeOnServer runs sqlFormat, with the database's name in place of %s, from the server's maintenance database.

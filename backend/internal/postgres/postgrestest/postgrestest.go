@@ -66,13 +66,20 @@ func CreateDatabase(t testing.TB) string {
 	templateName := acquireTemplate(t, conn)
 	name := "jornada_test_" + strings.ToLower(rand.Text())
 	execute(t, conn, fmt.Sprintf("CREATE DATABASE %s TEMPLATE %s", name, templateName))
-	t.Cleanup(func() { execute(t, conn, fmt.Sprintf("DROP DATABASE %s WITH (FORCE)", name)) })
+	t.Cleanup(func() { dropDatabase(t, conn, name) })
 
 	databaseURL := buildURL(t, name)
 	query := databaseURL.Query()
 	query.Set("pool_max_conns", maxPoolConnections)
 	databaseURL.RawQuery = query.Encode()
 	return databaseURL.String()
+}
+
+// dropDatabase avoids WITH (FORCE), which fails for a role that is not a superuser while autovacuum is connected.
+func dropDatabase(t testing.TB, conn *pgx.Conn, name string) {
+	execute(t, conn, `
+		SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user`, name)
+	execute(t, conn, "DROP DATABASE "+name)
 }
 
 // acquireSemaphore counts a top-level test once, so a test with several databases cannot deadlock.
