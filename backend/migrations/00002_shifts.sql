@@ -9,6 +9,9 @@ CREATE TABLE shifts (
     started_at               timestamptz NOT NULL,
     ended_at                 timestamptz,
     end_reason               text,
+    state                    text NOT NULL GENERATED ALWAYS AS (
+        CASE WHEN ended_at IS NULL THEN 'active' WHEN end_reason IN ('inactivity', 'maxDuration') THEN 'autoEnded' ELSE 'ended' END
+    ) STORED,
     breaks                   jsonb,
     distance_m               double precision NOT NULL DEFAULT 0,
     point_count              integer NOT NULL DEFAULT 0,
@@ -38,6 +41,7 @@ CREATE INDEX shifts_company_start ON shifts (company_id, started_at);
 CREATE INDEX shifts_retained_track ON shifts (company_id, started_at) WHERE NOT is_track_expired;
 
 CREATE TABLE location_points (
+    id          bigint GENERATED ALWAYS AS IDENTITY (CACHE 1000),
     company_id  uuid NOT NULL,
     shift_id    uuid NOT NULL,
     recorded_at timestamptz NOT NULL,

@@ -19,37 +19,26 @@ type PointGroup struct {
 	Points []api.LocationPoint
 }
 
-// QueueInsertPoints adds one statement to batch that stores the points of groups. The transaction must hold the lock of
-// each shift and have removed the points that are stored already.
-func QueueInsertPoints(batch *pgx.Batch, groups []PointGroup, uploadedAt time.Time) {
-	if len(groups) == 0 {
-		return
-	}
-	var companyIDs, shiftIDs [][16]byte
-	var groupNumbers []int32
-	var recordedAts []time.Time
-	var lats, lons, accuracies []float64
-	var speeds pgtype.FlatArray[*float64]
-	var groupNumber int32 // SQL arrays start at 1.
+// InsertPoints stores the points of groups. COPY cannot skip duplicates, so tx must hold the lock of each shift and have
+// removed the points that are stored already.
+func InsertPoints(ctx context.Context, tx pgx.Tx, groups []PointGroup, uploadedAt time.Time) error {
+	var rows [][]any
 	for _, group := range groups {
-		companyIDs, shiftIDs = append(companyIDs, group.Key.CompanyID), append(shiftIDs, group.Key.ID)
-		groupNumber++
+		companyID, shiftID := &pgtype.UUID{Bytes: group.Key.CompanyID, Valid: true}, &pgtype.UUID{Bytes: group.Key.ID, Valid: true}
 		for _, point := range group.Points {
-			groupNumbers, recordedAts = append(groupNumbers, groupNumber), append(recordedAts, point.RecordedAt)
-			lats, lons = append(lats, point.Lat), append(lons, point.Lon)
-			accuracies, speeds = append(accuracies, point.AccuracyM), append(speeds, point.SpeedMps)
+			rows = append(rows, []any{
+				companyID, shiftID, point.RecordedAt, point.Lat, point.Lon, point.AccuracyM, point.SpeedMps, uploadedAt,
+			})
 		}
 	}
-	// In the select list, the unnest calls advance together without materializing their arrays.
-	batch.Queue(`
-		INSERT INTO location_points (company_id, shift_id, recorded_at, lat, lon, accuracy_m, speed_mps, uploaded_at)
-		SELECT ($1::uuid[])[group_number], ($2::uuid[])[group_number], recorded_at, lat, lon, accuracy_m, speed_mps, $9
-		FROM (
-			SELECT unnest($3::integer[]) AS group_number, unnest($4::timestamptz[]) AS recorded_at,
-				unnest($5::float8[]) AS lat, unnest($6::float8[]) AS lon,
-				unnest($7::float8[]) AS accuracy_m, unnest($8::float8[]) AS speed_mps
-		) AS points`,
-		companyIDs, shiftIDs, groupNumbers, recordedAts, lats, lons, accuracies, speeds, uploadedAt)
+	if len(rows) == 0 {
+		return nil
+	}
+	columns := []string{"company_id", "shift_id", "recorded_at", "lat", "lon", "accuracy_m", "speed_mps", "uploaded_at"}
+	if _, err := tx.CopyFrom(ctx, pgx.Identifier{"location_points"}, columns, pgx.CopyFromRows(rows)); err != nil {
+		return fmt.Errorf("insert %d points: %w", len(rows), err)
+	}
+	return nil
 }
 
 // ListTrack returns the points inside the shift's interval, in time order. It omits the points that an admin's

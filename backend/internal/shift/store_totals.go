@@ -31,7 +31,7 @@ func GetTotalsByWorker(
 	}
 	rows, _ := tx.Query(ctx, `
 		SELECT membership_id, count(*), coalesce(sum(worked_seconds), 0), coalesce(sum(break_seconds), 0),
-			sum(round(distance_m))::bigint, count(*) FILTER (WHERE end_reason IN ('inactivity', 'maxDuration')),
+			sum(round(distance_m))::bigint, count(*) FILTER (WHERE state = 'autoEnded'),
 			count(*) FILTER (WHERE is_corrected), bool_or(ended_at IS NULL)
 		FROM shifts `+condition+` GROUP BY membership_id`,
 		args...)

@@ -1,6 +1,7 @@
 package tracking
 
 import (
+	"cmp"
 	"slices"
 	"time"
 
@@ -56,6 +57,10 @@ func newArrivalDetector(
 		visit.Zone = state.zone // An admin may have edited the place during the visit.
 		state.visit = &visit
 	}
+	// One point can enter nested zones. The feed then shows the outer arrival before the inner one.
+	slices.SortStableFunc(detector.zones, func(a, b *zoneState) int {
+		return cmp.Compare(b.zone.Area.RadiusM, a.zone.Area.RadiusM)
+	})
 	return detector
 }
 
@@ -92,22 +97,28 @@ func (d *arrivalDetector) appendPoint(state *zoneState, point api.LocationPoint)
 	}
 }
 
-// replayTrack processes points that precede the last stored point. mergedTrack is storedTrack with them. A visit of
-// mergedTrack is an arrival only if no visit of storedTrack began during it, so old points never repeat an alert.
-func (d *arrivalDetector) replayTrack(storedTrack, mergedTrack []api.LocationPoint) {
-	lastRecordedAt := mergedTrack[len(mergedTrack)-1].RecordedAt
+// insertPoints processes points that precede the last stored point. mergedTrack is storedTrack with them.
+func (d *arrivalDetector) insertPoints(points, storedTrack, mergedTrack []api.LocationPoint) {
 	for _, state := range d.zones {
-		knownVisits := findVisits(storedTrack, state.zone)
-		for _, visit := range findVisits(mergedTrack, state.zone) {
-			isKnown := slices.ContainsFunc(knownVisits, func(known *shift.Visit) bool { return isDuringVisit(visit, known.ArrivedAt) })
-			if isKnown {
-				d.reviseVisit(state, visit)
-			} else if !d.recordArrival(state, visit) {
-				continue
-			}
-			if !isVisitOver(visit, lastRecordedAt) {
-				state.visit = visit
-			}
+		if len(findVisits(points, state.zone)) > 0 {
+			d.replayTrack(state, storedTrack, mergedTrack)
+		}
+	}
+}
+
+// replayTrack counts a visit of mergedTrack as an arrival only if no visit of storedTrack began during it, so old points
+// never repeat an alert.
+func (d *arrivalDetector) replayTrack(state *zoneState, storedTrack, mergedTrack []api.LocationPoint) {
+	knownVisits := findVisits(storedTrack, state.zone)
+	for _, visit := range findVisits(mergedTrack, state.zone) {
+		isSameStay := func(known *shift.Visit) bool { return isDuringVisit(visit, known.ArrivedAt) }
+		if slices.ContainsFunc(knownVisits, isSameStay) {
+			d.reviseVisit(state, visit)
+		} else if !d.recordArrival(state, visit) {
+			continue
+		}
+		if !isVisitOver(visit, mergedTrack[len(mergedTrack)-1].RecordedAt) {
+			state.visit = visit
 		}
 	}
 }

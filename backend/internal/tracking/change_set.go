@@ -51,20 +51,24 @@ func (c *changeSet) reportWorkerChange(changed *shift.Shift) {
 // save writes the changes and returns the alerts that were not stored before.
 func (c *changeSet) save(ctx context.Context, tx pgx.Tx) ([]alert.Event, error) {
 	batch := &pgx.Batch{}
-	// The update comes first, because a member's active shift must end before the next one is inserted.
-	shift.QueueUpdate(batch, c.updatedShifts)
+	// The updates come first, because a member's active shift must end before the next one is inserted.
+	for _, updated := range c.updatedShifts {
+		shift.QueueUpdate(batch, updated)
+	}
 	for _, added := range c.addedShifts {
 		shift.QueueInsert(batch, added)
 	}
 	for _, correction := range c.corrections {
 		shift.QueueInsertCorrection(batch, correction)
 	}
-	shift.QueueInsertPoints(batch, c.points, c.now)
 	itinerary.QueueSaveVisits(batch, c.stopVisits)
 	if batch.Len() > 0 {
 		if err := tx.SendBatch(ctx, batch).Close(); err != nil {
-			return nil, fmt.Errorf("write shifts, points and stops: %w", err)
+			return nil, fmt.Errorf("write shifts and stops: %w", err)
 		}
+	}
+	if err := shift.InsertPoints(ctx, tx, c.points, c.now); err != nil {
+		return nil, err
 	}
 	for _, retracted := range c.retractedAlerts {
 		if err := alert.Delete(ctx, tx, retracted); err != nil {
