@@ -33,7 +33,9 @@ func NewService(pool *pgxpool.Pool, clock clock.Clock) *Service {
 }
 
 // GetDay returns the worker's shifts that started on date, their simplified tracks and gaps, and that date's stops.
-func (s *Service) GetDay(ctx context.Context, caller auth.Caller, membershipID uuid.UUID, date time.Time) (api.History, error) {
+func (s *Service) GetDay(
+	ctx context.Context, caller auth.Caller, membershipID uuid.UUID, date time.Time,
+) (api.History, error) {
 	now := s.clock.Now()
 	member, err := worker.Get(ctx, s.pool, caller.CompanyID, membershipID)
 	if err != nil {
@@ -63,7 +65,9 @@ func (s *Service) GetDay(ctx context.Context, caller auth.Caller, membershipID u
 	}
 	day.Segments = simplifySegments(day.Segments)
 
-	keepsItinerary := func(worked *shift.Shift) bool { return worked.IsActive() && worked.HasItinerary(caller.Subscription) }
+	keepsItinerary := func(worked *shift.Shift) bool {
+		return worked.IsActive() && worked.HasItinerary(caller.Subscription)
+	}
 	if caller.HasFeature(api.FeatureRoutes) || slices.ContainsFunc(shifts, keepsItinerary) {
 		key := itinerary.Key{CompanyID: caller.CompanyID, MembershipID: membershipID, Date: date}
 		day.Stops, err = itinerary.ListStops(ctx, s.pool, key)
@@ -72,7 +76,9 @@ func (s *Service) GetDay(ctx context.Context, caller auth.Caller, membershipID u
 }
 
 // ListShiftPoints returns every point of a shift in time order, or none if the shift started before the window.
-func (s *Service) ListShiftPoints(ctx context.Context, caller auth.Caller, shiftID uuid.UUID) ([]api.LocationPoint, error) {
+func (s *Service) ListShiftPoints(
+	ctx context.Context, caller auth.Caller, shiftID uuid.UUID,
+) ([]api.LocationPoint, error) {
 	worked, err := shift.Get(ctx, s.pool, shift.Key{CompanyID: caller.CompanyID, ID: shiftID})
 	if err != nil {
 		return nil, err

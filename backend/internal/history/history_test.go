@@ -31,7 +31,8 @@ func TestDayWithoutShiftsHasEmptyLists(t *testing.T) {
 	day := trackingtest.NewWorkday(t)
 
 	expected := api.History{
-		DisplayName: "Ana", Shifts: []api.Shift{}, Stops: []api.Stop{}, Segments: []api.TrackSegment{}, Gaps: []api.TrackGap{},
+		DisplayName: "Ana", Shifts: []api.Shift{},
+		Stops: []api.Stop{}, Segments: []api.TrackSegment{}, Gaps: []api.TrackGap{},
 	}
 	assert.Equal(t, expected, day.GetHistory(today))
 }
@@ -65,7 +66,9 @@ func TestGapsIncludeStartAndEndOfShift(t *testing.T) {
 	day.UploadPoints(newPoint("09:30", 0))
 	day.EndShift("10:00")
 
-	assert.Equal(t, []api.TrackGap{newGap(day, "09:00", "09:30"), newGap(day, "09:30", "10:00")}, day.GetHistory(today).Gaps)
+	assert.Equal(
+		t, []api.TrackGap{newGap(day, "09:00", "09:30"), newGap(day, "09:30", "10:00")}, day.GetHistory(today).Gaps,
+	)
 }
 
 func TestShortBreakSplitsTrack(t *testing.T) {

@@ -16,7 +16,9 @@ import (
 func newSegment(northMs ...float64) api.TrackSegment {
 	var segment api.TrackSegment
 	for index, northM := range northMs {
-		segment.Points = append(segment.Points, api.TrackPoint{RecordedAt: time.Unix(30*int64(index), 0), Lat: northM / geo.MetersPerDegree})
+		segment.Points = append(
+			segment.Points, api.TrackPoint{RecordedAt: time.Unix(30*int64(index), 0), Lat: northM / geo.MetersPerDegree},
+		)
 	}
 	return segment
 }

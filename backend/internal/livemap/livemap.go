@@ -76,7 +76,9 @@ func (s *Service) GetWorker(ctx context.Context, caller auth.Caller, membershipI
 	if err != nil {
 		return api.MapWorker{}, err
 	}
-	key := itinerary.Key{CompanyID: caller.CompanyID, MembershipID: membershipID, Date: timezone.GetLocalDate(now, caller.Location)}
+	key := itinerary.Key{
+		CompanyID: caller.CompanyID, MembershipID: membershipID, Date: timezone.GetLocalDate(now, caller.Location),
+	}
 	progress, err := itinerary.GetProgress(ctx, s.pool, key)
 	if err != nil {
 		return api.MapWorker{}, err
@@ -88,7 +90,9 @@ func (s *Service) GetWorker(ctx context.Context, caller auth.Caller, membershipI
 func buildMapWorker(
 	caller auth.Caller, member worker.Worker, active *shift.Shift, progress *api.ItineraryProgress, now time.Time,
 ) api.MapWorker {
-	row := api.MapWorker{MembershipID: member.MembershipID, DisplayName: member.DisplayName, Status: api.WorkerStatusOffShift}
+	row := api.MapWorker{
+		MembershipID: member.MembershipID, DisplayName: member.DisplayName, Status: api.WorkerStatusOffShift,
+	}
 	if caller.HasFeature(api.FeatureRoutes) || active != nil && active.HasItinerary(caller.Subscription) {
 		row.Progress = progress
 	}

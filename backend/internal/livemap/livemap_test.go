@@ -114,7 +114,9 @@ func TestCurrentVisitIsSmallestZone(t *testing.T) {
 
 	day.UploadPoints(trackingtest.NewTrack("09:10", 400, 0)...)
 
-	assert.Equal(t, &api.PlaceVisit{PlaceName: "Depot", ArrivedAt: trackingtest.ParseTime("09:10:30")}, day.GetMapWorker().CurrentVisit)
+	assert.Equal(
+		t, &api.PlaceVisit{PlaceName: "Depot", ArrivedAt: trackingtest.ParseTime("09:10:30")}, day.GetMapWorker().CurrentVisit,
+	)
 }
 
 func TestUploadsWithoutPointsMeanWeakSignal(t *testing.T) {

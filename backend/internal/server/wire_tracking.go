@@ -9,9 +9,6 @@ import (
 	"jornada/internal/tracking"
 )
 
-// trackingServices holds the services that later wiring steps use.
-type trackingServices struct{}
-
 func (w *wiring) wireTracking() error {
 	service := tracking.NewService(w.Pool, w.Clock, w.publisher, w.announcer)
 	w.backgroundTasks = append(w.backgroundTasks, service.Run)

@@ -68,18 +68,19 @@ func LoadNextStart(ctx context.Context, tx pgx.Tx, locked *Shift) error {
 		return nil
 	}
 	var err error
-	locked.NextStartedAt, err = GetNextStart(ctx, tx, locked, locked.StartedAt)
+	locked.NextStartedAt, err = GetNextStart(ctx, tx, locked, locked.StartedAt.Add(-MaxDuration))
 	return err
 }
 
-// GetNextStart returns the earliest start, at or after from, of the member's other non-empty shifts, or nil.
+// GetNextStart returns the first instant from the start of current at which another shift of the member runs, or nil.
+// It ignores the shifts that started before from. An earlier shift counts if an admin extended it over an empty current.
 func GetNextStart(ctx context.Context, db postgres.Querier, current *Shift, from time.Time) (*time.Time, error) {
 	var nextStartedAt *time.Time
 	err := db.QueryRow(ctx, `
-		SELECT min(started_at) FROM shifts
+		SELECT min(greatest(started_at, $5)) FROM shifts
 		WHERE company_id = $1 AND membership_id = $2 AND id <> $3
-			AND started_at >= $4 AND (ended_at IS NULL OR ended_at > started_at)`,
-		current.CompanyID, current.MembershipID, current.ID, from).Scan(&nextStartedAt)
+			AND started_at >= $4 AND (ended_at IS NULL OR ended_at > $5)`,
+		current.CompanyID, current.MembershipID, current.ID, from, current.StartedAt).Scan(&nextStartedAt)
 	if err != nil {
 		return nil, fmt.Errorf("read the shift after %s: %w", current.ID, err)
 	}

@@ -24,7 +24,8 @@ type PointGroup struct {
 func InsertPoints(ctx context.Context, tx pgx.Tx, groups []PointGroup, uploadedAt time.Time) error {
 	var rows [][]any
 	for _, group := range groups {
-		companyID, shiftID := &pgtype.UUID{Bytes: group.Key.CompanyID, Valid: true}, &pgtype.UUID{Bytes: group.Key.ID, Valid: true}
+		companyID := &pgtype.UUID{Bytes: group.Key.CompanyID, Valid: true}
+		shiftID := &pgtype.UUID{Bytes: group.Key.ID, Valid: true}
 		for _, point := range group.Points {
 			rows = append(rows, []any{
 				companyID, shiftID, point.RecordedAt, point.Lat, point.Lon, point.AccuracyM, point.SpeedMps, uploadedAt,

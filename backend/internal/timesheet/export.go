@@ -22,7 +22,9 @@ type File struct {
 }
 
 // ExportFile returns the rows of ListRows in the caller's language and distance unit. An XLSX file also lists each shift.
-func (s *Service) ExportFile(ctx context.Context, caller auth.Caller, dates DateRange, format api.ExportFormat) (File, error) {
+func (s *Service) ExportFile(
+	ctx context.Context, caller auth.Caller, dates DateRange, format api.ExportFormat,
+) (File, error) {
 	rows, err := s.ListRows(ctx, caller, dates)
 	if err != nil {
 		return File{}, err

@@ -93,7 +93,9 @@ func TestExportNamesFileByDateRange(t *testing.T) {
 
 	response := exportDate(admin, today, api.ExportFormatXlsx)
 
-	assert.Equal(t, "attachment; filename=timesheets_2026-03-10_2026-03-10.xlsx", response.Header.Get("Content-Disposition"))
+	assert.Equal(
+		t, "attachment; filename=timesheets_2026-03-10_2026-03-10.xlsx", response.Header.Get("Content-Disposition"),
+	)
 }
 
 func TestCSVKeepsFormulaNameAsText(t *testing.T) {

@@ -31,7 +31,9 @@ type tableBuilder struct {
 }
 
 func newTableBuilder(caller auth.Caller) tableBuilder {
-	return tableBuilder{labels: labelsByLanguage[caller.Language], distanceUnit: caller.DistanceUnit, location: caller.Location}
+	return tableBuilder{
+		labels: labelsByLanguage[caller.Language], distanceUnit: caller.DistanceUnit, location: caller.Location,
+	}
 }
 
 func (b tableBuilder) buildTotalsTable(rows []api.TimesheetRow) table {

@@ -91,8 +91,10 @@ func TestShiftAcrossMidnightCountsOnItsStartDate(t *testing.T) {
 func playDaylightSavingNight(t *testing.T) *trackingtest.Workday {
 	t.Helper()
 	day := trackingtest.NewWorkdayIn(servertest.New(t).CreateCompanyInZone(api.PlanPro, "America/New_York"))
-	day.ShiftID = servertest.Decode[api.Shift](day.Worker.Post("/shifts", map[string]string{"startedAt": "2026-03-07T22:00:00-05:00"})).ID
-	day.Worker.Post(day.GetShiftPath("end"), map[string]string{"endedAt": "2026-03-08T06:00:00-04:00"}).RequireStatus(http.StatusOK)
+	start := map[string]string{"startedAt": "2026-03-07T22:00:00-05:00"}
+	end := map[string]string{"endedAt": "2026-03-08T06:00:00-04:00"}
+	day.ShiftID = servertest.Decode[api.Shift](day.Worker.Post("/shifts", start)).ID
+	day.Worker.Post(day.GetShiftPath("end"), end).RequireStatus(http.StatusOK)
 	return day
 }
 

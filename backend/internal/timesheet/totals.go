@@ -27,7 +27,8 @@ func (s *Service) loadTotals(
 	start, end := dates.getBounds(caller.Location)
 	options := pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
 	err := pgx.BeginTxFunc(ctx, s.pool, options, func(tx pgx.Tx) (err error) {
-		if totals.shifts, err = shift.GetTotalsByWorker(ctx, tx, caller.CompanyID, start, end, membershipID, now); err != nil {
+		totals.shifts, err = shift.GetTotalsByWorker(ctx, tx, caller.CompanyID, start, end, membershipID, now)
+		if err != nil {
 			return err
 		}
 		totals.stops, err = itinerary.GetStopTotalsByWorker(ctx, tx, caller.CompanyID, dates.From, dates.To, membershipID)

@@ -168,6 +168,8 @@ func (d *arrivalDetector) assignStop(visit *shift.Visit, stop *itinerary.Visitab
 }
 
 func (d *arrivalDetector) recordStopVisit(visit *shift.Visit) {
-	d.stopVisits = slices.DeleteFunc(d.stopVisits, func(earlier shift.Visit) bool { return earlier.Stop.ID == visit.Stop.ID })
+	d.stopVisits = slices.DeleteFunc(d.stopVisits, func(earlier shift.Visit) bool {
+		return earlier.Stop.ID == visit.Stop.ID
+	})
 	d.stopVisits = append(d.stopVisits, *visit)
 }

@@ -7,7 +7,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"jornada/api"
-	"jornada/internal/server/servertest"
 	"jornada/internal/tracking/trackingtest"
 )
 
@@ -113,7 +112,7 @@ func TestRecentArrivalNotifiesAdminOnce(t *testing.T) {
 	day.UploadPoints(newPoint("09:01", 0))
 	day.UploadPoints(newPoint("09:02", 10))
 
-	assert.Len(t, servertest.Decode[api.NotificationList](day.Admin.Get("/notifications")).Notifications, 1)
+	assert.Len(t, day.Admin.ListNotifications(), 1)
 }
 
 func TestOldArrivalInBacklogAlertsWithoutNotification(t *testing.T) {
@@ -125,7 +124,7 @@ func TestOldArrivalInBacklogAlertsWithoutNotification(t *testing.T) {
 	day.UploadPoints(newPoint("09:01", 0))
 
 	assert.Equal(t, []string{"09:01:00"}, day.ListAlertTimes(api.AlertTypeArrival))
-	assert.Empty(t, servertest.Decode[api.NotificationList](day.Admin.Get("/notifications")).Notifications)
+	assert.Empty(t, day.Admin.ListNotifications())
 }
 
 func TestOlderPointsRevealUnknownVisit(t *testing.T) {

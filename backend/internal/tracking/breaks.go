@@ -14,7 +14,9 @@ import (
 
 // PauseShift starts a break and deletes the points recorded after its start. The phone may have queued the command
 // under an earlier plan, so the plan is not checked.
-func (s *Service) PauseShift(ctx context.Context, caller auth.Caller, shiftID uuid.UUID, input api.ShiftPause) (api.Shift, error) {
+func (s *Service) PauseShift(
+	ctx context.Context, caller auth.Caller, shiftID uuid.UUID, input api.ShiftPause,
+) (api.Shift, error) {
 	now := s.clock.Now()
 	return s.runCommand(ctx, now, func(tx pgx.Tx, changes *changeSet) (*shift.Shift, error) {
 		paused, err := lockOwnShift(ctx, tx, caller, shiftID)
@@ -26,8 +28,9 @@ func (s *Service) PauseShift(ctx context.Context, caller auth.Caller, shiftID uu
 			return paused, nil
 		}
 		if len(paused.Breaks) > shift.MaxBreakCount {
-			return nil, apperror.NewInvalid("shiftId", "shift %s has reached the limit of %d breaks", shiftID, shift.MaxBreakCount).
-				WithLimit(shift.MaxBreakCount)
+			return nil, apperror.NewInvalid(
+				"shiftId", "shift %s has reached the limit of %d breaks", shiftID, shift.MaxBreakCount,
+			).WithLimit(shift.MaxBreakCount)
 		}
 		changes.updateShift(paused, previousEndedAt)
 		changes.reportWorkerChange(paused)
@@ -36,7 +39,9 @@ func (s *Service) PauseShift(ctx context.Context, caller auth.Caller, shiftID uu
 }
 
 // ResumeShift ends a break. If the shift was auto-ended during the break, it returns a new shift.
-func (s *Service) ResumeShift(ctx context.Context, caller auth.Caller, shiftID uuid.UUID, input api.ShiftResume) (api.Shift, error) {
+func (s *Service) ResumeShift(
+	ctx context.Context, caller auth.Caller, shiftID uuid.UUID, input api.ShiftResume,
+) (api.Shift, error) {
 	now := s.clock.Now()
 	resumedAt := resolveCommandTime(input.ResumedAt, now)
 	return s.runCommand(ctx, now, func(tx pgx.Tx, changes *changeSet) (*shift.Shift, error) {

@@ -1,11 +1,13 @@
 package tracking_test
 
 import (
+	"fmt"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 
 	"jornada/api"
+	"jornada/internal/shift"
 )
 
 func TestBreakIsNotWorkedTime(t *testing.T) {
@@ -170,4 +172,17 @@ func TestBacklogWithBreakSurvivesAutoEnd(t *testing.T) {
 
 	assert.Equal(t, 2*3600, ended.WorkedSeconds)
 	assert.Equal(t, 400, ended.DistanceM)
+}
+
+func TestPauseOverBreakLimitIsRefused(t *testing.T) {
+	t.Parallel()
+	day := startWorkday(t)
+	for minute := range shift.MaxBreakCount {
+		day.PauseShift(fmt.Sprintf("10:%02d", minute))
+		day.ResumeShift(fmt.Sprintf("10:%02d:30", minute))
+	}
+
+	problem := day.Worker.Post(day.GetShiftPath("pause"), nil).RequireError(api.ErrorCodeInvalidRequest)
+
+	assert.Equal(t, new(shift.MaxBreakCount), problem.Limit)
 }

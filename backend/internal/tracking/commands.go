@@ -79,7 +79,8 @@ func truncateTrack(ctx context.Context, tx pgx.Tx, changes *changeSet, locked *s
 		return err
 	}
 	if last := locked.LastPoint; last != nil {
-		if err := itinerary.DeleteVisits(ctx, tx, locked.CompanyID, locked.MembershipID, cutoff, last.RecordedAt); err != nil {
+		err := itinerary.DeleteVisits(ctx, tx, locked.CompanyID, locked.MembershipID, cutoff, last.RecordedAt)
+		if err != nil {
 			return err
 		}
 	}

@@ -70,7 +70,8 @@ func (s *Service) CorrectShift(
 }
 
 func applyAdminCorrection(
-	ctx context.Context, tx pgx.Tx, changes *changeSet, caller auth.Caller, corrected *shift.Shift, correction shift.Correction,
+	ctx context.Context, tx pgx.Tx, changes *changeSet,
+	caller auth.Caller, corrected *shift.Shift, correction shift.Correction,
 ) error {
 	if err := caller.RequireFeature(api.FeatureTimesheets); err != nil {
 		return err
@@ -92,7 +93,8 @@ func applyAdminCorrection(
 }
 
 func applyWorkerCorrection(
-	ctx context.Context, tx pgx.Tx, changes *changeSet, caller auth.Caller, corrected *shift.Shift, correction shift.Correction,
+	ctx context.Context, tx pgx.Tx, changes *changeSet,
+	caller auth.Caller, corrected *shift.Shift, correction shift.Correction,
 ) error {
 	if err := requireOwnShift(caller, corrected); err != nil {
 		return err

@@ -15,7 +15,9 @@ import (
 )
 
 func newCorrection(startedAt, endedAt string) api.ShiftCorrectionInput {
-	return api.ShiftCorrectionInput{StartedAt: new(parseTime(startedAt)), EndedAt: parseTime(endedAt), Reason: new("Forgot")}
+	return api.ShiftCorrectionInput{
+		StartedAt: new(parseTime(startedAt)), EndedAt: parseTime(endedAt), Reason: new("Forgot"),
+	}
 }
 
 func postAdminCorrection(day *trackingtest.Workday, startedAt, endedAt string) *servertest.Response {
@@ -72,7 +74,7 @@ func TestRepeatedAdminCorrectionNotifiesWorkerOnce(t *testing.T) {
 	postAdminCorrection(day, "09:00", "11:00").RequireStatus(http.StatusOK)
 	postAdminCorrection(day, "09:00", "11:00").RequireStatus(http.StatusOK)
 
-	notifications := servertest.Decode[api.NotificationList](day.Worker.Get("/notifications")).Notifications
+	notifications := day.Worker.ListNotifications()
 	require.Len(t, notifications, 1)
 	assert.Equal(t, api.NotificationTypeShiftCorrected, notifications[0].Type)
 }
@@ -185,6 +187,17 @@ func TestAddShiftMayTouchButNotOverlapOtherShift(t *testing.T) {
 	postManualShift(day, "08:00", "09:00").RequireStatus(http.StatusOK)
 }
 
+func TestLateEndDoesNotGrowIntoAddedShift(t *testing.T) {
+	t.Parallel()
+	day := startWorkday(t)
+	day.RunJobsAt("12:00")
+	postManualShift(day, "08:00", "11:00").RequireStatus(http.StatusOK)
+
+	day.EndShift("11:00")
+
+	assert.Equal(t, 3*3600, day.GetOwnTimesheet().Totals.WorkedSeconds)
+}
+
 func TestWorkerEarlierEndDeletesPointsOnEveryPlan(t *testing.T) {
 	t.Parallel()
 	day := finishWorkday(t)
@@ -209,7 +222,9 @@ func TestWorkerCannotChangeStart(t *testing.T) {
 	t.Parallel()
 	day := finishWorkday(t)
 
-	day.Worker.Post(day.GetShiftPath("corrections"), newCorrection("08:00", "11:00")).RequireError(api.ErrorCodeRoleForbidden)
+	day.Worker.Post(
+		day.GetShiftPath("corrections"), newCorrection("08:00", "11:00"),
+	).RequireError(api.ErrorCodeRoleForbidden)
 }
 
 func TestWorkerCannotCorrectShiftOfOtherWorker(t *testing.T) {

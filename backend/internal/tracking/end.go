@@ -14,7 +14,9 @@ import (
 )
 
 // EndShift ends a shift of the caller and deletes the points recorded after its end.
-func (s *Service) EndShift(ctx context.Context, caller auth.Caller, shiftID uuid.UUID, input api.ShiftEnd) (api.Shift, error) {
+func (s *Service) EndShift(
+	ctx context.Context, caller auth.Caller, shiftID uuid.UUID, input api.ShiftEnd,
+) (api.Shift, error) {
 	now := s.clock.Now()
 	return s.runCommand(ctx, now, func(tx pgx.Tx, changes *changeSet) (*shift.Shift, error) {
 		ended, err := lockOwnShift(ctx, tx, caller, shiftID)
@@ -31,7 +33,9 @@ func (s *Service) EndShift(ctx context.Context, caller auth.Caller, shiftID uuid
 
 // EndMemberShift ends the active shift, if any, of a member who leaves the company. tx must have locked or updated the
 // membership. The caller publishes the returned events after the commit.
-func EndMemberShift(ctx context.Context, tx pgx.Tx, companyID, membershipID uuid.UUID, now time.Time) ([]realtime.Event, error) {
+func EndMemberShift(
+	ctx context.Context, tx pgx.Tx, companyID, membershipID uuid.UUID, now time.Time,
+) ([]realtime.Event, error) {
 	nearby, err := shift.LockNearby(ctx, tx, companyID, membershipID, now, now)
 	if err != nil {
 		return nil, err

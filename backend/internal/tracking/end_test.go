@@ -2,6 +2,7 @@ package tracking_test
 
 import (
 	"net/http"
+	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -109,4 +110,19 @@ func TestRemovedWorkerCannotUpload(t *testing.T) {
 	day.PostPoints(newPoint("11:01", 0)).RequireError(api.ErrorCodeMembershipRequired)
 
 	assert.Zero(t, day.CountRows("location_points"))
+}
+
+func TestEndDuringUploadsLeavesNoPointAfterIt(t *testing.T) {
+	t.Parallel()
+	day := startWorkday(t)
+	day.SetLocalTime("10:00")
+
+	var requests sync.WaitGroup
+	for _, point := range newStationaryTrack("09:00", "09:20", 0) {
+		requests.Go(func() { assert.Equal(t, http.StatusOK, day.PostPoints(point).Status) })
+	}
+	day.EndShift("09:10")
+	requests.Wait()
+
+	assert.Equal(t, 21, day.CountRows("location_points"))
 }

@@ -14,7 +14,9 @@ func TestUploadPublishesPositionToAdminOnOtherReplica(t *testing.T) {
 	stream := day.Admin.ConnectTo(day.StartReplica()).SubscribeEvents()
 	day.SetLocalTime("09:02")
 
-	day.UploadStatus(api.DeviceStatus{Permission: api.LocationPermissionAlways, BatteryPercent: new(64)}, newTrack("09:01", 300, 0)...)
+	day.UploadStatus(
+		api.DeviceStatus{Permission: api.LocationPermissionAlways, BatteryPercent: new(64)}, newTrack("09:01", 300, 0)...,
+	)
 
 	assert.Equal(t, api.PositionEvent{
 		Type:           api.PositionEventTypePosition,

@@ -47,7 +47,9 @@ type loadedUpload struct {
 }
 
 // IngestPointBatch stores an upload together with whatever others are waiting, and returns after their commit.
-func (s *Service) IngestPointBatch(ctx context.Context, caller auth.Caller, batch api.PointBatch) (api.PointBatchResult, error) {
+func (s *Service) IngestPointBatch(
+	ctx context.Context, caller auth.Caller, batch api.PointBatch,
+) (api.PointBatchResult, error) {
 	if err := validateBatch(batch); err != nil {
 		return api.PointBatchResult{}, err
 	}

@@ -23,7 +23,9 @@ func TestIngestPointBatchStoresEveryField(t *testing.T) {
 
 	day.UploadPoints(point)
 
-	expected := api.LocationPoint{RecordedAt: parseTime("09:00:30.123"), Lat: 40, Lon: -3, AccuracyM: 12.3, SpeedMps: new(4.7)}
+	expected := api.LocationPoint{
+		RecordedAt: parseTime("09:00:30.123"), Lat: 40, Lon: -3, AccuracyM: 12.3, SpeedMps: new(4.7),
+	}
 	assert.Equal(t, []api.LocationPoint{expected}, day.ListPoints())
 }
 

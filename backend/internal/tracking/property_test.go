@@ -36,7 +36,9 @@ type trackOutcome struct {
 // drawTrack returns points around the edges of the zones of playBatches, with intervals around the re-entry delay.
 func drawTrack(t *rapid.T) []api.PointInput {
 	northMs := rapid.SampledFrom([]float64{0, 140, 160, 400, 520, 880, 1000, 3000})
-	intervals := rapid.SampledFrom([]time.Duration{time.Second, 30 * time.Second, time.Minute, 2 * time.Minute, 7 * time.Minute})
+	intervals := rapid.SampledFrom(
+		[]time.Duration{time.Second, 30 * time.Second, time.Minute, 2 * time.Minute, 7 * time.Minute},
+	)
 	track := make([]api.PointInput, rapid.IntRange(2, 40).Draw(t, "pointCount"))
 	recordedAt := parseTime("09:00")
 	for index := range track {

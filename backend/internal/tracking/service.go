@@ -30,7 +30,9 @@ type Service struct {
 }
 
 // NewService returns a Service that ingests no points until Run is called.
-func NewService(pool *pgxpool.Pool, clock clock.Clock, publisher *realtime.Publisher, announcer *alert.Announcer) *Service {
+func NewService(
+	pool *pgxpool.Pool, clock clock.Clock, publisher *realtime.Publisher, announcer *alert.Announcer,
+) *Service {
 	service := &Service{
 		pool:          pool,
 		clock:         clock,

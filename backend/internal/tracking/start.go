@@ -68,6 +68,9 @@ func startShift(
 	}
 	changes.addedShifts = append(changes.addedShifts, started)
 	changes.alerts = append(changes.alerts, newShiftAlert(started, api.AlertTypeShiftStart, started.StartedAt))
+	if !started.IsActive() {
+		changes.alerts = append(changes.alerts, newShiftAlert(started, api.AlertTypeShiftEnd, *started.EndedAt))
+	}
 	changes.reportWorkerChange(started)
 	return started, nil
 }
@@ -76,7 +79,9 @@ func startShift(
 // unless a person has set its end: then started begins at that end. If a later shift exists, started comes from a phone
 // that was offline, and is stored as auto-ended for its backlog and its End to extend.
 func resolveOverlaps(ctx context.Context, tx pgx.Tx, changes *changeSet, started *shift.Shift) error {
-	nearby, err := shift.LockNearby(ctx, tx, started.CompanyID, started.MembershipID, started.StartedAt, started.GetAutoEndAt())
+	nearby, err := shift.LockNearby(
+		ctx, tx, started.CompanyID, started.MembershipID, started.StartedAt, started.GetAutoEndAt(),
+	)
 	if err != nil {
 		return err
 	}

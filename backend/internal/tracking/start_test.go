@@ -48,7 +48,9 @@ func TestStartShiftRejectsTimeOfUnsetClock(t *testing.T) {
 	t.Parallel()
 	day := newWorkday(t)
 
-	day.Worker.Post("/shifts", api.ShiftStart{StartedAt: new(time.Unix(0, 0))}).RequireError(api.ErrorCodeShiftIntervalInvalid)
+	day.Worker.Post(
+		"/shifts", api.ShiftStart{StartedAt: new(time.Unix(0, 0))},
+	).RequireError(api.ErrorCodeShiftIntervalInvalid)
 }
 
 func TestStartShiftWithoutIDReturnsActiveShift(t *testing.T) {

@@ -7,10 +7,11 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"jornada/api"
+	"jornada/internal/server/servertest"
 	"jornada/internal/tracking/trackingtest"
 )
 
-const tomorrow = "2026-03-11"
+const tomorrow = servertest.Tomorrow
 
 func planShopStops(day *trackingtest.Workday, dueTimes ...string) []api.Stop {
 	return day.PlanStops(today, day.CreatePlace("Shop", 0, 150, false), dueTimes...)

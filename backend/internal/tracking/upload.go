@@ -21,7 +21,9 @@ type newPoints struct {
 
 // applyUpload is the pipeline of one upload. It reads from tx only for a shift that was auto-ended and for points that
 // are repeated or out of order.
-func applyUpload(ctx context.Context, tx pgx.Tx, changes *changeSet, current *loadedUpload) (api.PointBatchResult, error) {
+func applyUpload(
+	ctx context.Context, tx pgx.Tx, changes *changeSet, current *loadedUpload,
+) (api.PointBatchResult, error) {
 	now, tracked := changes.now, current.shift
 	if err := shift.LoadNextStart(ctx, tx, tracked); err != nil {
 		return api.PointBatchResult{}, err

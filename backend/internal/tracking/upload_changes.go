@@ -32,7 +32,8 @@ func (c *changeSet) addArrivals(tracked *shift.Shift, detector *arrivalDetector)
 		})
 		if date := visit.Stop.Date; !slices.ContainsFunc(changedDates, date.Equal) {
 			changedDates = append(changedDates, date)
-			c.events = append(c.events, realtime.NewItineraryChanged(tracked.CompanyID, tracked.MembershipID, api.Date{Time: date}))
+			event := realtime.NewItineraryChanged(tracked.CompanyID, tracked.MembershipID, api.Date{Time: date})
+			c.events = append(c.events, event)
 		}
 	}
 }

@@ -78,7 +78,9 @@ func parsePoint(input api.PointInput, now time.Time) (api.LocationPoint, api.Poi
 	case recordedAt.After(now.Add(shift.MaxClockSkew)):
 		return api.LocationPoint{}, api.PointRejectionReasonFutureTime
 	}
-	point := api.LocationPoint{RecordedAt: clock.Normalize(recordedAt), Lat: *input.Lat, Lon: *input.Lon, AccuracyM: *input.AccuracyM}
+	point := api.LocationPoint{
+		RecordedAt: clock.Normalize(recordedAt), Lat: *input.Lat, Lon: *input.Lon, AccuracyM: *input.AccuracyM,
+	}
 	if input.SpeedMps != nil && *input.SpeedMps >= 0 {
 		point.SpeedMps = input.SpeedMps
 	}
@@ -91,7 +93,9 @@ func isUsablePosition(position geo.Point) bool {
 }
 
 // selectWorkedPoints separates the points recorded during the shift's worked time from the others.
-func selectWorkedPoints(tracked *shift.Shift, points []indexedPoint) (worked []api.LocationPoint, rejected []api.RejectedPoint) {
+func selectWorkedPoints(
+	tracked *shift.Shift, points []indexedPoint,
+) (worked []api.LocationPoint, rejected []api.RejectedPoint) {
 	worked = make([]api.LocationPoint, 0, len(points))
 	for _, point := range points {
 		switch {

@@ -97,7 +97,8 @@ func TestMalformedBatchIsRefusedWithField(t *testing.T) {
 			ShiftID: day.ShiftID, Points: noPoints, DeviceStatus: &api.DeviceStatus{Permission: "sometimes"},
 		},
 		"deviceStatus.batteryPercent": {
-			ShiftID: day.ShiftID, Points: noPoints, DeviceStatus: &api.DeviceStatus{Permission: "always", BatteryPercent: new(101)},
+			ShiftID: day.ShiftID, Points: noPoints,
+			DeviceStatus: &api.DeviceStatus{Permission: "always", BatteryPercent: new(101)},
 		},
 	}
 

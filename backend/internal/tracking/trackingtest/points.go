@@ -11,7 +11,7 @@ import (
 )
 
 // Today is the local date of servertest.StartTime.
-const Today = "2026-03-10"
+const Today = servertest.Today
 
 const pointInterval = 30 * time.Second
 

@@ -54,7 +54,7 @@ func (d *Workday) GetOwnTimesheet() api.MemberTimesheet {
 
 // ListStops returns the worker's stops of date.
 func (d *Workday) ListStops(date string) []api.Stop {
-	return servertest.Decode[api.Itinerary](d.Worker.Get(d.getItineraryPath(date))).Stops
+	return d.Worker.GetItinerary(d.Worker, date).Stops
 }
 
 // ListAlerts returns the company's alerts of alertType, oldest first.

@@ -65,22 +65,26 @@ func (d *Workday) advanceTo(localTime string) *time.Time {
 // StartShift starts a shift with a new ID. Like the other commands, it first advances a clock that is before its time.
 func (d *Workday) StartShift(startedAt string) api.Shift {
 	d.ShiftID = uuid.New()
-	return servertest.Decode[api.Shift](d.Worker.Post("/shifts", api.ShiftStart{ID: &d.ShiftID, StartedAt: d.advanceTo(startedAt)}))
+	command := api.ShiftStart{ID: &d.ShiftID, StartedAt: d.advanceTo(startedAt)}
+	return servertest.Decode[api.Shift](d.Worker.Post("/shifts", command))
 }
 
 // EndShift sends the worker's End.
 func (d *Workday) EndShift(endedAt string) api.Shift {
-	return servertest.Decode[api.Shift](d.Worker.Post(d.GetShiftPath("end"), api.ShiftEnd{EndedAt: d.advanceTo(endedAt)}))
+	command := api.ShiftEnd{EndedAt: d.advanceTo(endedAt)}
+	return servertest.Decode[api.Shift](d.Worker.Post(d.GetShiftPath("end"), command))
 }
 
 // PauseShift starts a break.
 func (d *Workday) PauseShift(pausedAt string) api.Shift {
-	return servertest.Decode[api.Shift](d.Worker.Post(d.GetShiftPath("pause"), api.ShiftPause{PausedAt: d.advanceTo(pausedAt)}))
+	command := api.ShiftPause{PausedAt: d.advanceTo(pausedAt)}
+	return servertest.Decode[api.Shift](d.Worker.Post(d.GetShiftPath("pause"), command))
 }
 
 // ResumeShift ends a break.
 func (d *Workday) ResumeShift(resumedAt string) api.Shift {
-	return servertest.Decode[api.Shift](d.Worker.Post(d.GetShiftPath("resume"), api.ShiftResume{ResumedAt: d.advanceTo(resumedAt)}))
+	command := api.ShiftResume{ResumedAt: d.advanceTo(resumedAt)}
+	return servertest.Decode[api.Shift](d.Worker.Post(d.GetShiftPath("resume"), command))
 }
 
 // GetShiftPath returns the path of an operation on the shift.
@@ -123,19 +127,15 @@ func (d *Workday) CreatePlace(name string, northM float64, radiusM int, alertOnA
 
 // PlanStops replaces the worker's itinerary of date with one stop at place for each of dueTimes.
 func (d *Workday) PlanStops(date string, place api.Place, dueTimes ...string) []api.Stop {
-	var input api.ItineraryInput
+	var stops []api.StopInput
 	for _, dueTime := range dueTimes {
-		input.Stops = append(input.Stops, api.StopInput{PlaceID: place.ID, DueAt: ParseTime(dueTime)})
+		stops = append(stops, api.StopInput{PlaceID: place.ID, DueAt: ParseTime(dueTime)})
 	}
-	return servertest.Decode[api.Itinerary](d.Admin.Put(d.getItineraryPath(date), input)).Stops
+	return d.Admin.SaveItinerary(d.Worker, date, stops...).Stops
 }
 
 // CompleteStop marks stop as done.
 func (d *Workday) CompleteStop(stop api.Stop, doneAt string) api.Stop {
 	path := fmt.Sprintf("/stops/%s/complete", stop.ID)
 	return servertest.Decode[api.Stop](d.Worker.Post(path, api.StopCompletion{DoneAt: d.advanceTo(doneAt)}))
-}
-
-func (d *Workday) getItineraryPath(date string) string {
-	return fmt.Sprintf("/itineraries/%s/%s", d.Worker.MembershipID, date)
 }
