@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
 import { StopRow } from '@/components/stops/StopRow';
-import { Banner, EmptyState, ErrorState, GroupedList, Screen, SkeletonRows } from '@/components/ui';
+import { Banner, EmptyState, GroupedList, Screen, SkeletonRows } from '@/components/ui';
 import { NextStopCard } from '@/components/workday/NextStopCard';
 import { selectNextStop } from '@/components/workday/selectNextStop';
 import { SharingFacts } from '@/components/workday/SharingFacts';
@@ -20,7 +20,7 @@ import type { Stop } from '@/types/api.gen';
 import type { ScreenProps } from '@/types/navigation';
 
 export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement {
-  const { t } = useTranslation('workday', { keyPrefix: 'stops' });
+  const { t } = useTranslation('workday');
   const getErrorText = useErrorText();
   const { tracker } = useServices();
   const date = useToday();
@@ -37,16 +37,24 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement 
 
   function renderWithoutStops(): ReactElement {
     if (!hasRoutes) return <SharingFacts />;
-    if (loadedStops) return <EmptyState icon="flag-outline" title={t('emptyTitle')} message={t('emptyMessage')} />;
-    if (query.error) return <ErrorState message={getErrorText(query.error)} onRetry={() => void query.refetch()} />;
-    return <SkeletonRows count={4} />;
+    if (loadedStops)
+      return <EmptyState icon="flag-outline" title={t('stops.emptyTitle')} message={t('stops.emptyMessage')} />;
+    if (!query.error) return <SkeletonRows count={4} />;
+    return (
+      <Banner
+        icon="cloud-offline-outline"
+        title={t('stops.loadFailed')}
+        message={getErrorText(query.error)}
+        action={{ label: t('tryAgain'), icon: 'refresh', onPress: () => void query.refetch() }}
+      />
+    );
   }
 
   return (
     <Screen header={<TodayHeader />} scroll={false}>
       <GroupedList
         {...refreshProps}
-        sections={[{ key: date, title: t('count', { count: stops.length }), data: stops }]}
+        sections={[{ key: date, title: t('stops.count', { count: stops.length }), data: stops }]}
         getKey={({ id }) => id}
         renderRow={(stop) => (
           <StopRow
@@ -62,7 +70,7 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement 
             <ConnectionBanner query={query} />
             {hasShift && nextStop && <NextStopCard stop={nextStop} onOpen={() => openStop(nextStop)} />}
             {hasShift && !nextStop && stops.length > 0 && (
-              <Banner tone="success" title={t('allFinishedTitle')} message={t('allFinishedMessage')} />
+              <Banner tone="success" title={t('stops.allFinishedTitle')} message={t('stops.allFinishedMessage')} />
             )}
           </>
         }

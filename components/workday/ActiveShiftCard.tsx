@@ -49,7 +49,13 @@ export function ActiveShiftCard({ shift, stops }: { shift: LocalShift; stops: St
             onPress={() => void tracker.getWorkday().pauseShift()}
           />
         )}
-        <Button variant="danger" icon="stop-circle" label={t('end')} onPress={endWorkday} />
+        <Button
+          variant="danger"
+          icon="stop-circle"
+          label={t('endCompact')}
+          aria-label={t('end')}
+          onPress={endWorkday}
+        />
       </ButtonRow>
     </Card>
   );

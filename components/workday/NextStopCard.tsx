@@ -39,7 +39,8 @@ export function NextStopCard({ stop, onOpen }: { stop: Stop; onOpen: () => void 
             title={stop.place.name}
             caption={joinCaption(stop.place.address, distance)}
             onPress={onOpen}
-            trailing={
+            showChevron={false}
+            titleAccessory={
               isOnSchedule ? (
                 <Badge tone="warning" label={t('stops.due', { time: formatTime(stop.dueAt) })} />
               ) : (

@@ -32,7 +32,7 @@ export function StopInformation({ stop }: { stop: Stop }): ReactElement {
           <Row
             title={address || t('stop.noAddress')}
             caption={scheduleCaption}
-            trailing={<StopStateBadge stop={stop} />}
+            titleAccessory={<StopStateBadge stop={stop} />}
           >
             {stop.failureReason && (
               <Text variant="caption" color="danger">

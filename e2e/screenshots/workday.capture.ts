@@ -18,6 +18,7 @@ const TOAST_DURATION_MS = 10_000;
 async function planDay(accounts) {
   const admin = await accounts.createCompany('pro');
   const worker = await accounts.addMember(admin, 'Mateo Silva');
+  await worker.patch('/me', { mutedNotificationTypes: ['route'] });
   const places = await createShops(admin);
   await admin.patch(`/places/${places[0].id}`, {
     contactPhone: '+598 2901 4455',
@@ -30,9 +31,10 @@ async function planDay(accounts) {
 test('Today through a workday', async ({ accounts, clock, openPhone, t }) => {
   const { worker, places } = await planDay(accounts);
   const page = await openPhone({ session: worker });
-  await captureWithText(page, 'Farmacia Central', 'today-off-shift');
+  await expect(page.getByText('Farmacia Central')).toBeVisible();
+  await captureScreen(page, 'today-off-shift');
   await pressButton(page, t('workday:start'));
-  await captureWithText(page, t('workday:disclosure.hint'), 'location-disclosure');
+  await captureWithText(page, t('workday:disclosure.overline'), 'location-disclosure');
   await pressButton(page, t('workday:disclosure.accept'));
   await expect(page.getByText(t('workday:status.sharing'))).toBeVisible();
 
@@ -41,6 +43,7 @@ test('Today through a workday', async ({ accounts, clock, openPhone, t }) => {
   await captureScreen(page, 'today-sharing');
   await pressButton(page, t('workday:stop.markDone'));
   await captureWithText(page, t('workday:stop.undo'), 'today-stop-done');
+  await page.mouse.wheel(0, -1000);
 
   await updateDevice(page, { isOnline: false });
   await driveTo(page, clock, offsetCoordinate(places[1], 200, -300), 8);
@@ -72,7 +75,7 @@ test('Today without stops', async ({ accounts, clock, openPhone, t }) => {
   await captureWithText(page, t('workday:start'), 'today-loading');
   await injectFault(page, '/itineraries', 'serverError');
   await page.reload();
-  await captureWithText(page, t('ui:loadFailed'), 'today-error');
+  await captureWithText(page, t('workday:stops.loadFailed'), 'today-error');
   await clearFaults(page);
   await clock.advanceBy(60_000);
   await captureWithText(page, t('workday:stops.emptyTitle'), 'today-empty');
@@ -106,6 +109,7 @@ test('Stop detail', async ({ accounts, clock, openPhone, t }) => {
   await pressButton(page, t('workday:failure.submit'));
   await captureWithText(page, t('workday:stop.reopen'), 'stop-failed');
   await pressButton(page, t('workday:stop.reopen'));
+  await clock.advanceBy(TOAST_DURATION_MS);
 
   await pressButton(page, t('workday:proof.addNote'));
   await page.getByRole('textbox').fill('Recibió Marta en el mostrador');

@@ -7,6 +7,7 @@ export const workday = {
   title: 'Your workday',
   start: 'Start workday',
   end: 'End workday',
+  endCompact: 'End workday',
   takeBreak: 'Break',
   resume: 'Resume',
   status: {
@@ -45,7 +46,7 @@ export const workday = {
     signedOut: 'Your session ended. Sign in again to continue your workday.',
   },
   remote: {
-    title: 'Working on another phone',
+    title: 'On another phone',
     caption: 'Since {{time}} · this phone is not sharing',
     continue: 'Continue on this phone',
   },
@@ -118,6 +119,7 @@ export const workday = {
     count_other: '{{count}} stops today',
     next: 'Next stop',
     current: 'Current stop',
+    loadFailed: "Couldn't load your stops",
     emptyTitle: 'No stops today',
     emptyMessage: 'They appear here as soon as your route is planned.',
     allFinishedTitle: 'All stops finished',

@@ -9,6 +9,7 @@ export const workday: typeof english = {
   title: 'Tu jornada',
   start: 'Iniciar jornada',
   end: 'Terminar jornada',
+  endCompact: 'Terminar',
   takeBreak: 'Pausa',
   resume: 'Reanudar',
   status: {
@@ -35,7 +36,7 @@ export const workday: typeof english = {
     confirm: 'Terminar ahora',
     cancel: 'Seguir trabajando',
   },
-  ended: 'Jornada terminada a las {{time}}',
+  ended: 'Terminó a las {{time}}',
   endReasons: {
     worker: 'Terminaste tu jornada desde otro teléfono.',
     replaced: 'Tu jornada continuó en otro teléfono.',
@@ -47,7 +48,7 @@ export const workday: typeof english = {
     signedOut: 'Tu sesión terminó. Vuelve a ingresar para continuar tu jornada.',
   },
   remote: {
-    title: 'Jornada en otro teléfono',
+    title: 'En otro teléfono',
     caption: 'Desde las {{time}} · este teléfono no comparte',
     continue: 'Continuar en este teléfono',
   },
@@ -120,6 +121,7 @@ export const workday: typeof english = {
     count_other: '{{count}} paradas hoy',
     next: 'Próxima parada',
     current: 'Parada actual',
+    loadFailed: 'No se pudieron cargar tus paradas',
     emptyTitle: 'Hoy no tienes paradas',
     emptyMessage: 'Aparecerán aquí en cuanto se planifique tu ruta.',
     allFinishedTitle: 'Terminaste todas las paradas',
