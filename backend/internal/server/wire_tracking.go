@@ -13,8 +13,8 @@ func (w *wiring) wireTracking() error {
 	service := tracking.NewService(w.Pool, w.Clock, w.publisher, w.announcer)
 	w.backgroundTasks = append(w.backgroundTasks, service.Run)
 	w.jobs = append(w.jobs,
-		scheduler.Job{Name: "checkActiveShifts", Schedule: scheduler.EveryMinute, Run: service.CheckActiveShifts},
-		scheduler.Job{Name: "deleteExpiredPoints", Schedule: scheduler.Nightly, Run: service.DeleteExpiredPoints},
+		scheduler.Job{Name: "check_active_shifts", Schedule: scheduler.EveryMinute, Run: service.CheckActiveShifts},
+		scheduler.Job{Name: "delete_expired_points", Schedule: scheduler.Nightly, Run: service.DeleteExpiredPoints},
 	)
 	w.handlers.TrackingHandlers = httpapi.TrackingHandlers{
 		Tracking:   service,
