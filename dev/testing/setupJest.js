@@ -3,6 +3,7 @@ const { format } = require('node:util');
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-sortables', () => ({ __esModule: true, default: require('./sortablesMock').sortablesMock }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 // Testing Library counts an icon's glyph as part of a control's name, although the icon is aria-hidden.
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
