@@ -54,7 +54,9 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.js'],
-    languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly', afterEach: 'readonly' } },
+    languageOptions: {
+      globals: { __dirname: 'readonly', jest: 'readonly', afterAll: 'readonly', afterEach: 'readonly' },
+    },
   },
   prettierConfig,
 ]);

@@ -109,7 +109,9 @@ describe('cached data', () => {
   });
 
   it('is never shown to another membership', async () => {
-    const app = await renderTeam();
+    const app = await renderApp();
+    await app.user.press(screen.getByRole('tab', { name: 'Team' }));
+    await screen.findByText('mateo@example.com');
     app.api.data.account.company = buildCompany({ id: 'company-2', name: 'Mensajería Sur' });
     app.api.data.account.membership = buildMembership({ id: 'membership-other', role: 'admin' });
     app.api.failRoute('get', '/members', new ProblemError(503, 'serviceUnavailable'));

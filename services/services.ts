@@ -49,7 +49,7 @@ export interface Adapters {
   providerSignIn: ProviderSignIn;
   secureStorage: SecureStorage;
   sharing: Sharing;
-  /** Rendered at the bottom of the Welcome screen. */
+  /** Rendered below the content of the Welcome screen. */
   WelcomeAccessory?: ComponentType;
 }
 

@@ -11,7 +11,8 @@ export const accountApi = baseApi.injectEndpoints({
     }),
     updateAccount: build.mutation<Account, AccountUpdate>({
       query: (data) => ({ url: '/me', method: 'PATCH', data }),
-      invalidatesTags: ['Member'],
+      // A getAccount request that is still running would otherwise bring back the old values.
+      invalidatesTags: ['Account', 'Member'],
     }),
     deleteAccount: build.mutation<void, { deleteCompany: boolean }>({
       query: (params) => ({ url: '/me', method: 'DELETE', params }),

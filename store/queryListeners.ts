@@ -1,7 +1,7 @@
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { AppState } from 'react-native';
 
-import { isRetryableError } from '@/services/api/apiError';
+import { type ApiFailure, isRetryableError } from '@/services/api/apiError';
 import type { Connectivity } from '@/services/connectivity';
 import { calculateRetryDelayMs } from '@/utils/backoff';
 
@@ -35,8 +35,12 @@ export function startQueryListeners(store: AppStore, connectivity: Connectivity)
   });
 }
 
-function selectNeedsRetry({ api }: RootState): boolean {
-  return api.config.focused && Object.values(api.queries).some((entry) => isRetryableError(entry?.error));
+/** Nothing is retried in the background, where the location task keeps the app running. */
+function selectRetryableFailures({ api }: RootState): ApiFailure[] {
+  if (!api.config.focused) return [];
+  return Object.values(api.queries)
+    .map((entry) => entry?.error as ApiFailure)
+    .filter(isRetryableError);
 }
 
 function startRetries(store: AppStore, refetchQueries: () => void): () => void {
@@ -44,13 +48,17 @@ function startRetries(store: AppStore, refetchQueries: () => void): () => void {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function scheduleRetry(): void {
-    if (!selectNeedsRetry(store.getState())) {
+    const failures = selectRetryableFailures(store.getState());
+    if (failures.length === 0) {
       clearTimeout(retryTimer);
       retryTimer = undefined;
       failureCount = 0;
-      return;
+    } else if (retryTimer === undefined) {
+      failureCount += 1;
+      const requestedDelaysMs = failures.map(({ retryAfterMs = 0 }) => retryAfterMs);
+      const delayMs = Math.max(calculateRetryDelayMs(failureCount, MAX_RETRY_DELAY_MS), ...requestedDelaysMs);
+      retryTimer = setTimeout(runRetry, delayMs);
     }
-    retryTimer ??= setTimeout(runRetry, calculateRetryDelayMs(++failureCount, MAX_RETRY_DELAY_MS));
   }
 
   function runRetry(): void {

@@ -25,11 +25,8 @@ export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, _, { offlineCache, tokenStore, tracker }) => {
     const account = await offlineCache.loadAccount();
     // Unreadable secure storage is not a sign-out: each request reads it again.
-    const isSignedIn = await tokenStore.getToken().then(
-      (token) => token !== null,
-      () => account !== undefined,
-    );
-    if (!isSignedIn) {
+    const token = await tokenStore.getToken().catch(() => undefined);
+    if (token === null) {
       await offlineCache.clearEntries();
       dispatch(sessionEnded());
       await tracker.detachMember('signedOut');

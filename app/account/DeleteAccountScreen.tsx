@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { BulletList } from '@/components/account/BulletList';
 import { useAccountDeletion } from '@/components/account/useAccountDeletion';
-import { Banner, Button, Card, EmptyState, Header, Screen } from '@/components/ui';
+import { Banner, Button, Card, Header, IconTile, Screen, Text } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -29,10 +29,12 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         />
       }
     >
-      <View>
-        <EmptyState icon="warning" tone="danger" title={t('heading')} message={t('message', { email: user.email })} />
-      </View>
-      <Card>
+      <Card tone="danger">
+        <IconTile isRound icon="warning" tone="danger" size={52} />
+        <View>
+          <Text variant="cardTitle">{t('heading')}</Text>
+          <Text color="textSecondary">{t('message', { email: user.email })}</Text>
+        </View>
         <BulletList variant="cross" items={deletedItems} />
       </Card>
       {membership?.role === 'worker' && <Banner tone="accent" message={t('workerNote')} />}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Introduction } from '@/components/account/Introduction';
 import { SessionNoticeBanner } from '@/components/auth/SessionNoticeBanner';
-import { Button, Card, Header, IconTile, Row, Screen, Text } from '@/components/ui';
+import { Button, Header, IconTile, Row, RowGroup, Screen, Text } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { pendingInviteChanged } from '@/store/sessionSlice';
@@ -48,22 +48,22 @@ export function CompanyChoiceScreen({ navigation }: ScreenProps<'CompanyChoice'>
     >
       <SessionNoticeBanner />
       <Introduction heading={t('choice.heading')} />
-      <Card>
+      <RowGroup>
         <Row
           leading={<IconTile icon="business" size={56} />}
           title={t('choice.create')}
           caption={t('choice.createCaption')}
           onPress={() => navigation.navigate('CompanySetup')}
         />
-      </Card>
-      <Card>
+      </RowGroup>
+      <RowGroup>
         <Row
           leading={<IconTile icon="bicycle" tone="success" size={56} />}
           title={t('choice.join')}
           caption={t('choice.joinCaption')}
           onPress={() => navigation.navigate('Join')}
         />
-      </Card>
+      </RowGroup>
     </Screen>
   );
 }

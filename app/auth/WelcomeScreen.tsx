@@ -23,31 +23,35 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   const hasInvite = useAppSelector((state) => state.session.pendingInviteCode !== undefined);
 
   return (
-    <ScrollView bounces={false} contentContainerStyle={[styles.page, { paddingBottom: bottomInset }]}>
-      <WelcomeHeader />
-      <View style={styles.content}>
-        <SessionNoticeBanner />
-        {hasInvite && <Banner tone="success" icon="mail-open" message={t('welcome.invited')} />}
-        <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
-          {t('welcome.headline')}
-        </Text>
-        {HIGHLIGHTS.map(({ key, icon, tone }) => (
-          <View key={key} style={styles.highlight}>
-            <IconTile icon={icon} tone={tone} size={34} />
-            <Text style={styles.highlightText}>{t(`welcome.${key}`)}</Text>
-          </View>
-        ))}
-        <Button label={t('welcome.start')} onPress={() => navigation.navigate('SignIn')} style={styles.action} />
-        {WelcomeAccessory && <WelcomeAccessory />}
+    <>
+      <ScrollView bounces={false} contentContainerStyle={styles.page}>
+        <WelcomeHeader />
+        <View style={styles.content}>
+          <SessionNoticeBanner />
+          {hasInvite && <Banner tone="success" icon="mail-open" message={t('welcome.invited')} />}
+          <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+            {t('welcome.headline')}
+          </Text>
+          {HIGHLIGHTS.map(({ key, icon, tone }) => (
+            <View key={key} style={styles.highlight}>
+              <IconTile icon={icon} tone={tone} size={34} />
+              <Text style={styles.highlightText}>{t(`welcome.${key}`)}</Text>
+            </View>
+          ))}
+          {WelcomeAccessory && <WelcomeAccessory />}
+        </View>
+      </ScrollView>
+      <View style={[styles.footer, { paddingBottom: bottomInset + spacing.gap }]}>
+        <Button label={t('welcome.start')} onPress={() => navigation.navigate('SignIn')} />
       </View>
-    </ScrollView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1 },
-  content: { gap: spacing.gap, padding: spacing.gutter },
+  content: { gap: spacing.gap, padding: spacing.gutter, paddingBottom: spacing.sm },
   highlight: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   highlightText: { flex: 1 },
-  action: { marginTop: spacing.sm },
+  footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.gap },
 });

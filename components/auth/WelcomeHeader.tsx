@@ -11,13 +11,15 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { WelcomeIllustration } from './WelcomeIllustration';
 
+const MIN_ILLUSTRATION_HEIGHT = 224;
+
 /** Takes the height that the rest of the Welcome screen leaves. */
 export function WelcomeHeader(): ReactElement {
   const { t } = useTranslation();
   const { gradients } = useTheme();
   const { top } = useSafeAreaInsets();
   return (
-    <Gradient colors={gradients.header} style={styles.header}>
+    <Gradient colors={gradients.header} style={[styles.header, { minHeight: top + MIN_ILLUSTRATION_HEIGHT }]}>
       <StatusBar style="light" />
       <WelcomeIllustration />
       <View style={[styles.brand, { marginTop: top }]}>
@@ -33,7 +35,6 @@ export function WelcomeHeader(): ReactElement {
 const styles = StyleSheet.create({
   header: {
     flexGrow: 1,
-    minHeight: 240,
     borderBottomLeftRadius: radii.header,
     borderBottomRightRadius: radii.header,
     overflow: 'hidden',

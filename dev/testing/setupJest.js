@@ -1,3 +1,4 @@
+const { setTimeout: waitForTimeout } = require('node:timers/promises');
 const { format } = require('node:util');
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
@@ -16,4 +17,11 @@ console.error = (...values) => consoleMessages.push(`console.error: ${format(...
 afterEach(() => {
   const messages = consoleMessages.splice(0);
   if (messages.length > 0) throw new Error(messages.join('\n\n'));
+});
+
+// Reanimated cleans up in the animation frames after an unmount, which must run before Jest deletes the globals.
+const CLEANUP_FRAME_COUNT = 3;
+
+afterAll(async () => {
+  for (let frame = 0; frame < CLEANUP_FRAME_COUNT; frame++) await waitForTimeout(0);
 });

@@ -8,7 +8,6 @@ export const plan = {
   seats: '{{used}} of {{limit}} workers',
   workerCount_one: '{{count}} worker',
   workerCount_other: '{{count}} workers',
-  included: 'Included in your plan',
   benefits: {
     workerLimit: 'Up to {{limit}} workers',
     noWorkerLimit: 'No worker limit',

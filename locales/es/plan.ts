@@ -10,7 +10,6 @@ export const plan: typeof english = {
   seats: '{{used}} de {{limit}} trabajadores',
   workerCount_one: '{{count}} trabajador',
   workerCount_other: '{{count}} trabajadores',
-  included: 'Incluido en tu plan',
   benefits: {
     workerLimit: 'Hasta {{limit}} trabajadores',
     noWorkerLimit: 'Trabajadores sin límite',
