@@ -55,7 +55,7 @@ describe('purchase', () => {
 
   it('removes the ads', async () => {
     const { user } = await renderApp({ screen: 'Team', plan: 'free' });
-    await user.press(screen.getByText('Ad'));
+    await user.press(await screen.findByText('Ad'));
     await screen.findByRole('link', { name: 'Terms' });
 
     await purchasePro(user);

@@ -9,11 +9,13 @@ import { MemberRow } from '@/components/team/MemberRow';
 import { MemberSheet } from '@/components/team/MemberSheet';
 import { TeamSummary } from '@/components/team/TeamSummary';
 import {
-  Button,
   EmptyState,
   ErrorState,
   GroupedList,
   Header,
+  IconTile,
+  Row,
+  RowGroup,
   Screen,
   SearchField,
   SkeletonRows,
@@ -96,7 +98,6 @@ export function TeamScreen({ navigation, route }: ScreenProps<'Team'>): ReactEle
         header={
           <>
             <TeamSummary onInvite={() => setChosenInviteRole('worker')} />
-            <PromotionBanner />
             {(company.workerSeatCount >= MIN_SEARCHABLE_WORKER_COUNT || searchText !== '') && (
               <SearchField
                 value={searchText}
@@ -108,7 +109,19 @@ export function TeamScreen({ navigation, route }: ScreenProps<'Team'>): ReactEle
           </>
         }
         footer={
-          data && <Button variant="text" label={t('invite.admin')} onPress={() => setChosenInviteRole('admin')} />
+          data && (
+            <>
+              <RowGroup>
+                <Row
+                  leading={<IconTile isRound icon="key" size={44} />}
+                  title={t('invite.admin')}
+                  titleColor="accent"
+                  onPress={() => setChosenInviteRole('admin')}
+                />
+              </RowGroup>
+              <PromotionBanner />
+            </>
+          )
         }
       />
       {inviteRole && <InviteForm role={inviteRole} onCreate={closeInviteForm} onDismiss={() => closeInviteForm()} />}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useErrorToast } from '@/components/connection/useErrorToast';
-import { Banner, Button, ButtonRow, Card, Sheet, Text, useToast } from '@/components/ui';
+import { Banner, Button, Card, Sheet, Text, useToast } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useCompany } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -74,10 +74,8 @@ function InviteCode({ displayName, code, expiresAt }: InviteCodeProps): ReactEle
           {t('invite.expires', { date })}
         </Text>
       </Card>
-      <ButtonRow>
-        <Button variant="secondary" icon="copy-outline" label={t('invite.copy')} onPress={copyCode} />
-        <Button icon="share-social" label={t('invite.share')} onPress={shareInvite} />
-      </ButtonRow>
+      <Button icon="share-social" label={t('invite.share')} onPress={shareInvite} />
+      <Button variant="secondary" icon="copy-outline" label={t('invite.copy')} onPress={copyCode} />
     </>
   );
 }
