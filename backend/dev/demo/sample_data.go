@@ -55,7 +55,7 @@ var sampleCustomers = []samplePlace{
 	{"Imprenta Matriz", "Ituzaingó 1380", "No estacionar en la peatonal."},
 	{"Almacén Barrio Sur", "Carlos Gardel 1080", ""},
 	{"Repuestos Aguada", "Av. Rondeau 1900", ""},
-	{"Bazar Goes", "Av. General Flores 2500", "Cierra de 13 a 14."},
+	{"Bazar Goes", "Av. General Flores 2700", "Cierra de 13 a 14."},
 	{"Veterinaria La Comercial", "Justicia 1950", ""},
 	{"Hotel Tres Cruces", "Av. 8 de Octubre 2400", "Entrada de proveedores por el garaje."},
 	{"Florería La Blanqueada", "Av. 8 de Octubre 2900", ""},
@@ -66,7 +66,7 @@ var sampleCustomers = []samplePlace{
 	{"Juguetería Trouville", "21 de Setiembre 2500", ""},
 	{"Taller Reducto", "Av. San Martín 2500", ""},
 	{"Papelería Sierra", "Av. Daniel Fernández Crespo 1950", ""},
-	{"Rotisería Soca", "Av. Soca 1500", ""},
+	{"Rotisería Italia", "Av. Italia 3002", ""},
 }
 
 var sampleInstructions = []string{"", "", "", "2 cajas", "Frágil", "Retirar devolución", "Cobrar contra entrega"}

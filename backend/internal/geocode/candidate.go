@@ -128,6 +128,18 @@ func (c *candidate) lacksHouseNumber() bool {
 	return c.houseNumber != 0 && c.house.number != c.houseNumber
 }
 
+// rankHouseNumber orders an entry with the query's number before a street without it, and that before anything else.
+func (c *candidate) rankHouseNumber() int {
+	switch {
+	case !c.lacksHouseNumber():
+		return 0
+	case c.isStreet():
+		return 1
+	default:
+		return 2
+	}
+}
+
 // isRelevant reports whether the entry has most of the words of the query.
 func (c *candidate) isRelevant() bool {
 	return c.missingTermCount == 0 || c.nameTermCount > 0 && c.nameTermCount+c.localityTermCount >= c.missingTermCount

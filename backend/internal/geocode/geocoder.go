@@ -115,14 +115,10 @@ func listCandidateEntries(source *index, terms []term) []uint32 {
 // insertRanked adds a candidate to a ranked list and keeps only as many as a search can return.
 func insertRanked(ranked []candidate, added candidate) []candidate {
 	position, _ := slices.BinarySearchFunc(ranked, added, func(left, right candidate) int {
-		switch {
-		case left.lacksHouseNumber() == right.lacksHouseNumber():
-			return cmp.Compare(left.rankingDistanceM, right.rankingDistanceM)
-		case left.lacksHouseNumber():
-			return 1
-		default:
-			return -1
-		}
+		return cmp.Or(
+			cmp.Compare(left.rankHouseNumber(), right.rankHouseNumber()),
+			cmp.Compare(left.rankingDistanceM, right.rankingDistanceM),
+		)
 	})
 	ranked = slices.Insert(ranked, position, added)
 	return ranked[:min(len(ranked), maxSearchMatchCount)]

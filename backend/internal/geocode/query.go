@@ -18,10 +18,15 @@ const (
 // attachedNumberPattern matches a number that is written without a space, as in "Nº1345" or "apto301".
 var attachedNumberPattern = regexp.MustCompile(`(\pL\pL)(\d)`)
 
+// crossStreetPattern matches what follows the house number in "Colonia 1680 esq. Minas".
+var crossStreetPattern = regexp.MustCompile(`(?i)(\d)(?:,? +esq(?:uina)?| +casi| +entre)\b[^,]*`)
+
 // term is one word of a query.
 type term struct {
 	word     string
 	synonyms []string
+	// isIncomplete marks the word that is being typed.
+	isIncomplete bool
 	// isOptional marks a word that a result may lack, such as "calle".
 	isOptional bool
 	// houseNumber is the value of the word's leading digits, or 0.
@@ -30,16 +35,19 @@ type term struct {
 
 // parseTerms splits a query into terms. isTyping means that its last word may be incomplete.
 func parseTerms(query string, isTyping bool) []term {
+	query = crossStreetPattern.ReplaceAllString(query, "$1")
 	words := removeUnits(textmatch.SplitWords(attachedNumberPattern.ReplaceAllString(query, "$1 $2")))
 	terms := make([]term, min(len(words), maxTermCount))
 	for termIndex := range terms {
 		word := words[termIndex]
 		houseNumber, _ := parseHouseNumber(word)
+		isIncomplete := isTyping && termIndex == len(words)-1
 		terms[termIndex] = term{
-			word:        word,
-			synonyms:    listSynonyms(word, isTyping && termIndex == len(words)-1),
-			isOptional:  optionalWords[word],
-			houseNumber: houseNumber,
+			word:         word,
+			synonyms:     listSynonyms(word, isIncomplete),
+			isIncomplete: isIncomplete,
+			isOptional:   optionalWords[word],
+			houseNumber:  houseNumber,
 		}
 	}
 	return terms
@@ -93,7 +101,8 @@ func listLookups(terms []term) []lookup {
 		if current.isOptional && hasSelectiveTerm {
 			continue
 		}
-		lookups = append(lookups, lookup{word: current.word, isPrefix: isSelective(current) || !hasSelectiveTerm})
+		isPrefix := isSelective(current) || current.isIncomplete && !hasSelectiveTerm
+		lookups = append(lookups, lookup{current.word, isPrefix})
 		for _, synonym := range current.synonyms {
 			lookups = append(lookups, lookup{word: synonym})
 		}

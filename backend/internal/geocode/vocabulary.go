@@ -24,7 +24,7 @@ var leadingStreetTypes = [][]string{
 var titles = [][]string{
 	{"general", "gral"}, {"doctor", "dr"}, {"doctora", "dra"}, {"ingeniero", "ing"}, {"arquitecto", "arq"},
 	{"coronel", "cnel"}, {"capitan", "cap"}, {"teniente", "tte"}, {"presidente", "pte"}, {"profesor", "prof"},
-	{"brigadier", "brig"}, {"licenciado", "lic"},
+	{"brigadier", "brig"}, {"licenciado", "lic"}, {"ciudad", "cd", "city"},
 }
 
 // connectors join the words of a name, or introduce or follow a house number.
@@ -34,7 +34,7 @@ var connectors = []string{
 
 // distinctiveWords have several spellings, but tell two names apart.
 var distinctiveWords = [][]string{
-	{"santa", "sta"}, {"santo", "sto"}, {"saint", "st"}, {"ciudad", "cd", "city"}, {"republica", "rep"},
+	{"santa", "sta"}, {"santo", "sto"}, {"saint", "st"}, {"republica", "rep"},
 	{"francisco", "fco"}, {"north", "n"}, {"south", "s"}, {"east", "e"}, {"west", "w"},
 }
 

@@ -8,9 +8,6 @@ import (
 	"jornada/internal/importing"
 )
 
-// dataServices holds the services that later wiring steps use.
-type dataServices struct{}
-
 func (w *wiring) wireData() error {
 	geocoder, err := geocode.Load(w.Settings.AddressFiles)
 	if err != nil {

@@ -20,7 +20,9 @@ const (
 	// delimiters is in order of preference: a comma is the most likely to occur inside a cell.
 	delimiters              = "\t;|,"
 	delimiterSampleRowCount = 50
-	maxRecordBytes          = 64 << 10
+	// maxRowNumber bounds the blank rows between values, which Options.MaxRowCount does not count.
+	maxRowNumber   = 100_000
+	maxRecordBytes = 64 << 10
 )
 
 var (
@@ -35,6 +37,7 @@ func readDelimitedText(content []byte, isWindows1252 bool, collector *rowCollect
 	if err != nil {
 		return err
 	}
+	text = strings.TrimRight(text, delimiters+" \r\n")
 	// encoding/csv accepts neither a bare carriage return as a line end nor spaces after a closing quote.
 	text = quotePaddingPattern.ReplaceAllString(lineEndReplacer.Replace(text), `"$1`)
 
@@ -43,6 +46,9 @@ func readDelimitedText(content []byte, isWindows1252 bool, collector *rowCollect
 		delimiter, text = rune(match[1][0]), text[len(match[0]):]
 	}
 	for number := 1; text != "" && !collector.isFull(); number++ {
+		if number > maxRowNumber {
+			return newUnreadableError("the last value must be in the first %d rows", maxRowNumber).WithLimit(maxRowNumber)
+		}
 		cells, rest := cutRecord(text, delimiter)
 		if len(text)-len(rest) >= maxRecordBytes {
 			return newUnreadableError("row %d must be shorter than %d bytes", number, maxRecordBytes).WithLimit(maxRecordBytes)

@@ -98,7 +98,15 @@ func TestReadRowsRefusesTooManyColumns(t *testing.T) {
 }
 
 func TestReadRowsRefusesOversizedRow(t *testing.T) {
-	assertRefused(t, api.ErrorCodeImportFileUnreadable, strings.Repeat(",", 100_000))
+	assertRefused(t, api.ErrorCodeImportFileUnreadable, strings.Repeat(",", 100_000)+"\na")
+}
+
+func TestReadRowsRefusesValueFarBelowBlankRows(t *testing.T) {
+	assertRefused(t, api.ErrorCodeImportFileUnreadable, strings.Repeat("\n", 100_000)+"a")
+}
+
+func TestReadRowsIgnoresAnyNumberOfTrailingBlankRows(t *testing.T) {
+	assert.Len(t, readCells(t, "a;b\r\n"+strings.Repeat(";\r\n", 200_000)), 1)
 }
 
 func TestReadRowsStopsAtMaxRowCount(t *testing.T) {
