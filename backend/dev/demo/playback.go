@@ -29,7 +29,9 @@ type playback struct {
 }
 
 // startPlayback plans the stops of day, starts its shift and sends everything up to now.
-func (f *Fleet) startPlayback(ctx context.Context, worker *client, day *workday, startedAt, now time.Time) (*playback, error) {
+func (f *Fleet) startPlayback(
+	ctx context.Context, worker *client, day *workday, startedAt, now time.Time,
+) (*playback, error) {
 	stopIDs, err := f.planWorkday(ctx, worker, day, startedAt)
 	if err != nil {
 		return nil, err
@@ -62,7 +64,8 @@ func (p *playback) advanceTo(ctx context.Context, now time.Time) error {
 		if err := p.sendActivity(ctx, command.offset, elapsed); err != nil {
 			return err
 		}
-		if err := p.worker.post(ctx, fmt.Sprintf("/shifts/%s/%s", p.day.shiftID, command.name), command.body, nil); err != nil {
+		path := fmt.Sprintf("/shifts/%s/%s", p.day.shiftID, command.name)
+		if err := p.worker.post(ctx, path, command.body, nil); err != nil {
 			return err
 		}
 		p.sentUntil = command.offset

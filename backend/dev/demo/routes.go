@@ -21,7 +21,9 @@ const (
 )
 
 // planWorkday saves the stops of a workday, which may span two dates, and returns their IDs by place ID.
-func (f *Fleet) planWorkday(ctx context.Context, worker *client, day *workday, startedAt time.Time) (map[uuid.UUID]uuid.UUID, error) {
+func (f *Fleet) planWorkday(
+	ctx context.Context, worker *client, day *workday, startedAt time.Time,
+) (map[uuid.UUID]uuid.UUID, error) {
 	inputsByDate := map[time.Time][]api.StopInput{}
 	for _, current := range day.visits {
 		dueAt := startedAt.Add(current.due).Round(dueTimeResolution)

@@ -55,7 +55,7 @@ var sampleCustomers = []samplePlace{
 	{"Imprenta Matriz", "Ituzaingó 1380", "No estacionar en la peatonal."},
 	{"Almacén Barrio Sur", "Carlos Gardel 1080", ""},
 	{"Repuestos Aguada", "Av. Rondeau 1900", ""},
-	{"Bazar Goes", "Av. General Flores 2700", "Cierra de 13 a 14."},
+	{"Bazar Goes", "Av. General Flores 2500", "Cierra de 13 a 14."},
 	{"Veterinaria La Comercial", "Justicia 1950", ""},
 	{"Hotel Tres Cruces", "Av. 8 de Octubre 2400", "Entrada de proveedores por el garaje."},
 	{"Florería La Blanqueada", "Av. 8 de Octubre 2900", ""},

@@ -55,7 +55,8 @@ func loadStreetMap(zones []geo.Circle) (*streetMap, error) {
 				graph.edges = append(graph.edges, nil)
 			}
 			if index > 0 {
-				graph.connectNodes(nodesByPosition[street.Positions[index-1]], nodesByPosition[position], street.IsMainRoad, zones)
+				previousNode := nodesByPosition[street.Positions[index-1]]
+				graph.connectNodes(previousNode, nodesByPosition[position], street.IsMainRoad, zones)
 			}
 		}
 	}
@@ -70,7 +71,8 @@ func (m *streetMap) connectNodes(from, to int, isMainRoad bool, zones []geo.Circ
 	if isMainRoad {
 		cost *= mainRoadCostFactor
 	}
-	if slices.ContainsFunc(zones, func(zone geo.Circle) bool { return geo.DistanceM(zone.Center, middle) < zone.RadiusM+lengthM/2 }) {
+	canTouchZone := func(zone geo.Circle) bool { return geo.DistanceM(zone.Center, middle) < zone.RadiusM+lengthM/2 }
+	if slices.ContainsFunc(zones, canTouchZone) {
 		cost *= zoneCostFactor
 	}
 	m.edges[from] = append(m.edges[from], streetEdge{to, cost})

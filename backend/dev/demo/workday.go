@@ -84,7 +84,9 @@ func (c *city) generateNextWorkday(previousID uuid.UUID) *workday {
 func (c *city) generateWorkday(shiftID uuid.UUID) *workday {
 	random := rand.New(rand.NewPCG(binary.BigEndian.Uint64(shiftID[:8]), binary.BigEndian.Uint64(shiftID[8:])))
 	customers := slices.Clone(c.customers)
-	random.Shuffle(len(customers), func(left, right int) { customers[left], customers[right] = customers[right], customers[left] })
+	random.Shuffle(len(customers), func(left, right int) {
+		customers[left], customers[right] = customers[right], customers[left]
+	})
 
 	day := &workday{shiftID: shiftID}
 	recorder := &trackRecorder{streets: c.streets, site: c.depot}

@@ -80,7 +80,10 @@ func readVisits(path string) ([]visit, error) {
 
 func splitLegs(visits []visit) (trainingLegs, testLegs []routing.Leg) {
 	slices.SortFunc(visits, func(left, right visit) int {
-		return cmp.Or(cmp.Compare(left["route_id"], right["route_id"]), cmp.Compare(left["actual_index"], right["actual_index"]))
+		return cmp.Or(
+			cmp.Compare(left["route_id"], right["route_id"]),
+			cmp.Compare(left["actual_index"], right["actual_index"]),
+		)
 	})
 	for index := 1; index < len(visits); index++ {
 		from, to := visits[index-1], visits[index]

@@ -120,7 +120,8 @@ func TestSearchAddressesFindsOpenAddressesRegion(t *testing.T) {
 	actual := searchFirstMatch(t, "12 north maple stre", springfield, writeFile(t, regionFile))
 
 	assert.Equal(t, api.AddressMatch{
-		Kind: api.AddressKindAddress, Name: "12 N MAPLE ST", Address: "12 N MAPLE ST, Springfield", Lat: 39.80001, Lon: -89.65001,
+		Kind: api.AddressKindAddress, Name: "12 N MAPLE ST", Address: "12 N MAPLE ST, Springfield",
+		Lat: 39.80001, Lon: -89.65001,
 	}, actual)
 }
 

@@ -87,7 +87,9 @@ func (c catalog) findByText(name, address string) *catalogPlace {
 		switch {
 		case existing.addressWords == addressWords:
 			equalPlaces = append(equalPlaces, existing)
-		case addressWords == "" || addsLocality(addressWords, existing.addressWords) || addsLocality(existing.addressWords, addressWords):
+		case addressWords == "",
+			addsLocality(addressWords, existing.addressWords),
+			addsLocality(existing.addressWords, addressWords):
 			compatiblePlaces = append(compatiblePlaces, existing)
 		}
 	}

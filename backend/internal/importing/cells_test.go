@@ -25,7 +25,9 @@ func TestParseDueTimeReadsCommonSpellings(t *testing.T) {
 }
 
 func TestParseDueTimeRejectsInvalidAndAmbiguousCells(t *testing.T) {
-	for _, cell := range []string{"24:00", "9:60", "13:00 AM", "9.5", "0.375", "9:00-11:00", "2027-01-12T14:15:00Z", "2027-01-12", "soon"} {
+	for _, cell := range []string{
+		"24:00", "9:60", "13:00 AM", "9.5", "0.375", "9:00-11:00", "2027-01-12T14:15:00Z", "2027-01-12", "soon",
+	} {
 		_, isValid := parseDueTime(cell)
 
 		assert.False(t, isValid, cell)
@@ -33,7 +35,9 @@ func TestParseDueTimeRejectsInvalidAndAmbiguousCells(t *testing.T) {
 }
 
 func TestParseRadiusReadsCommonSpellings(t *testing.T) {
-	for cell, expected := range map[string]int{"50": 50, "150 m": 150, "150.0": 150, "80,5": 81, "1,200": 1200, "1.200": 1200, "2 000": 2000} {
+	for cell, expected := range map[string]int{
+		"50": 50, "150 m": 150, "150.0": 150, "80,5": 81, "1,200": 1200, "1.200": 1200, "2 000": 2000,
+	} {
 		actual, isValid := parseRadius(cell)
 
 		assert.True(t, isValid, cell)

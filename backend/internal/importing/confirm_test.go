@@ -28,7 +28,8 @@ func listPlaces(admin *servertest.Client) []api.Place {
 func TestConfirmImportCreatesPlaces(t *testing.T) {
 	admin := createProAdmin(t)
 
-	admin.ImportFile(api.ImportKindPlaces, "name,address,lat,lon,radius,phone,notes\nA,Colonia 1680,-34.9,-56.1,80,099,Portón\n")
+	admin.ImportFile(api.ImportKindPlaces,
+		"name,address,lat,lon,radius,phone,notes\nA,Colonia 1680,-34.9,-56.1,80,099,Portón\n")
 
 	places := listPlaces(admin)
 	require.Len(t, places, 1)
@@ -140,14 +141,24 @@ func TestConfirmImportRefusesPlaceOfOtherCompany(t *testing.T) {
 	admin.Post("/imports", otherAdmin.PrepareImport(api.ImportKindPlaces, bakeryFile)).RequireError(api.ErrorCodeNotFound)
 }
 
-func TestConfirmImportNamesFieldThatStopsNeed(t *testing.T) {
+func TestConfirmImportRequiresWorkerOfStop(t *testing.T) {
 	admin := createProAdmin(t)
 	confirmation := admin.PrepareImport(api.ImportKindPlaces, bakeryFile)
 	confirmation.Kind = api.ImportKindStops
 
-	assert.Equal(t, new("rows.0.membershipId"), admin.Post("/imports", confirmation).RequireError(api.ErrorCodeInvalidRequest).Field)
-	confirmation.Date = nil
-	assert.Equal(t, new("date"), admin.Post("/imports", confirmation).RequireError(api.ErrorCodeInvalidRequest).Field)
+	problem := admin.Post("/imports", confirmation).RequireError(api.ErrorCodeInvalidRequest)
+
+	assert.Equal(t, new("rows.0.membershipId"), problem.Field)
+}
+
+func TestConfirmImportRequiresDateOfStops(t *testing.T) {
+	admin := createProAdmin(t)
+	confirmation := admin.PrepareImport(api.ImportKindPlaces, bakeryFile)
+	confirmation.Kind, confirmation.Date = api.ImportKindStops, nil
+
+	problem := admin.Post("/imports", confirmation).RequireError(api.ErrorCodeInvalidRequest)
+
+	assert.Equal(t, new("date"), problem.Field)
 }
 
 func TestConfirmImportOrdersAndNotifiesWholeFleet(t *testing.T) {

@@ -18,11 +18,13 @@ func TestApplyFileCoordinates(t *testing.T) {
 		expected              []string
 		expectedIsFileSwapped bool
 	}{
-		"correct file abroad":          {[]string{"40.4,-3.7", "41.4,2.2"}, []string{located, located}, false},
-		"swapped near company":         {[]string{"-54.9,-34.9", "-56.1,-34.8"}, []string{swapped, swapped}, true},
-		"swapped into Antarctica":      {[]string{"-85.9,32.9"}, []string{swapped}, true},
-		"one swapped row":              {[]string{"-34.9,-56.1", "-56.1,-34.9"}, []string{located, swapped}, false},
-		"ambiguous row, swapped file":  {[]string{"-99,19", "-98,19", "-97,19", "-3.7,40.4"}, []string{swapped, swapped, swapped, swapped}, true},
+		"correct file abroad":     {[]string{"40.4,-3.7", "41.4,2.2"}, []string{located, located}, false},
+		"swapped near company":    {[]string{"-54.9,-34.9", "-56.1,-34.8"}, []string{swapped, swapped}, true},
+		"swapped into Antarctica": {[]string{"-85.9,32.9"}, []string{swapped}, true},
+		"one swapped row":         {[]string{"-34.9,-56.1", "-56.1,-34.9"}, []string{located, swapped}, false},
+		"ambiguous row, swapped file": {
+			[]string{"-99,19", "-98,19", "-97,19", "-3.7,40.4"}, []string{swapped, swapped, swapped, swapped}, true,
+		},
 		"out of range":                 {[]string{"95,200"}, []string{invalid}, false},
 		"one value missing":            {[]string{",-56.1"}, []string{invalid}, false},
 		"not a number":                 {[]string{"NaN,-56.1"}, []string{invalid}, false},

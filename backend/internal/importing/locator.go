@@ -24,7 +24,8 @@ func (l locator) locateRow(row *draftRow) {
 		l.locateByAddressSearch(row)
 	}
 	if row.Lat != nil && row.PlaceID == nil {
-		if existing := l.places.findDuplicate(row.Name, row.Address, geo.Point{Lat: *row.Lat, Lon: *row.Lon}); existing != nil {
+		position := geo.Point{Lat: *row.Lat, Lon: *row.Lon}
+		if existing := l.places.findDuplicate(row.Name, row.Address, position); existing != nil {
 			row.PlaceID = &existing.ID
 		}
 	}
@@ -71,7 +72,8 @@ func (l locator) listSavedCandidates(row *draftRow) []api.AddressMatch {
 	for _, places := range [][]*catalogPlace{l.places.listByAddress(row.Address), l.places.listByName(row.Name)} {
 		for _, existing := range places[:min(len(places), maxSavedCandidateCount-len(candidates))] {
 			candidate := api.AddressMatch{
-				Kind: api.AddressKindBusiness, Name: existing.Name, Address: existing.Address, Lat: existing.Lat, Lon: existing.Lon,
+				Kind: api.AddressKindBusiness, Name: existing.Name, Address: existing.Address,
+				Lat: existing.Lat, Lon: existing.Lon,
 			}
 			if !slices.Contains(candidates, candidate) {
 				candidates = append(candidates, candidate)

@@ -71,7 +71,8 @@ func loadConfirmationCatalog(ctx context.Context, tx pgx.Tx, companyID uuid.UUID
 
 func newRowPlace(companyID uuid.UUID, kind api.ImportKind, row api.ImportRow) api.Place {
 	input := api.PlaceInput{
-		Name: row.Name, Address: row.Address, Lat: row.Lat, Lon: row.Lon, RadiusM: row.RadiusM, ContactPhone: row.ContactPhone,
+		Name: row.Name, Address: row.Address, Lat: row.Lat, Lon: row.Lon,
+		RadiusM: row.RadiusM, ContactPhone: row.ContactPhone,
 	}
 	if kind == api.ImportKindPlaces {
 		input.AccessNotes = row.Notes

@@ -28,7 +28,8 @@ func (s *Service) PreviewImport(
 	}
 	center := timezone.GetCityCenter(caller.Location.String())
 	rowLocator := locator{geocoder: s.Geocoder, center: geo.Point(center)}
-	preview := api.ImportPreview{Columns: source.columns, HasSwappedCoordinates: applyFileCoordinates(rows, rowLocator.center)}
+	preview := api.ImportPreview{Columns: source.columns}
+	preview.HasSwappedCoordinates = applyFileCoordinates(rows, rowLocator.center)
 
 	names, addresses := make([]string, len(rows)), make([]string, len(rows))
 	for rowIndex, row := range rows {

@@ -116,7 +116,8 @@ func (p rowParser) parseStopCells(source spreadsheet.Row, row *draftRow) {
 		if dueTime, isValid := parseDueTime(cell); isValid {
 			row.DueTime = &dueTime
 		} else {
-			row.addError(api.ImportErrorCodeDueTimeInvalid, api.ImportFieldDueTime, cell, "must be a time such as 9:30 or 2:15 PM")
+			row.addError(api.ImportErrorCodeDueTimeInvalid, api.ImportFieldDueTime, cell,
+				"must be a time such as 9:30 or 2:15 PM")
 		}
 	}
 }

@@ -46,8 +46,8 @@ func readTable(content []byte, options api.PreviewImportParams, workers *workerD
 	}
 	header, rows := cutHeader(rows)
 	if len(rows) > maxRowCount {
-		return table{}, apperror.New(api.ErrorCodeImportRowLimitExceeded, "the file must have at most %d data rows", maxRowCount).
-			WithLimit(maxRowCount)
+		return table{}, apperror.New(api.ErrorCodeImportRowLimitExceeded,
+			"the file must have at most %d data rows", maxRowCount).WithLimit(maxRowCount)
 	}
 	if rows = removeDecorationRows(rows); len(rows) == 0 {
 		return table{}, apperror.New(api.ErrorCodeImportEmpty, "the file has no data rows")
@@ -145,7 +145,10 @@ func describeColumns(header spreadsheet.Row, rows []spreadsheet.Row) []api.Impor
 	}
 	columns := make([]api.ImportColumn, columnCount)
 	for columnIndex := range columns {
-		column := api.ImportColumn{Header: truncateText(header.GetCell(columnIndex), maxSampleLength), Field: api.ImportFieldIgnored}
+		column := api.ImportColumn{
+			Header: truncateText(header.GetCell(columnIndex), maxSampleLength),
+			Field:  api.ImportFieldIgnored,
+		}
 		for _, row := range rows {
 			if column.Sample = truncateText(row.GetCell(columnIndex), maxSampleLength); column.Sample != "" {
 				break

@@ -51,7 +51,8 @@ func readDelimitedText(content []byte, isWindows1252 bool, collector *rowCollect
 		}
 		cells, rest := cutRecord(text, delimiter)
 		if len(text)-len(rest) >= maxRecordBytes {
-			return newUnreadableError("row %d must be shorter than %d bytes", number, maxRecordBytes).WithLimit(maxRecordBytes)
+			return newUnreadableError("row %d must be shorter than %d bytes", number, maxRecordBytes).
+				WithLimit(maxRecordBytes)
 		}
 		if err := collector.addRow(number, cells); err != nil {
 			return err

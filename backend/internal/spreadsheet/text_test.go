@@ -37,7 +37,8 @@ func assertRefused(t *testing.T, expected api.ErrorCode, content string) {
 }
 
 func TestReadRowsAcceptsTextAsSpreadsheetsSaveIt(t *testing.T) {
-	utf16Text, err := unicode.UTF16(unicode.LittleEndian, unicode.UseBOM).NewEncoder().String("name\tlat\r\nÓptica Sur\t-34,9\r\n")
+	utf16Text, err := unicode.UTF16(unicode.LittleEndian, unicode.UseBOM).NewEncoder().
+		String("name\tlat\r\nÓptica Sur\t-34,9\r\n")
 	require.NoError(t, err)
 
 	for name, content := range map[string]string{
