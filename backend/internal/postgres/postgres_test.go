@@ -21,6 +21,16 @@ func TestOpenPoolScansTimestampsInUTC(t *testing.T) {
 	assert.Equal(t, time.Date(2026, 3, 10, 12, 0, 0, 0, time.UTC), actual)
 }
 
+func TestOpenPoolLimitsIdleTransactions(t *testing.T) {
+	t.Parallel()
+	pool := postgrestest.NewPool(t)
+
+	var actual string
+	require.NoError(t, pool.QueryRow(t.Context(), "SHOW idle_in_transaction_session_timeout").Scan(&actual))
+
+	assert.Equal(t, "30s", actual)
+}
+
 func TestApplyMigrationsIsIdempotent(t *testing.T) {
 	t.Parallel()
 	pool := postgrestest.NewPool(t)
