@@ -8,8 +8,8 @@ import (
 	"jornada/internal/timezone"
 )
 
-// SearchAddresses serves GET /addresses. Without a centre it ranks from the city of the company's time zone.
-func (h *DataHandlers) SearchAddresses(
+// SearchAddresses ranks from the city of the company's time zone unless lat and lon are both present.
+func (h *Handlers) SearchAddresses(
 	ctx context.Context, request api.SearchAddressesRequestObject,
 ) (api.SearchAddressesResponseObject, error) {
 	center := geo.Point(timezone.GetCityCenter(getCaller(ctx).Location.String()))

@@ -8,13 +8,7 @@ import (
 	"jornada/internal/auth"
 )
 
-// AuthHandlers serves sign-in.
-type AuthHandlers struct {
-	Codes     *auth.Codes
-	Providers *auth.Providers
-}
-
-func (h *AuthHandlers) SendSignInCode(
+func (h *Handlers) SendSignInCode(
 	ctx context.Context, request api.SendSignInCodeRequestObject,
 ) (api.SendSignInCodeResponseObject, error) {
 	err := h.Codes.SendCode(ctx, auth.CodeRequest{
@@ -26,7 +20,7 @@ func (h *AuthHandlers) SendSignInCode(
 	return api.SendSignInCode204Response{}, err
 }
 
-func (h *AuthHandlers) VerifySignInCode(
+func (h *Handlers) VerifySignInCode(
 	ctx context.Context, request api.VerifySignInCodeRequestObject,
 ) (api.VerifySignInCodeResponseObject, error) {
 	attempt := auth.CodeAttempt{Email: request.Body.Email, Code: request.Body.Code, ClientIP: getClientIP(ctx)}
@@ -34,20 +28,20 @@ func (h *AuthHandlers) VerifySignInCode(
 	return api.VerifySignInCode200JSONResponse{Token: token}, err
 }
 
-func (h *AuthHandlers) ListAuthProviders(
+func (h *Handlers) ListAuthProviders(
 	_ context.Context, request api.ListAuthProvidersRequestObject,
 ) (api.ListAuthProvidersResponseObject, error) {
 	return api.ListAuthProviders200JSONResponse{Providers: h.Providers.ListProviders(request.Params.Platform)}, nil
 }
 
-func (h *AuthHandlers) CreateNonce(
+func (h *Handlers) CreateNonce(
 	ctx context.Context, _ api.CreateNonceRequestObject,
 ) (api.CreateNonceResponseObject, error) {
 	nonce, err := h.Providers.CreateNonce(ctx, getClientIP(ctx))
 	return api.CreateNonce200JSONResponse{Nonce: nonce}, err
 }
 
-func (h *AuthHandlers) VerifyProviderToken(
+func (h *Handlers) VerifyProviderToken(
 	ctx context.Context, request api.VerifyProviderTokenRequestObject,
 ) (api.VerifyProviderTokenResponseObject, error) {
 	token, err := h.Providers.SignIn(ctx, *request.Body, getClientIP(ctx))

@@ -6,8 +6,7 @@ import (
 	"jornada/api"
 )
 
-// GetHistory handles GET /history.
-func (h *TrackingHandlers) GetHistory(
+func (h *Handlers) GetHistory(
 	ctx context.Context, request api.GetHistoryRequestObject,
 ) (api.GetHistoryResponseObject, error) {
 	day, err := h.History.GetDay(ctx, getCaller(ctx), request.Params.MembershipID, request.Params.Date.Time)

@@ -8,8 +8,7 @@ import (
 	"jornada/api"
 )
 
-// PreviewImport serves POST /imports/preview.
-func (h *DataHandlers) PreviewImport(
+func (h *Handlers) PreviewImport(
 	ctx context.Context, request api.PreviewImportRequestObject,
 ) (api.PreviewImportResponseObject, error) {
 	content, err := io.ReadAll(request.Body)
@@ -20,8 +19,7 @@ func (h *DataHandlers) PreviewImport(
 	return api.PreviewImport200JSONResponse(preview), err
 }
 
-// ConfirmImport serves POST /imports.
-func (h *DataHandlers) ConfirmImport(
+func (h *Handlers) ConfirmImport(
 	ctx context.Context, request api.ConfirmImportRequestObject,
 ) (api.ConfirmImportResponseObject, error) {
 	result, err := h.Importing.ConfirmImport(ctx, getCaller(ctx), *request.Body)

@@ -6,21 +6,21 @@ import (
 	"jornada/api"
 )
 
-func (h *PlanningHandlers) ListItineraries(
+func (h *Handlers) ListItineraries(
 	ctx context.Context, request api.ListItinerariesRequestObject,
 ) (api.ListItinerariesResponseObject, error) {
 	summaries, err := h.Planning.ListItineraries(ctx, getCaller(ctx), request.Params.Date.Time)
 	return api.ListItineraries200JSONResponse{Itineraries: summaries}, err
 }
 
-func (h *PlanningHandlers) GetItinerary(
+func (h *Handlers) GetItinerary(
 	ctx context.Context, request api.GetItineraryRequestObject,
 ) (api.GetItineraryResponseObject, error) {
 	itinerary, err := h.Planning.GetItinerary(ctx, getCaller(ctx), request.MembershipID, request.Date.Time)
 	return api.GetItinerary200JSONResponse(itinerary), err
 }
 
-func (h *PlanningHandlers) SaveItinerary(
+func (h *Handlers) SaveItinerary(
 	ctx context.Context, request api.SaveItineraryRequestObject,
 ) (api.SaveItineraryResponseObject, error) {
 	itinerary, err := h.Planning.SaveItinerary(
@@ -28,14 +28,14 @@ func (h *PlanningHandlers) SaveItinerary(
 	return api.SaveItinerary200JSONResponse(itinerary), err
 }
 
-func (h *PlanningHandlers) CopyItinerary(
+func (h *Handlers) CopyItinerary(
 	ctx context.Context, request api.CopyItineraryRequestObject,
 ) (api.CopyItineraryResponseObject, error) {
 	count, err := h.Planning.CopyItinerary(ctx, getCaller(ctx), request.MembershipID, request.Date.Time, *request.Body)
 	return api.CopyItinerary200JSONResponse{CreatedStopCount: count}, err
 }
 
-func (h *PlanningHandlers) SetItineraryRecurrence(
+func (h *Handlers) SetItineraryRecurrence(
 	ctx context.Context, request api.SetItineraryRecurrenceRequestObject,
 ) (api.SetItineraryRecurrenceResponseObject, error) {
 	itinerary, err := h.Planning.SetRecurrence(
@@ -43,7 +43,7 @@ func (h *PlanningHandlers) SetItineraryRecurrence(
 	return api.SetItineraryRecurrence200JSONResponse(itinerary), err
 }
 
-func (h *PlanningHandlers) TransferStops(
+func (h *Handlers) TransferStops(
 	ctx context.Context, request api.TransferStopsRequestObject,
 ) (api.TransferStopsResponseObject, error) {
 	itinerary, err := h.Planning.TransferStops(
@@ -51,7 +51,7 @@ func (h *PlanningHandlers) TransferStops(
 	return api.TransferStops200JSONResponse(itinerary), err
 }
 
-func (h *PlanningHandlers) OptimizeStopOrder(
+func (h *Handlers) OptimizeStopOrder(
 	ctx context.Context, request api.OptimizeStopOrderRequestObject,
 ) (api.OptimizeStopOrderResponseObject, error) {
 	order, err := h.Planning.OptimizeStopOrder(
@@ -59,7 +59,7 @@ func (h *PlanningHandlers) OptimizeStopOrder(
 	return api.OptimizeStopOrder200JSONResponse(order), err
 }
 
-func (h *PlanningHandlers) EstimateDueTimes(
+func (h *Handlers) EstimateDueTimes(
 	ctx context.Context, request api.EstimateDueTimesRequestObject,
 ) (api.EstimateDueTimesResponseObject, error) {
 	estimate, err := h.Planning.EstimateDueTimes(

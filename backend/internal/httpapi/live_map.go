@@ -6,16 +6,14 @@ import (
 	"jornada/api"
 )
 
-// GetMap handles GET /map.
-func (h *TrackingHandlers) GetMap(
+func (h *Handlers) GetMap(
 	ctx context.Context, _ api.GetMapRequestObject,
 ) (api.GetMapResponseObject, error) {
 	snapshot, err := h.LiveMap.GetSnapshot(ctx, getCaller(ctx))
 	return api.GetMap200JSONResponse(snapshot), err
 }
 
-// GetMapWorker handles GET /map/workers/{membershipId}.
-func (h *TrackingHandlers) GetMapWorker(
+func (h *Handlers) GetMapWorker(
 	ctx context.Context, request api.GetMapWorkerRequestObject,
 ) (api.GetMapWorkerResponseObject, error) {
 	worker, err := h.LiveMap.GetWorker(ctx, getCaller(ctx), request.MembershipID)

@@ -18,18 +18,6 @@ import (
 	"jornada/internal/realtime"
 )
 
-// Handlers implements api.StrictServerInterface.
-type Handlers struct {
-	HealthHandlers
-	AuthHandlers
-	AccountHandlers
-	TeamHandlers
-	BillingHandlers
-	TrackingHandlers
-	PlanningHandlers
-	DataHandlers
-}
-
 // Options holds what the router needs besides the handlers.
 type Options struct {
 	Settings config.Settings
@@ -60,7 +48,7 @@ func NewRouter(handlers *Handlers, options Options) (chi.Router, error) {
 			"path %.200q has no method %.20s", r.URL.Path, r.Method))
 	})
 
-	pages := pageHandlers{settings: options.Settings, codes: handlers.Codes, accounts: handlers.AccountHandlers.Accounts}
+	pages := pageHandlers{settings: options.Settings, codes: handlers.Codes, accounts: handlers.Accounts}
 	router.Group(pages.registerRoutes)
 	router.Method(http.MethodGet, "/events", newEventsHandler(options))
 	strictHandler := api.NewStrictHandlerWithOptions(handlers, nil, api.StrictHTTPServerOptions{

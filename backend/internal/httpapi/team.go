@@ -4,17 +4,9 @@ import (
 	"context"
 
 	"jornada/api"
-	"jornada/internal/account"
-	"jornada/internal/team"
 )
 
-// TeamHandlers serves companies, invites and members.
-type TeamHandlers struct {
-	Team     *team.Service
-	Accounts *account.Service
-}
-
-func (h *TeamHandlers) CreateCompany(
+func (h *Handlers) CreateCompany(
 	ctx context.Context, request api.CreateCompanyRequestObject,
 ) (api.CreateCompanyResponseObject, error) {
 	userID := getCaller(ctx).UserID
@@ -25,14 +17,14 @@ func (h *TeamHandlers) CreateCompany(
 	return api.CreateCompany200JSONResponse(result), err
 }
 
-func (h *TeamHandlers) UpdateCompany(
+func (h *Handlers) UpdateCompany(
 	ctx context.Context, request api.UpdateCompanyRequestObject,
 ) (api.UpdateCompanyResponseObject, error) {
 	company, err := h.Team.UpdateCompany(ctx, getCaller(ctx).CompanyID, *request.Body)
 	return api.UpdateCompany200JSONResponse(company), err
 }
 
-func (h *TeamHandlers) JoinCompany(
+func (h *Handlers) JoinCompany(
 	ctx context.Context, request api.JoinCompanyRequestObject,
 ) (api.JoinCompanyResponseObject, error) {
 	userID := getCaller(ctx).UserID
@@ -43,14 +35,14 @@ func (h *TeamHandlers) JoinCompany(
 	return api.JoinCompany200JSONResponse(result), err
 }
 
-func (h *TeamHandlers) CreateInvite(
+func (h *Handlers) CreateInvite(
 	ctx context.Context, request api.CreateInviteRequestObject,
 ) (api.CreateInviteResponseObject, error) {
 	invite, err := h.Team.CreateInvite(ctx, getCaller(ctx).CompanyID, *request.Body)
 	return api.CreateInvite200JSONResponse(invite), err
 }
 
-func (h *TeamHandlers) ListMembers(
+func (h *Handlers) ListMembers(
 	ctx context.Context, request api.ListMembersRequestObject,
 ) (api.ListMembersResponseObject, error) {
 	query, cursor := getValueOrZero(request.Params.Query), getValueOrZero(request.Params.Cursor)
@@ -58,13 +50,13 @@ func (h *TeamHandlers) ListMembers(
 	return api.ListMembers200JSONResponse(page), err
 }
 
-func (h *TeamHandlers) RemoveMember(
+func (h *Handlers) RemoveMember(
 	ctx context.Context, request api.RemoveMemberRequestObject,
 ) (api.RemoveMemberResponseObject, error) {
 	return api.RemoveMember204Response{}, h.Team.RemoveMember(ctx, getCaller(ctx).CompanyID, request.MembershipID)
 }
 
-func (h *TeamHandlers) LeaveCompany(
+func (h *Handlers) LeaveCompany(
 	ctx context.Context, _ api.LeaveCompanyRequestObject,
 ) (api.LeaveCompanyResponseObject, error) {
 	caller := getCaller(ctx)

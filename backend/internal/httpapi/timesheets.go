@@ -8,8 +8,7 @@ import (
 	"jornada/internal/timesheet"
 )
 
-// ListTimesheets handles GET /timesheets.
-func (h *TrackingHandlers) ListTimesheets(
+func (h *Handlers) ListTimesheets(
 	ctx context.Context, request api.ListTimesheetsRequestObject,
 ) (api.ListTimesheetsResponseObject, error) {
 	dates := timesheet.DateRange{From: request.Params.From.Time, To: request.Params.To.Time}
@@ -17,8 +16,7 @@ func (h *TrackingHandlers) ListTimesheets(
 	return api.ListTimesheets200JSONResponse{Rows: rows}, err
 }
 
-// GetMemberTimesheet handles GET /members/{membershipId}/timesheet.
-func (h *TrackingHandlers) GetMemberTimesheet(
+func (h *Handlers) GetMemberTimesheet(
 	ctx context.Context, request api.GetMemberTimesheetRequestObject,
 ) (api.GetMemberTimesheetResponseObject, error) {
 	dates := timesheet.DateRange{From: request.Params.From.Time, To: request.Params.To.Time}
@@ -26,8 +24,7 @@ func (h *TrackingHandlers) GetMemberTimesheet(
 	return api.GetMemberTimesheet200JSONResponse(result), err
 }
 
-// ExportTimesheets handles GET /timesheets/export.
-func (h *TrackingHandlers) ExportTimesheets(
+func (h *Handlers) ExportTimesheets(
 	ctx context.Context, request api.ExportTimesheetsRequestObject,
 ) (api.ExportTimesheetsResponseObject, error) {
 	dates := timesheet.DateRange{From: request.Params.From.Time, To: request.Params.To.Time}

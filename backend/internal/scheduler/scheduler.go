@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/prometheus/client_golang/prometheus"
@@ -24,9 +25,10 @@ const (
 )
 
 const (
-	// startDelay lets phones upload their backlog after an outage, before any job judges their silence.
-	startDelay = 2 * time.Minute
-	jobTimeout = time.Hour
+	// backlogDelay follows a start or a database outage. It lets phones upload before a job reports their shifts as
+	// interrupted or their stops as late.
+	backlogDelay = 2 * time.Minute
+	jobTimeout   = time.Hour
 )
 
 // Job is one row of the cron table.
@@ -38,22 +40,43 @@ type Job struct {
 	Run func(ctx context.Context, now time.Time) error
 }
 
+// Options holds the dependencies of a Scheduler.
+type Options struct {
+	Clock        clock.Clock
+	PingDatabase func(ctx context.Context) error
+	Logger       *slog.Logger
+	// Metrics is nil when nothing collects metrics.
+	Metrics prometheus.Registerer
+}
+
 // Scheduler runs a table of jobs.
 type Scheduler struct {
 	jobs      []Job
 	clock     clock.Clock
 	logger    *slog.Logger
+	outages   *outageMonitor
 	durations *prometheus.HistogramVec
 }
 
 // New returns a scheduler that is idle until Run.
-func New(jobs []Job, clock clock.Clock, logger *slog.Logger, metrics prometheus.Registerer) *Scheduler {
-	durations := promauto.With(metrics).NewHistogramVec(prometheus.HistogramOpts{
+func New(jobs []Job, options Options) *Scheduler {
+	durations := promauto.With(options.Metrics).NewHistogramVec(prometheus.HistogramOpts{
 		Name:    "jornada_job_duration_seconds",
 		Help:    "Duration of scheduled jobs.",
 		Buckets: prometheus.ExponentialBuckets(0.01, 4, 9),
 	}, []string{"job_name", "result"})
-	return &Scheduler{jobs: jobs, clock: clock, logger: logger, durations: durations}
+	return &Scheduler{
+		jobs:      jobs,
+		clock:     options.Clock,
+		logger:    options.Logger,
+		outages:   &outageMonitor{pingDatabase: options.PingDatabase, logger: options.Logger},
+		durations: durations,
+	}
+}
+
+// ListJobs returns the table. The caller must not modify it.
+func (s *Scheduler) ListJobs() []Job {
+	return s.jobs
 }
 
 // Run waits 2 minutes, then runs each job on its schedule until ctx ends and the running jobs have returned.
@@ -66,6 +89,9 @@ func (s *Scheduler) Run(ctx context.Context) error {
 	)
 	for _, job := range s.jobs {
 		_, err := table.AddFunc(job.Schedule, func() {
+			if s.outages.waitForBacklog(ctx) != nil {
+				return
+			}
 			if err := s.runJob(ctx, job); err != nil && ctx.Err() == nil {
 				s.logger.Error("job failed", "job", job.Name, "error", err)
 			}
@@ -75,8 +101,12 @@ func (s *Scheduler) Run(ctx context.Context) error {
 		}
 	}
 
+	var monitor sync.WaitGroup
+	defer monitor.Wait()
+	monitor.Go(func() { s.outages.pollDatabase(ctx) })
+
 	select {
-	case <-time.After(startDelay):
+	case <-time.After(backlogDelay):
 	case <-ctx.Done():
 		return nil
 	}

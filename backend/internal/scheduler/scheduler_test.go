@@ -16,8 +16,16 @@ import (
 	"jornada/internal/scheduler"
 )
 
+func newOptions() scheduler.Options {
+	return scheduler.Options{
+		Clock:        clock.System{},
+		PingDatabase: func(context.Context) error { return nil },
+		Logger:       slog.New(slog.DiscardHandler),
+	}
+}
+
 func newScheduler(jobs ...scheduler.Job) *scheduler.Scheduler {
-	return scheduler.New(jobs, clock.System{}, slog.New(slog.DiscardHandler), nil)
+	return scheduler.New(jobs, newOptions())
 }
 
 // countRuns runs a job every minute for a duration of simulated time, which starts at midnight.
@@ -38,6 +46,29 @@ func countRuns(t *testing.T, duration time.Duration, runJob func(ctx context.Con
 
 func TestRunStartsNoJobInFirstTwoMinutes(t *testing.T) {
 	assert.Zero(t, countRuns(t, 119*time.Second, func(context.Context) {}))
+}
+
+func TestRunStartsNoJobUntilTwoMinutesAfterDatabaseOutage(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		ctx, cancel := context.WithTimeout(t.Context(), 12*time.Minute+50*time.Second)
+		defer cancel()
+		options := newOptions()
+		options.PingDatabase = func(context.Context) error {
+			if now := time.Now().UTC().Format(time.TimeOnly); now >= "00:03:30" && now <= "00:10:30" {
+				return errors.New("connection refused")
+			}
+			return nil
+		}
+		var runTimes []string
+		job := scheduler.Job{Schedule: scheduler.EveryMinute, Run: func(_ context.Context, now time.Time) error {
+			runTimes = append(runTimes, now.Format(time.TimeOnly))
+			return nil
+		}}
+
+		require.NoError(t, scheduler.New([]scheduler.Job{job}, options).Run(ctx))
+
+		assert.Equal(t, []string{"00:03:00", "00:12:30"}, runTimes)
+	})
 }
 
 func TestRunRepeatsJobAfterPanic(t *testing.T) {

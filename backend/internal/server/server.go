@@ -42,18 +42,24 @@ type Server struct {
 
 // New builds a server. It starts no goroutine.
 func New(dependencies Dependencies) (*Server, error) {
-	w, err := wireServices(dependencies)
+	services, err := newServices(dependencies)
 	if err != nil {
 		return nil, err
 	}
-	server := &Server{
-		Scheduler:       scheduler.New(w.jobs, w.Clock, w.Logger, w.Metrics),
-		dependencies:    dependencies,
-		backgroundTasks: w.backgroundTasks,
-	}
-	w.handlers.HealthHandlers = httpapi.HealthHandlers{CheckReadiness: server.checkReadiness}
-	server.Router, err = httpapi.NewRouter(&w.handlers, httpapi.Options{
-		Settings: w.Settings, Sessions: w.sessions, Hub: w.hub, Logger: w.Logger, Metrics: w.Metrics,
+	server := &Server{dependencies: dependencies, backgroundTasks: services.listBackgroundTasks()}
+	server.Scheduler = scheduler.New(listJobs(dependencies, services), scheduler.Options{
+		Clock:        dependencies.Clock,
+		PingDatabase: dependencies.Pool.Ping,
+		Logger:       dependencies.Logger,
+		Metrics:      dependencies.Metrics,
+	})
+	services.CheckReadiness = server.checkReadiness
+	server.Router, err = httpapi.NewRouter(&services.Handlers, httpapi.Options{
+		Settings: dependencies.Settings,
+		Sessions: services.sessions,
+		Hub:      services.hub,
+		Logger:   dependencies.Logger,
+		Metrics:  dependencies.Metrics,
 	})
 	if err != nil {
 		return nil, err

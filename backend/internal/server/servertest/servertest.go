@@ -52,10 +52,11 @@ type Server struct {
 	PushLog     *pushlog.Log
 	// Dependencies holds the values that the server was built with.
 	Dependencies server.Dependencies
+	// App gives access to the router and the scheduler.
+	App *server.Server
 	// Stop shuts the replica down gracefully. It also runs when the test ends.
 	Stop func()
 
-	server     *server.Server
 	httpClient *http.Client
 }
 
@@ -88,10 +89,7 @@ func New(t testing.TB, options ...Option) *Server {
 		ObjectStore:      objectStore,
 		WrapPushSender:   s.PushLog.Wrap,
 	}
-	for _, applyOption := range options {
-		applyOption(&s.Dependencies)
-	}
-	s.startServing()
+	s.startServing(options)
 	return s
 }
 
@@ -102,11 +100,11 @@ func NewExternal(t testing.TB, url string) *Server {
 	return &Server{T: t, URL: url, httpClient: httpClient}
 }
 
-// StartReplica starts another server with the same database, clock and stand-ins.
-func (s *Server) StartReplica() *Server {
+// StartReplica starts another server with the same database, clock and, unless options replace them, stand-ins.
+func (s *Server) StartReplica(options ...Option) *Server {
 	s.T.Helper()
 	replica := *s
-	replica.startServing()
+	replica.startServing(options)
 	return &replica
 }
 
@@ -128,7 +126,7 @@ func (s *Server) AdvanceTime(duration time.Duration) {
 // RunJobs runs every scheduled job once, in table order. It may be called from any goroutine.
 func (s *Server) RunJobs() {
 	s.T.Helper()
-	assert.NoError(s.T, s.server.Scheduler.RunAllJobs(s.T.Context()))
+	assert.NoError(s.T, s.App.Scheduler.RunAllJobs(s.T.Context()))
 }
 
 // CountRows returns the result of "SELECT count(*) FROM " + source, where source is a table with optional conditions.
@@ -139,11 +137,14 @@ func (s *Server) CountRows(source string, args ...any) int {
 	return rowCount
 }
 
-func (s *Server) startServing() {
+func (s *Server) startServing(options []Option) {
+	for _, applyOption := range options {
+		applyOption(&s.Dependencies)
+	}
 	s.Pool = postgrestest.OpenPool(s.T, s.DatabaseURL)
 	s.Dependencies.Pool = s.Pool
 	var err error
-	s.server, err = server.New(s.Dependencies)
+	s.App, err = server.New(s.Dependencies)
 	require.NoError(s.T, err)
 
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
@@ -154,7 +155,7 @@ func (s *Server) startServing() {
 
 	ctx, cancel := context.WithCancel(context.Background())
 	result := make(chan error, 1)
-	go func() { result <- s.server.Serve(ctx, listener) }()
+	go func() { result <- s.App.Serve(ctx, listener) }()
 	s.Stop = sync.OnceFunc(func() {
 		s.httpClient.CloseIdleConnections()
 		cancel()

@@ -1,8 +1,0 @@
-package httpapi
-
-import "jornada/internal/planning"
-
-// PlanningHandlers serves places, itineraries, stops, alerts and notifications.
-type PlanningHandlers struct {
-	Planning *planning.Service
-}
