@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import type { Coordinate } from '../../types/api.gen';
 import { readCities, type City } from './cities';
+import type { Coordinate } from '../../types/api.gen';
 
 const MAX_CITY_OFFSET_DEGREES = 0.15;
 const ZONE_TABLE_PATH = '/usr/share/zoneinfo/zone.tab';
