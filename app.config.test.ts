@@ -124,6 +124,10 @@ describe('build settings', () => {
     expect(getPluginNames(config)).not.toContain('@react-native-firebase/crashlytics');
   });
 
+  it("links static frameworks, which Firebase's pods need", () => {
+    expect(config._internal.modResults.ios.podfileProperties['ios.useFrameworks']).toBe('static');
+  });
+
   it('adds Crashlytics with a Firebase file', () => {
     const firebaseConfig = evaluateConfig('public', { GOOGLE_SERVICES_JSON: 'google-services.json' });
 

@@ -1,11 +1,23 @@
 import path from 'node:path';
 
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
+import { AndroidConfig, type ConfigPlugin, withAndroidManifest, withPodfile } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
 type Plugins = NonNullable<ExpoConfig['plugins']>;
+
+/** The environment variables that docs/release.md describes. */
+interface BuildSettings {
+  API_URL?: string;
+  APPLICATION_ID?: string;
+  EAS_BUILD_PROFILE?: string;
+  EAS_PROJECT_ID?: string;
+  GOOGLE_MAPS_ANDROID_API_KEY?: string;
+  GOOGLE_MAPS_IOS_API_KEY?: string;
+  GOOGLE_SERVICE_INFO_PLIST?: string;
+  GOOGLE_SERVICES_JSON?: string;
+}
 
 const BRAND_COLOR = '#0369a1';
 const DARK_BACKGROUND_COLOR = '#0f172a';
@@ -35,8 +47,19 @@ const withMonitoringDeclaration: ConfigPlugin = (config) =>
     return manifestConfig;
   });
 
+/**
+ * With static frameworks, `pod install` fails unless Firebase avoids Swift Package Manager. Its pods are linked into
+ * every build, so this cannot be left to its plugin's `disableSPM` option.
+ */
+const withFirebaseFromCocoaPods: ConfigPlugin = (config) =>
+  withPodfile(config, (podfileConfig) => {
+    const flag = '$RNFirebaseDisableSPM = true\n';
+    podfileConfig.modResults.contents = flag + podfileConfig.modResults.contents.replace(flag, '');
+    return podfileConfig;
+  });
+
 /** A development build needs no API_URL: dev/index.ts takes the server's address from the bundler's. */
-function readApiUrl({ API_URL, EAS_BUILD_PROFILE = 'development' }: NodeJS.ProcessEnv): string | undefined {
+function readApiUrl({ API_URL, EAS_BUILD_PROFILE = 'development' }: BuildSettings): string | undefined {
   if (!API_URL && EAS_BUILD_PROFILE === 'development') return undefined;
   if (!API_URL?.startsWith('https://')) throw new Error(`API_URL must be an https:// URL, got "${API_URL ?? ''}"`);
   return API_URL;
@@ -73,21 +96,17 @@ function createPermissionPlugins(notificationIcon: string): Plugins {
 }
 
 /** The Firebase plugins fail without the project's configuration files. */
-function createCrashlyticsPlugins(environment: NodeJS.ProcessEnv): Plugins {
-  if (!environment.GOOGLE_SERVICES_JSON && !environment.GOOGLE_SERVICE_INFO_PLIST) return [];
-  return [
-    ['@react-native-firebase/app', { ios: { disableSPM: true } }],
-    '@react-native-firebase/crashlytics',
-    ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
-  ];
+function createCrashlyticsPlugins(settings: BuildSettings): Plugins {
+  if (!settings.GOOGLE_SERVICES_JSON && !settings.GOOGLE_SERVICE_INFO_PLIST) return [];
+  return ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
 }
 
-/** `rootDirectory` is the path from the Expo project's root to this file's directory. docs/release.md lists the settings. */
-export function createAppConfig(rootDirectory: string, environment: NodeJS.ProcessEnv): ExpoConfig {
+/** `rootDirectory` is the path from the Expo project's root to this file's directory. */
+export function createAppConfig(rootDirectory: string, settings: BuildSettings): ExpoConfig {
   const resolveImage = (fileName: string): string => path.join(rootDirectory, 'assets/images', fileName);
-  const applicationId = environment.APPLICATION_ID ?? 'app.jornada';
+  const applicationId = settings.APPLICATION_ID ?? 'app.jornada';
 
-  return withMonitoringDeclaration({
+  const config: ExpoConfig = {
     name: 'Jornada',
     slug: 'jornada',
     version,
@@ -99,13 +118,13 @@ export function createAppConfig(rootDirectory: string, environment: NodeJS.Proce
     icon: resolveImage('icon.png'),
     ios: {
       bundleIdentifier: applicationId,
-      googleServicesFile: environment.GOOGLE_SERVICE_INFO_PLIST,
+      googleServicesFile: settings.GOOGLE_SERVICE_INFO_PLIST,
       config: { usesNonExemptEncryption: false },
       infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
     },
     android: {
       package: applicationId,
-      googleServicesFile: environment.GOOGLE_SERVICES_JSON,
+      googleServicesFile: settings.GOOGLE_SERVICES_JSON,
       // A backup would copy queued points, and a shift that belongs to this phone, to another one.
       allowBackup: false,
       blockedPermissions: ['SYSTEM_ALERT_WINDOW'],
@@ -126,7 +145,8 @@ export function createAppConfig(rootDirectory: string, environment: NodeJS.Proce
     },
     plugins: [
       ...createPermissionPlugins(resolveImage('notification-icon.png')),
-      ...createCrashlyticsPlugins(environment),
+      ...createCrashlyticsPlugins(settings),
+      ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
       ['expo-localization', { supportedLocales: ['en', 'es'] }],
       [
         'expo-splash-screen',
@@ -140,19 +160,20 @@ export function createAppConfig(rootDirectory: string, environment: NodeJS.Proce
       [
         'react-native-maps',
         {
-          androidGoogleMapsApiKey: environment.GOOGLE_MAPS_ANDROID_API_KEY,
-          iosGoogleMapsApiKey: environment.GOOGLE_MAPS_IOS_API_KEY,
+          androidGoogleMapsApiKey: settings.GOOGLE_MAPS_ANDROID_API_KEY,
+          iosGoogleMapsApiKey: settings.GOOGLE_MAPS_IOS_API_KEY,
         },
       ],
     ],
     extra: {
-      apiUrl: readApiUrl(environment),
-      hasIosGoogleMapsKey: Boolean(environment.GOOGLE_MAPS_IOS_API_KEY),
-      eas: { projectId: environment.EAS_PROJECT_ID },
+      apiUrl: readApiUrl(settings),
+      hasIosGoogleMapsKey: Boolean(settings.GOOGLE_MAPS_IOS_API_KEY),
+      eas: { projectId: settings.EAS_PROJECT_ID },
     },
-  });
+  };
+  return withFirebaseFromCocoaPods(withMonitoringDeclaration(config));
 }
 
 export default function getAppConfig(): ExpoConfig {
-  return createAppConfig('.', process.env);
+  return createAppConfig('.', process.env as BuildSettings);
 }

@@ -1,8 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { ProblemError } from '@/dev/api/route';
 import { renderApp } from '@/dev/testing/renderApp';
 import { createTestServices } from '@/dev/testing/testServices';
+
+// toBeChecked does not recognize Android's native switch.
+const SWITCH_VALUE_PROP = Platform.select({ ios: 'value', android: 'on' });
 
 async function pressButton(user, name) {
   await user.press(await screen.findByRole('button', { name }));
@@ -96,7 +100,7 @@ describe('notifications', () => {
     await fireEvent(screen.getByLabelText('Arrivals'), 'valueChange', false);
 
     await screen.findByText(/Check your connection/);
-    await waitFor(() => expect(screen.getByLabelText('Arrivals')).toBeChecked());
+    await waitFor(() => expect(screen.getByLabelText('Arrivals')).toHaveProp(SWITCH_VALUE_PROP, true));
   });
 
   it('is locked on Free', async () => {
