@@ -89,11 +89,13 @@ func (d *arrivalDetector) appendPoint(state *zoneState, point api.LocationPoint)
 		if !d.recordArrival(state, visit) {
 			state.visit = nil
 		}
-	case visit.Stop == nil && isInside:
-		// A stop that is planned while the worker is at its place would otherwise become late.
-		d.assignStop(visit, matchStop(state.stops, point.RecordedAt, d.location), point.RecordedAt)
-	case visit.Stop != nil && isInside != wasInside:
-		d.recordStopVisit(visit)
+	default:
+		if visit.Stop != nil && isInside != wasInside {
+			d.recordStopVisit(visit)
+		}
+		if isInside {
+			d.assignStop(visit, matchStopDuringVisit(state.stops, visit, point.RecordedAt, d.location), point.RecordedAt)
+		}
 	}
 }
 

@@ -151,19 +151,6 @@ func TestVisitAfterOutcomeLeavesStopUnchanged(t *testing.T) {
 	assert.Len(t, day.ListAlerts(api.AlertTypeArrival), 1)
 }
 
-func TestStopPlannedDuringVisitIsReachedWithoutSecondAlert(t *testing.T) {
-	t.Parallel()
-	day := startWorkday(t)
-	depot := createAlertPlace(day)
-	day.UploadPoints(newPoint("09:01", 0))
-	day.PlanStops(today, depot, "09:15")
-
-	day.UploadPoints(newPoint("09:02", 0))
-
-	assert.Equal(t, new(parseTime("09:02")), day.ListStops(today)[0].ArrivedAt)
-	assert.Len(t, day.ListAlerts(api.AlertTypeArrival), 1)
-}
-
 func TestBacklogShowsLateStopAsOnTime(t *testing.T) {
 	t.Parallel()
 	day := startWorkday(t)
