@@ -58,6 +58,8 @@ func (s *Shift) Reopen(activityAt time.Time) bool {
 		return false
 	}
 	s.EndedAt, s.EndReason = nil, nil
+	// The auto-end reported the missing points, so the rest of the backlog is not a new interruption.
+	s.IsInterruptionReported = true
 	return true
 }
 

@@ -56,6 +56,16 @@ func TestPartlyUploadedBacklogRepeatsNoInterruptionAlert(t *testing.T) {
 	assert.Len(t, day.ListAlerts(api.AlertTypeTrackingInterrupted), 1)
 }
 
+func TestPartlyUploadedBacklogAfterAutoEndMakesNoInterruptionAlert(t *testing.T) {
+	t.Parallel()
+	day := startAutoEndedWorkday(t)
+	day.UploadPoints(newPoint("11:40", 0))
+
+	day.RunJobs()
+
+	assert.Empty(t, day.ListAlerts(api.AlertTypeTrackingInterrupted))
+}
+
 func TestBreakIsNoInterruption(t *testing.T) {
 	t.Parallel()
 	day := startWorkday(t)
