@@ -25,6 +25,7 @@ type changeSet struct {
 	stopVisits      []itinerary.Visit
 	alerts          []alert.Event
 	retractedAlerts []alert.Event
+	positionEvents  []realtime.Event
 	events          []realtime.Event
 }
 

@@ -53,17 +53,28 @@ func (s *Service) Run(ctx context.Context) {
 func (s *Service) runTransaction(ctx context.Context, now time.Time, operation func(pgx.Tx, *changeSet) error) error {
 	changes := &changeSet{now: now}
 	var createdAlerts []alert.Event
-	err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
-		err := operation(tx, changes)
-		if err == nil {
-			createdAlerts, err = changes.save(ctx, tx)
+	isCommitSent := false
+	err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) (err error) {
+		if err := operation(tx, changes); err != nil {
+			return err
 		}
+		createdAlerts, err = changes.save(ctx, tx)
+		isCommitSent = err == nil
 		return err
 	})
-	if err != nil {
+	if !isCommitSent {
 		return err
+	}
+	if err == nil {
+		s.publisher.Publish(changes.positionEvents...)
+	} else {
+		// A commit whose response is lost may have succeeded, and the client's retry then changes and publishes nothing.
+		// The other events only name data to reload, so they are also correct after a rollback.
+		for _, updated := range changes.updatedShifts {
+			changes.reportWorkerChange(updated)
+		}
 	}
 	s.publisher.Publish(changes.events...)
 	s.announcer.Announce(createdAlerts)
-	return nil
+	return err
 }

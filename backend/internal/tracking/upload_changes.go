@@ -55,7 +55,7 @@ func (c *changeSet) reportUpload(current *loadedUpload, previous *shift.Shift, a
 		if hasCauses {
 			position.BatteryPercent = tracked.GetBatteryPercent()
 		}
-		c.events = append(c.events, realtime.NewPosition(tracked.CompanyID, position))
+		c.positionEvents = append(c.positionEvents, realtime.NewPosition(tracked.CompanyID, position))
 	}
 	isWorkerChanged := tracked.IsActive() != previous.IsActive() ||
 		acceptedCount > 0 && !isSharing ||
