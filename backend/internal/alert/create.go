@@ -64,31 +64,3 @@ func Create(ctx context.Context, tx pgx.Tx, now time.Time, events []Event) ([]Ev
 	}
 	return created, push.CreateAlertNotifications(ctx, tx, now, inserted)
 }
-
-// Delete retracts the alert with the CompanyID, MembershipID, Type and DeduplicationKey of event, if there is one,
-// together with its notifications.
-func Delete(ctx context.Context, tx pgx.Tx, event Event) error {
-	_, err := tx.Exec(ctx, `
-		DELETE FROM alerts WHERE company_id = $1 AND membership_id = $2 AND type = $3 AND deduplication_key = $4`,
-		event.CompanyID, event.MembershipID, event.Type, event.DeduplicationKey)
-	if err != nil {
-		return fmt.Errorf("delete %s alert: %w", event.Type, err)
-	}
-	return nil
-}
-
-// DeleteTrackAlerts retracts the alerts that describe a shift's track after the given time, together with their
-// notifications. It accompanies the deletion of those points, whose positions the alerts would still reveal.
-func DeleteTrackAlerts(
-	ctx context.Context, tx pgx.Tx, companyID, membershipID, shiftID uuid.UUID, after time.Time,
-) error {
-	_, err := tx.Exec(ctx, `
-		DELETE FROM alerts
-		WHERE company_id = $1 AND membership_id = $2 AND shift_id = $3 AND created_at > $4
-		  AND type IN ('arrival', 'trackingInterrupted')`,
-		companyID, membershipID, shiftID, after)
-	if err != nil {
-		return fmt.Errorf("delete alerts of shift %s: %w", shiftID, err)
-	}
-	return nil
-}

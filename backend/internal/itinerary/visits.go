@@ -30,7 +30,6 @@ type VisitableStop struct {
 	Date      time.Time
 	DueAt     time.Time
 	ArrivedAt *time.Time
-	LeftAt    *time.Time
 	DoneAt    *time.Time
 	PlaceID   uuid.UUID
 	PlaceName string
@@ -73,7 +72,7 @@ func QueueListVisitableStops(batch *pgx.Batch, scopes []VisitScope) [][]Visitabl
 		            $6::float8[], $7::float8[], $8::float8[], $9::float8[])
 		     WITH ORDINALITY AS scope (company_id, membership_id, from_date, to_date, since, south, west, north, east, ordinal),
 		LATERAL (
-			SELECT s.id, s.date, s.due_at, s.arrived_at, s.left_at, s.done_at, s.place_id, p.name, p.lat, p.lon, p.radius_m
+			SELECT s.id, s.date, s.due_at, s.arrived_at, s.done_at, s.place_id, p.name, p.lat, p.lon, p.radius_m
 			FROM stops s, LATERAL (SELECT * FROM places WHERE company_id = s.company_id AND id = s.place_id LIMIT 1) p
 			WHERE s.company_id = scope.company_id AND s.membership_id = scope.membership_id
 			  AND s.date BETWEEN scope.from_date AND scope.to_date
@@ -86,7 +85,7 @@ func QueueListVisitableStops(batch *pgx.Batch, scopes []VisitScope) [][]Visitabl
 		var scopeIndex int
 		var s VisitableStop
 		targets := []any{
-			&scopeIndex, &s.ID, &s.Date, &s.DueAt, &s.ArrivedAt, &s.LeftAt, &s.DoneAt,
+			&scopeIndex, &s.ID, &s.Date, &s.DueAt, &s.ArrivedAt, &s.DoneAt,
 			&s.PlaceID, &s.PlaceName, &s.Lat, &s.Lon, &s.RadiusM,
 		}
 		_, err := pgx.ForEachRow(rows, targets, func() error {
@@ -111,14 +110,28 @@ func QueueSaveVisits(batch *pgx.Batch, visits []Visit) {
 	}
 }
 
-// DeleteVisits discards a worker's arrivals in the interval (after, until]. It accompanies the deletion of the points
-// that they were derived from. An arrived stop becomes pending again.
+// DeleteVisits discards a worker's arrivals and departures in the interval (after, until]. It accompanies the deletion
+// of the points that they were derived from. A stop returns to its previous visit, whose time only that visit's arrival
+// alert holds. Without one, an arrived stop becomes pending again.
 func DeleteVisits(ctx context.Context, tx pgx.Tx, companyID, membershipID uuid.UUID, after, until time.Time) error {
 	// The date range only narrows the index scan: a local date differs from the UTC date by at most one day.
 	_, err := tx.Exec(ctx, `
-		UPDATE stops
-		SET arrived_at = NULL, left_at = NULL, state = CASE WHEN state = 'arrived' THEN 'pending' ELSE state END
-		WHERE company_id = $1 AND membership_id = $2 AND arrived_at > $3 AND arrived_at <= $4 AND date BETWEEN $5 AND $6`,
+		WITH revised AS (
+			SELECT id, CASE WHEN arrived_at <= $3 THEN arrived_at ELSE (
+				SELECT max(created_at) FROM alerts
+				WHERE company_id = $1 AND membership_id = $2 AND type = 'arrival' AND stop_id = stops.id AND created_at <= $3
+			) END AS arrived_at
+			FROM stops
+			WHERE company_id = $1 AND membership_id = $2 AND date BETWEEN $5 AND $6
+			  AND GREATEST(arrived_at, left_at) > $3 AND arrived_at <= $4
+			ORDER BY id
+			FOR NO KEY UPDATE
+		)
+		UPDATE stops s
+		SET arrived_at = revised.arrived_at, left_at = NULL,
+		    state = CASE WHEN state = 'arrived' AND revised.arrived_at IS NULL THEN 'pending' ELSE state END
+		FROM revised
+		WHERE s.company_id = $1 AND s.id = revised.id`,
 		companyID, membershipID, after, until, after.UTC().AddDate(0, 0, -1), until.UTC().AddDate(0, 0, 1))
 	if err != nil {
 		return fmt.Errorf("delete visits of membership %s: %w", membershipID, err)

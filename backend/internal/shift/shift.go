@@ -142,21 +142,3 @@ func (s *Shift) getState() api.ShiftState {
 		return api.ShiftStateEnded
 	}
 }
-
-func roundToSeconds(duration time.Duration) int {
-	return int(duration.Round(time.Second) / time.Second)
-}
-
-func maxTime(a, b time.Time) time.Time {
-	if b.After(a) {
-		return b
-	}
-	return a
-}
-
-func clampTime(instant, earliest, latest time.Time) time.Time {
-	if instant.After(latest) {
-		return latest
-	}
-	return maxTime(instant, earliest)
-}

@@ -24,7 +24,7 @@ func (s *Service) PauseShift(
 			return nil, err
 		}
 		previousEndedAt := paused.EndedAt
-		if !paused.Pause(resolveCommandTime(input.PausedAt, now), now) {
+		if !paused.Pause(shift.ResolveCommandTime(input.PausedAt, now), now) {
 			return paused, nil
 		}
 		if len(paused.Breaks) > shift.MaxBreakCount {
@@ -43,7 +43,7 @@ func (s *Service) ResumeShift(
 	ctx context.Context, caller auth.Caller, shiftID uuid.UUID, input api.ShiftResume,
 ) (api.Shift, error) {
 	now := s.clock.Now()
-	resumedAt := resolveCommandTime(input.ResumedAt, now)
+	resumedAt := shift.ResolveCommandTime(input.ResumedAt, now)
 	return s.runCommand(ctx, now, func(tx pgx.Tx, changes *changeSet) (*shift.Shift, error) {
 		if err := lockActiveMembership(ctx, tx, caller); err != nil {
 			return nil, err

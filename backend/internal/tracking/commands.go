@@ -12,7 +12,6 @@ import (
 	"jornada/internal/alert"
 	"jornada/internal/apperror"
 	"jornada/internal/auth"
-	"jornada/internal/clock"
 	"jornada/internal/itinerary"
 	"jornada/internal/realtime"
 	"jornada/internal/shift"
@@ -41,14 +40,6 @@ func (s *Service) runCommand(
 		return api.Shift{}, err
 	}
 	return result.ToAPI(now), nil
-}
-
-// resolveCommandTime returns the time of the worker's tap. An absent or future time becomes now.
-func resolveCommandTime(requested *time.Time, now time.Time) time.Time {
-	if requested == nil || requested.After(now) {
-		return now
-	}
-	return clock.Normalize(*requested)
 }
 
 func lockOwnShift(ctx context.Context, tx pgx.Tx, caller auth.Caller, shiftID uuid.UUID) (*shift.Shift, error) {

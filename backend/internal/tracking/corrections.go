@@ -9,10 +9,12 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"jornada/api"
+	"jornada/internal/alert"
 	"jornada/internal/apperror"
 	"jornada/internal/auth"
 	"jornada/internal/clock"
 	"jornada/internal/push"
+	"jornada/internal/realtime"
 	"jornada/internal/shift"
 	"jornada/internal/timezone"
 	"jornada/internal/worker"
@@ -85,7 +87,9 @@ func applyAdminCorrection(
 	if !corrected.ApplyCorrection(correction, api.ShiftEndReasonAdmin) {
 		return nil
 	}
-	changes.addCorrection(corrected, correction)
+	if err := saveCorrection(ctx, tx, changes, corrected, correction); err != nil {
+		return err
+	}
 	if err := reloadTrack(ctx, tx, corrected); err != nil {
 		return err
 	}
@@ -108,18 +112,27 @@ func applyWorkerCorrection(
 	if !corrected.ApplyCorrection(correction, api.ShiftEndReasonWorker) {
 		return nil
 	}
-	changes.addCorrection(corrected, correction)
+	if err := saveCorrection(ctx, tx, changes, corrected, correction); err != nil {
+		return err
+	}
 	return truncateTrack(ctx, tx, changes, corrected, correction.EndedAt)
 }
 
-// addCorrection stores a corrected shift. Only a correction that ends an active shift is news for the alert feed.
-func (c *changeSet) addCorrection(corrected *shift.Shift, correction shift.Correction) {
-	c.updatedShifts = append(c.updatedShifts, corrected)
-	c.corrections = append(c.corrections, correction)
-	c.reportWorkerChange(corrected)
+// saveCorrection stores a corrected shift. Only a correction that ends an active shift makes an unread shiftEnd alert;
+// any other moves the existing one.
+func saveCorrection(
+	ctx context.Context, tx pgx.Tx, changes *changeSet, corrected *shift.Shift, correction shift.Correction,
+) error {
+	changes.updatedShifts = append(changes.updatedShifts, corrected)
+	changes.corrections = append(changes.corrections, correction)
+	changes.reportWorkerChange(corrected)
+	endAlert := newShiftAlert(corrected, api.AlertTypeShiftEnd, correction.EndedAt)
 	if correction.PreviousEndedAt == nil {
-		c.alerts = append(c.alerts, newShiftAlert(corrected, api.AlertTypeShiftEnd, correction.EndedAt))
+		changes.alerts = append(changes.alerts, endAlert)
+		return nil
 	}
+	changes.events = append(changes.events, realtime.NewAlertsChanged(corrected.CompanyID))
+	return alert.UpdateTime(ctx, tx, endAlert)
 }
 
 // newCorrection reads an end that is at most shift.MaxClockSkew in the future as now.

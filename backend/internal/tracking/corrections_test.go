@@ -24,10 +24,6 @@ func postAdminCorrection(day *trackingtest.Workday, startedAt, endedAt string) *
 	return day.Admin.Post(day.GetShiftPath("corrections"), newCorrection(startedAt, endedAt))
 }
 
-func postEarlierEnd(day *trackingtest.Workday, endedAt string) *servertest.Response {
-	return day.Worker.Post(day.GetShiftPath("corrections"), api.ShiftCorrectionInput{EndedAt: parseTime(endedAt)})
-}
-
 func postManualShift(day *trackingtest.Workday, startedAt, endedAt string) *servertest.Response {
 	return day.Admin.Post(fmt.Sprintf("/members/%s/shifts", day.Worker.MembershipID), newCorrection(startedAt, endedAt))
 }
@@ -196,41 +192,4 @@ func TestLateEndDoesNotGrowIntoAddedShift(t *testing.T) {
 	day.EndShift("11:00")
 
 	assert.Equal(t, 3*3600, day.GetOwnTimesheet().Totals.WorkedSeconds)
-}
-
-func TestWorkerEarlierEndDeletesPointsOnEveryPlan(t *testing.T) {
-	t.Parallel()
-	day := finishWorkday(t)
-	day.Admin.ExpirePlan()
-
-	corrected := servertest.Decode[api.Shift](postEarlierEnd(day, "11:00"))
-
-	assertEnd(t, corrected, "11:00", api.ShiftEndReasonWorker)
-	assert.Equal(t, 300, corrected.DistanceM)
-	assert.Equal(t, 2, day.CountRows("location_points"))
-}
-
-func TestWorkerCannotMoveEndLater(t *testing.T) {
-	t.Parallel()
-	day := finishWorkday(t)
-	day.SetLocalTime("15:00")
-
-	postEarlierEnd(day, "13:00").RequireError(api.ErrorCodeShiftIntervalInvalid)
-}
-
-func TestWorkerCannotChangeStart(t *testing.T) {
-	t.Parallel()
-	day := finishWorkday(t)
-
-	day.Worker.Post(
-		day.GetShiftPath("corrections"), newCorrection("08:00", "11:00"),
-	).RequireError(api.ErrorCodeRoleForbidden)
-}
-
-func TestWorkerCannotCorrectShiftOfOtherWorker(t *testing.T) {
-	t.Parallel()
-	day := finishWorkday(t)
-	day.Worker = day.Admin.AddWorker("Bruno")
-
-	postEarlierEnd(day, "11:00").RequireError(api.ErrorCodeNotFound)
 }

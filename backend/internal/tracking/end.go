@@ -24,7 +24,7 @@ func (s *Service) EndShift(
 			return nil, err
 		}
 		previousEndedAt := ended.EndedAt
-		if !ended.EndByWorker(resolveCommandTime(input.EndedAt, now)) {
+		if !ended.EndByWorker(shift.ResolveCommandTime(input.EndedAt, now)) {
 			return ended, nil
 		}
 		return ended, saveEnd(ctx, tx, changes, ended, previousEndedAt)

@@ -18,7 +18,7 @@ import (
 // StartShift starts a shift for the caller, or returns the one that the same command started before.
 func (s *Service) StartShift(ctx context.Context, caller auth.Caller, input api.ShiftStart) (api.Shift, error) {
 	now := s.clock.Now()
-	startedAt := resolveCommandTime(input.StartedAt, now)
+	startedAt := shift.ResolveCommandTime(input.StartedAt, now)
 	if err := shift.ValidateStart(startedAt); err != nil {
 		return api.Shift{}, err
 	}
@@ -29,12 +29,12 @@ func (s *Service) StartShift(ctx context.Context, caller auth.Caller, input api.
 		if input.ID != nil {
 			return startShift(ctx, tx, changes, caller, *input.ID, startedAt)
 		}
-		latest, err := shift.GetLatest(ctx, tx, caller.CompanyID, caller.MembershipID)
+		active, err := shift.GetActive(ctx, tx, caller.CompanyID, caller.MembershipID)
 		if err != nil {
 			return nil, err
 		}
-		if latest != nil && latest.IsActive() && now.Before(latest.GetAutoEndAt()) {
-			return latest, nil
+		if active != nil && now.Before(active.GetAutoEndAt()) {
+			return active, nil
 		}
 		return startShift(ctx, tx, changes, caller, uuid.New(), startedAt)
 	})
