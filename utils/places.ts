@@ -8,7 +8,13 @@ export function truncateText(text: string, { maxLength }: { maxLength: number })
   return [...text].slice(0, maxLength).join('');
 }
 
-export function convertMatchToPlace({ name, address, lat, lon }: AddressMatch): PlaceInput {
+export function getAddressWithoutName({ name, address }: AddressMatch): string {
+  return address === name ? '' : address.replace(`${name}, `, '');
+}
+
+export function convertMatchToPlace(match: AddressMatch): PlaceInput {
+  const { kind, name, lat, lon } = match;
+  const address = kind === 'business' ? getAddressWithoutName(match) : match.address;
   return {
     name: truncateText(name, inputLimits.Name),
     address: truncateText(address, inputLimits.StreetAddress),

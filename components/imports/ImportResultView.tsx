@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, IconTile, Row, RowGroup } from '@/components/ui';
+import { IconTile, Row, RowGroup, Text } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { ImportKind, ImportResult } from '@/types/api.gen';
 
@@ -13,12 +15,13 @@ export function ImportResultView({ kind, result }: { kind: ImportKind; result: I
   const hasDetails = notifiedWorkerCount > 0 || savedDistanceM > 0 || duplicateRowCount > 0;
 
   return (
-    <>
-      <EmptyState
-        icon="checkmark-done"
-        tone="success"
-        title={createdCount > 0 ? t(`result.${kind}`, { count: createdCount }) : t('result.nothingNew')}
-      />
+    <View style={styles.container}>
+      <View style={styles.headline}>
+        <IconTile isRound icon="checkmark-done" tone="success" size={88} />
+        <Text role="alert" variant="title" align="center">
+          {createdCount > 0 ? t(`result.${kind}`, { count: createdCount }) : t('result.nothingNew')}
+        </Text>
+      </View>
       {hasDetails && (
         <RowGroup>
           {notifiedWorkerCount > 0 && (
@@ -43,6 +46,11 @@ export function ImportResultView({ kind, result }: { kind: ImportKind; result: I
           )}
         </RowGroup>
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
+  headline: { alignItems: 'center', gap: spacing.lg },
+});

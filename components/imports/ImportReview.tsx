@@ -11,7 +11,7 @@ import { type CorrectedRow, correctRow, type RowCorrection, toImportRows } from 
 import { ImportRowItem } from './ImportRowItem';
 import { ImportSummary } from './ImportSummary';
 import { RowCorrectionSheet } from './RowCorrectionSheet';
-import { StopScheduleFields } from './StopScheduleFields';
+import { StopScheduleRow } from './StopScheduleRow';
 import type { ImportPreviewer, LoadedPreview } from './useImportPreview';
 import { useStopSchedule } from './useStopSchedule';
 
@@ -91,15 +91,14 @@ export function ImportReview({ header, loaded, previewer, initialDate, onImporte
     >
       <GroupedList
         header={
-          <>
-            <ImportSummary
-              loaded={loaded}
-              rows={rows}
-              previewer={previewer}
-              onChangeSource={() => confirmDiscard(previewer.clearPreview)}
-            />
-            {kind === 'stops' && <StopScheduleFields schedule={schedule} onChange={updateSchedule} />}
-          </>
+          <ImportSummary
+            loaded={loaded}
+            rows={rows}
+            previewer={previewer}
+            onChangeSource={() => confirmDiscard(previewer.clearPreview)}
+          >
+            {kind === 'stops' && <StopScheduleRow schedule={schedule} onChange={updateSchedule} />}
+          </ImportSummary>
         }
         sections={SECTION_STATUSES.map((status) => {
           const data = filterRows(status);

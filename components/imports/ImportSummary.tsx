@@ -1,10 +1,10 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppMap } from '@/components/map/AppMap';
 import { PlaceMarkers } from '@/components/map/PlaceMarkers';
-import { Badge, Banner, Card, IconTile, Row, RowGroup, Text } from '@/components/ui';
+import { Badge, Banner, Card, IconButton, IconTile, Row, RowGroup } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { ImportOptions } from '@/store/importsApi';
 import type { CorrectedRow } from '@/utils/importRows';
@@ -17,6 +17,8 @@ interface ImportSummaryProps {
   rows: CorrectedRow[];
   previewer: ImportPreviewer;
   onChangeSource: () => void;
+  /** Further option rows. */
+  children?: ReactNode;
 }
 
 /** The rows on a map, and the choices that change how the whole file is read. */
@@ -25,6 +27,7 @@ export function ImportSummary({
   rows,
   previewer,
   onChangeSource,
+  children,
 }: ImportSummaryProps): ReactElement {
   const { t } = useTranslation('imports');
   const [isColumnsSheetVisible, setIsColumnsSheetVisible] = useState(false);
@@ -74,38 +77,48 @@ export function ImportSummary({
     <>
       {renderSwapBanner()}
       <Card padded={false}>
-        <AppMap
-          label={t('preview.map')}
-          focus={markers}
-          focusKey={`${markers.length}/${markers[0]?.lat}`}
-          isInteractive={false}
-          style={styles.map}
-        >
-          <PlaceMarkers places={markers} />
-        </AppMap>
-        <View style={styles.counts}>
-          <Badge tone={readyCount > 0 ? 'success' : 'neutral'} label={t('preview.readyCount', { count: readyCount })} />
-          {invalidCount > 0 && <Badge tone="warning" label={t('preview.invalidCount', { count: invalidCount })} />}
+        {markers.length > 0 && (
+          <AppMap
+            label={t('preview.map')}
+            focus={markers}
+            focusKey={`${markers.length}/${markers[0]?.lat}`}
+            isInteractive={false}
+            style={styles.map}
+          >
+            <PlaceMarkers places={markers} />
+          </AppMap>
+        )}
+        <View style={styles.source}>
+          <Row
+            title={request.fileName ?? t('source.pastedRows')}
+            trailing={
+              <IconButton
+                icon="folder-open-outline"
+                color="accent"
+                label={t('preview.change')}
+                disabled={previewer.isLoading}
+                onPress={onChangeSource}
+              />
+            }
+          >
+            <View style={styles.counts}>
+              <Badge
+                tone={readyCount > 0 ? 'success' : 'neutral'}
+                label={t('preview.readyCount', { count: readyCount })}
+              />
+              {invalidCount > 0 && <Badge tone="warning" label={t('preview.invalidCount', { count: invalidCount })} />}
+            </View>
+          </Row>
         </View>
       </Card>
       <RowGroup>
-        <Row
-          leading={<IconTile icon="document-text" />}
-          title={request.fileName ?? t('source.pastedRows')}
-          trailing={
-            <Text variant="bodyStrong" color="accent">
-              {t('preview.change')}
-            </Text>
-          }
-          disabled={previewer.isLoading}
-          onPress={onChangeSource}
-        />
         <Row
           leading={<IconTile icon="grid" />}
           title={t('columns.title')}
           caption={usedFields.map((field) => t(`fields.${field}`)).join(', ') || t('columns.noneRecognized')}
           onPress={() => setIsColumnsSheetVisible(true)}
         />
+        {children}
       </RowGroup>
       {isColumnsSheetVisible && (
         <ColumnsSheet
@@ -121,6 +134,7 @@ export function ImportSummary({
 }
 
 const styles = StyleSheet.create({
-  map: { height: 180 },
-  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: spacing.gap },
+  map: { height: 160 },
+  source: { paddingLeft: spacing.rowInset, paddingRight: spacing.xs },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
 });

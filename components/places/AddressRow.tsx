@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { type IconName, IconTile, Row, type RowProps } from '@/components/ui';
 import type { AddressKind, AddressMatch } from '@/types/api.gen';
+import { getAddressWithoutName } from '@/utils/places';
 
 const KIND_ICONS: Record<AddressKind, IconName> = {
   address: 'location',
@@ -16,12 +17,11 @@ interface AddressRowProps extends Pick<RowProps, 'onPress' | 'trailing' | 'disab
 }
 
 export function AddressRow({ match, ...rowProps }: AddressRowProps): ReactElement {
-  const locality = match.address.replace(`${match.name}, `, '');
   return (
     <Row
       {...rowProps}
       title={match.name}
-      caption={locality === match.name ? undefined : locality}
+      caption={getAddressWithoutName(match)}
       leading={<IconTile icon={KIND_ICONS[match.kind]} tone="neutral" />}
     />
   );

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
+import { StopNumber } from '@/components/stops/StopNumber';
 import {
   Banner,
   EmptyState,
@@ -27,7 +28,8 @@ import { AddressRow } from './AddressRow';
 
 interface PlaceOptionsProps {
   selectedIds: string[];
-  isMultiple?: boolean;
+  /** Allows several selections, which are numbered from this value. */
+  firstStopNumber?: number;
   /** Disables every option that is not selected. */
   isSelectionFull?: boolean;
   onPress: (place: Place) => void;
@@ -36,7 +38,7 @@ interface PlaceOptionsProps {
 /** The searchable content of a place picker. An address that is not a saved place yet is saved when chosen. */
 export function PlaceOptions({
   selectedIds,
-  isMultiple,
+  firstStopNumber,
   isSelectionFull = false,
   onPress,
 }: PlaceOptionsProps): ReactElement {
@@ -60,6 +62,12 @@ export function PlaceOptions({
       setSearchText(place.name);
       onPress(place);
     }
+  }
+
+  function renderLeading({ id }: Place): ReactElement {
+    const selectionIndex = selectedIds.indexOf(id);
+    if (firstStopNumber === undefined || selectionIndex < 0) return <IconTile icon="location" tone="neutral" />;
+    return <StopNumber number={firstStopNumber + selectionIndex} size={40} />;
   }
 
   function renderEmptyList(): ReactElement | undefined {
@@ -94,8 +102,8 @@ export function PlaceOptions({
           <OptionRow
             title={place.name}
             caption={place.address}
-            leading={<IconTile icon="location" />}
-            isMultiple={isMultiple}
+            leading={renderLeading(place)}
+            isMultiple={firstStopNumber !== undefined}
             isSelected={selectedIds.includes(place.id)}
             disabled={isSelectionFull && !selectedIds.includes(place.id)}
             onPress={() => onPress(place)}

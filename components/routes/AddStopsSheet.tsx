@@ -56,7 +56,7 @@ export function AddStopsSheet({ draft: { itinerary, stops, setStops }, onDismiss
       }
     >
       <PlaceOptions
-        isMultiple
+        firstStopNumber={stops.length + 1}
         selectedIds={places.map(({ id }) => id)}
         isSelectionFull={isFull}
         onPress={togglePlace}

@@ -7,6 +7,7 @@ import { Avatar, Badge, ProgressBar, Row, Text } from '@/components/ui';
 import { spacing, type Tone } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { ItineraryProgress, ItinerarySummary } from '@/types/api.gen';
+import { joinCaption } from '@/utils/format';
 
 interface ItineraryRowProps {
   itinerary: ItinerarySummary;
@@ -53,7 +54,7 @@ export function ItineraryRow({ itinerary, canPlan, hasStarted, onPress }: Itiner
   const { stopCount, doneCount, nextPlaceName, nextDueAt } = progress;
   const nextStop = nextDueAt && `${formatTime(nextDueAt)} ${nextPlaceName}`;
   if (!hasStarted) {
-    const caption = [t('stopCount', { count: stopCount }), nextStop].filter(Boolean).join(' · ');
+    const caption = joinCaption(t('stopCount', { count: stopCount }), nextStop);
     return <Row title={displayName} caption={caption} captionLineCount={1} leading={avatar} onPress={onPress} />;
   }
 

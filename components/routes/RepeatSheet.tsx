@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Banner, Button, Chip, ChipWrap, FieldError, Sheet, useToast } from '@/components/ui';
+import { Banner, Button, Chip, FieldError, Sheet, useToast } from '@/components/ui';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useSetItineraryRecurrenceMutation } from '@/store/itinerariesApi';
 import type { Itinerary, Recurrence } from '@/types/api.gen';
@@ -61,18 +62,24 @@ export function RepeatSheet({ itinerary, onDismiss }: { itinerary: Itinerary; on
         </>
       }
     >
-      <ChipWrap>
+      <View style={styles.weekdays}>
         {ISO_WEEKDAYS.map((weekday) => (
           <Chip
             key={weekday}
             role="checkbox"
+            style={styles.weekday}
             label={formatWeekday(weekday)}
             isSelected={weekdays.field.value.includes(weekday)}
             onPress={() => weekdays.field.onChange(toggleValue(weekdays.field.value, weekday))}
           />
         ))}
-      </ChipWrap>
+      </View>
       <FieldError message={weekdays.fieldState.error?.message} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  weekdays: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 2 },
+  weekday: { flexGrow: 1, paddingHorizontal: 2 },
+});

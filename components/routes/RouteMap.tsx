@@ -31,5 +31,5 @@ export function RouteMap({ markers, endPlace }: RouteMapProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 164 },
+  map: { height: 152 },
 });

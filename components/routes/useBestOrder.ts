@@ -60,7 +60,8 @@ export function useBestOrder({ itinerary, stops, isUpcoming, setStops }: RouteDr
     if (!order) {
       showToast({ message: getErrorText(error), tone: 'danger' });
     } else if (order.stopIndexes.every((stopIndex, position) => stopIndex === position)) {
-      showToast({ message: t('bestOrder.unchanged') });
+      const hasFixedDueTimes = candidates.some((stop) => isUpcoming(stop) && !stop.isDueTimeSuggested);
+      showToast({ message: t(hasFixedDueTimes ? 'bestOrder.unchangedForDueTimes' : 'bestOrder.unchanged') });
     } else {
       playHaptic('success');
       const orderedStops = sortSuggestedDueTimes(order.stopIndexes.map((stopIndex) => candidates[stopIndex]));

@@ -11,16 +11,22 @@ interface StopNumberProps {
   number: number;
   /** Gives the circle the colour of the stop's status. Omit it for a draft. */
   stop?: StopStatusFields;
+  size?: number;
 }
 
 const OUTCOME_ICONS: Partial<Record<StopState, IconName>> = { done: 'checkmark', failed: 'close' };
 
-export function StopNumber({ number, stop }: StopNumberProps): ReactElement {
+export function StopNumber({ number, stop, size = 30 }: StopNumberProps): ReactElement {
   const { colors } = useTheme();
   const tone = stop ? getStopTone(stop) : 'accent';
   const icon = stop && OUTCOME_ICONS[stop.state];
   return (
-    <View style={[styles.circle, { backgroundColor: getTextTint(colors[tone]) }]}>
+    <View
+      style={[
+        styles.circle,
+        { width: size, height: size, borderRadius: size / 2, backgroundColor: getTextTint(colors[tone]) },
+      ]}
+    >
       {icon ? (
         <Icon name={icon} size={17} color={tone} />
       ) : (
@@ -33,5 +39,5 @@ export function StopNumber({ number, stop }: StopNumberProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  circle: { width: 30, height: 30, borderRadius: 15, alignItems: 'center', justifyContent: 'center' },
+  circle: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -42,6 +42,8 @@ const appearances: Record<ButtonVariant, ButtonAppearance> = {
   dangerText: { content: 'danger' },
 };
 
+const disabledAppearance: ButtonAppearance = { content: 'textSecondary', fill: 'border' };
+
 const metrics: Record<ButtonSize, { minHeight: number; borderRadius: number; iconSize: number; text: TextVariant }> = {
   small: { minHeight: sizes.touchTarget, borderRadius: radii.button, iconSize: 17, text: 'bodyStrong' },
   regular: { minHeight: sizes.button, borderRadius: radii.button, iconSize: 20, text: 'rowTitle' },
@@ -51,7 +53,9 @@ const metrics: Record<ButtonSize, { minHeight: number; borderRadius: number; ico
 export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, variant = 'primary', size = 'regular', icon, loading = false, disabled, style } = props;
   const { colors, gradients, shadows } = useTheme();
-  const { content, gradient, fill, border } = appearances[variant];
+  // A translucent gradient would leave its label unreadable, so a disabled gradient button has a neutral fill.
+  const hasNeutralFill = disabled === true && !loading && appearances[variant].gradient !== undefined;
+  const { content, gradient, fill, border } = hasNeutralFill ? disabledAppearance : appearances[variant];
   const { minHeight, borderRadius, iconSize, text } = metrics[size];
 
   return (
@@ -65,8 +69,8 @@ export function Button(props: ButtonProps): ReactElement {
         { minHeight, borderRadius },
         fill && { backgroundColor: colors[fill] },
         border && { borderColor: colors[border], borderWidth: 1.5 },
-        variant === 'start' && { boxShadow: shadows.start },
-        loading && styles.loading,
+        gradient === 'start' && { boxShadow: shadows.start },
+        (loading || hasNeutralFill) && styles.dimmed,
         style,
       ]}
     >
@@ -98,7 +102,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 6,
   },
-  loading: { opacity: 0.8 },
+  dimmed: { opacity: 0.8 },
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   cell: { flexGrow: 1, minWidth: '36%', maxWidth: '100%' },

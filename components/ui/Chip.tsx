@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { fontFamilies, radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -15,11 +15,12 @@ interface ChipProps {
   isSelected?: boolean;
   icon?: IconName;
   role?: 'button' | 'radio' | 'checkbox';
+  style?: ViewProps['style'];
   'aria-label'?: string;
 }
 
 export function Chip(props: ChipProps): ReactElement {
-  const { label, onPress, isSelected = false, icon, role = 'button' } = props;
+  const { label, onPress, isSelected = false, icon, role = 'button', style } = props;
   const { colors, gradients } = useTheme();
   const color = isSelected ? 'onPrimary' : 'text';
   return (
@@ -28,7 +29,7 @@ export function Chip(props: ChipProps): ReactElement {
       aria-label={props['aria-label'] ?? label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
-      style={styles.chip}
+      style={[styles.chip, style]}
     >
       {isSelected ? (
         <Gradient colors={gradients.primary} style={styles.fill} />

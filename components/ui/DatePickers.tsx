@@ -1,112 +1,147 @@
-import { endOfDay } from 'date-fns';
-import { type ReactElement, useMemo } from 'react';
+import { endOfDay } from 'date-fns/endOfDay';
+import { type ComponentProps, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DatePickerModal, type DatePickerModalSingleProps } from 'react-native-paper-dates';
+import { StyleSheet, View } from 'react-native';
+import { Calendar } from 'react-native-paper-dates';
 
+import { spacing } from '@/constants/theme';
 import { fromDeviceDate, toDeviceDate } from '@/utils/dates';
 
+import { Button } from './Button';
 import './pickerTranslations';
+import { Sheet } from './Sheet';
 
 /** Every date is a calendar date in the form `yyyy-MM-dd`, so the phone's time zone has no effect on it. */
-interface CalendarProps {
+interface PickerProps {
   visible: boolean;
   minDate?: string;
   maxDate?: string;
   onDismiss: () => void;
 }
 
-type SharedModalProps = Pick<
-  DatePickerModalSingleProps,
-  'visible' | 'locale' | 'validRange' | 'onDismiss' | 'saveLabel' | 'inputEnabled' | 'startWeekOnMonday'
->;
+type SharedCalendarProps = Pick<ComponentProps<typeof Calendar>, 'locale' | 'validRange' | 'startWeekOnMonday'>;
 
-// The modal resets its selection whenever a date prop changes identity, so parsed dates are memoized.
-function useParsedDate(date: string | undefined): Date | undefined {
-  return useMemo(() => (date ? toDeviceDate(date) : undefined), [date]);
+interface CalendarSheetProps<Selection> extends PickerProps {
+  title: string;
+  /** Single dates page through months; ranges and multiple dates scroll through them. */
+  isPaged?: boolean;
+  initialSelection: Selection;
+  onConfirm: (selection: Selection) => void;
+  renderCalendar: (
+    props: SharedCalendarProps,
+    selection: Selection,
+    setSelection: (selection: Selection) => void,
+  ) => ReactElement;
 }
 
-function useModalProps({ visible, minDate, maxDate, onDismiss }: CalendarProps): SharedModalProps {
+function CalendarSheet<Selection>(props: CalendarSheetProps<Selection>): ReactElement {
+  const { title, isPaged = false, minDate, maxDate, initialSelection, renderCalendar, onConfirm, onDismiss } = props;
   const { t, i18n } = useTranslation('ui');
-  const startDate = useParsedDate(minDate);
-  const endDate = useParsedDate(maxDate);
-  const validRange = useMemo(() => ({ startDate, endDate: endDate && endOfDay(endDate) }), [startDate, endDate]);
-  return {
-    visible,
-    onDismiss,
-    validRange,
-    locale: i18n.language,
-    saveLabel: t('done'),
-    inputEnabled: false,
-    startWeekOnMonday: true,
+  const [selection, setSelection] = useState(initialSelection);
+  const validRange = {
+    startDate: minDate ? toDeviceDate(minDate) : undefined,
+    endDate: maxDate ? endOfDay(toDeviceDate(maxDate)) : undefined,
   };
+
+  return (
+    <Sheet
+      visible
+      title={title}
+      scroll={isPaged}
+      onDismiss={onDismiss}
+      footer={<Button label={t('done')} onPress={() => onConfirm(selection)} />}
+    >
+      <View style={[styles.calendar, isPaged ? styles.oneMonth : styles.fill]}>
+        {renderCalendar({ locale: i18n.language, validRange, startWeekOnMonday: true }, selection, setSelection)}
+      </View>
+    </Sheet>
+  );
 }
 
-interface DatePickerProps extends CalendarProps {
+interface DatePickerProps extends PickerProps {
   value: string;
   onConfirm: (date: string) => void;
 }
 
-export function DatePicker({ value, onConfirm, ...calendarProps }: DatePickerProps): ReactElement | null {
-  const modalProps = useModalProps(calendarProps);
-  const selectedDate = useParsedDate(value);
-  if (!calendarProps.visible) {
-    return null;
-  }
+export function DatePicker({ value, ...pickerProps }: DatePickerProps): ReactElement | null {
+  const { t } = useTranslation('ui');
+  if (!pickerProps.visible) return null;
   return (
-    <DatePickerModal
-      {...modalProps}
-      mode="single"
-      date={selectedDate}
-      onConfirm={({ date }) => onConfirm(date ? fromDeviceDate(date) : value)}
+    <CalendarSheet
+      {...pickerProps}
+      isPaged
+      title={t('selectDate')}
+      initialSelection={value}
+      renderCalendar={(calendarProps, selectedDate, setSelectedDate) => (
+        <Calendar
+          {...calendarProps}
+          mode="single"
+          date={toDeviceDate(selectedDate)}
+          onChange={({ date }) => date && setSelectedDate(fromDeviceDate(date))}
+        />
+      )}
     />
   );
 }
 
-interface DateRangePickerProps extends CalendarProps {
+interface DateRangePickerProps extends PickerProps {
   from: string;
   to: string;
   onConfirm: (range: { from: string; to: string }) => void;
 }
 
-export function DateRangePicker({ from, to, onConfirm, ...calendarProps }: DateRangePickerProps): ReactElement | null {
-  const modalProps = useModalProps(calendarProps);
-  const fromDate = useParsedDate(from);
-  const toDate = useParsedDate(to);
-  if (!calendarProps.visible) {
-    return null;
-  }
+export function DateRangePicker({ from, to, onConfirm, ...pickerProps }: DateRangePickerProps): ReactElement | null {
+  const { t } = useTranslation('ui');
+  if (!pickerProps.visible) return null;
   return (
-    <DatePickerModal
-      {...modalProps}
-      mode="range"
-      startDate={fromDate}
-      endDate={toDate}
-      onConfirm={({ startDate, endDate }) => {
-        const firstDate = startDate ? fromDeviceDate(startDate) : from;
-        onConfirm({ from: firstDate, to: endDate ? fromDeviceDate(endDate) : firstDate });
-      }}
+    <CalendarSheet<{ from: string; to?: string }>
+      {...pickerProps}
+      title={t('selectRange')}
+      initialSelection={{ from, to }}
+      onConfirm={(range) => onConfirm({ from: range.from, to: range.to ?? range.from })}
+      renderCalendar={(calendarProps, range, setRange) => (
+        <Calendar
+          {...calendarProps}
+          mode="range"
+          startDate={toDeviceDate(range.from)}
+          endDate={range.to ? toDeviceDate(range.to) : undefined}
+          onChange={({ startDate, endDate }) =>
+            startDate && setRange({ from: fromDeviceDate(startDate), to: endDate && fromDeviceDate(endDate) })
+          }
+        />
+      )}
     />
   );
 }
 
-interface MultiDatePickerProps extends CalendarProps {
-  /** Must keep its identity between renders. */
-  values: readonly string[];
-  onConfirm: (sortedDates: string[]) => void;
+interface MultiDatePickerProps extends PickerProps {
+  values: string[];
+  onConfirm: (dates: string[]) => void;
 }
 
-export function MultiDatePicker({ values, onConfirm, ...calendarProps }: MultiDatePickerProps): ReactElement | null {
-  const modalProps = useModalProps(calendarProps);
-  const selectedDates = useMemo(() => values.map(toDeviceDate), [values]);
-  if (!calendarProps.visible) {
-    return null;
-  }
+export function MultiDatePicker({ values, ...pickerProps }: MultiDatePickerProps): ReactElement | null {
+  const { t } = useTranslation('ui');
+  if (!pickerProps.visible) return null;
   return (
-    <DatePickerModal
-      {...modalProps}
-      mode="multiple"
-      dates={selectedDates}
-      onConfirm={({ dates }) => onConfirm(dates.map(fromDeviceDate).sort())}
+    <CalendarSheet
+      {...pickerProps}
+      title={t('selectDates')}
+      initialSelection={values}
+      renderCalendar={(calendarProps, selectedDates, setSelectedDates) => (
+        <Calendar
+          {...calendarProps}
+          mode="multiple"
+          dates={selectedDates.map(toDeviceDate)}
+          onChange={({ dates }) => setSelectedDates(dates?.map(fromDeviceDate) ?? [])}
+        />
+      )}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  calendar: { marginHorizontal: -spacing.gap },
+  fill: { flex: 1 },
+  // The month's header, the weekday names and six weeks.
+  oneMonth: { height: 424 },
+});

@@ -1,5 +1,5 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, use, useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { type ReactElement, type ReactNode, use, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { BackHandler, Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, type ViewProps } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
@@ -26,9 +26,14 @@ export function Overlay({ onDismiss, style, children }: OverlayProps): ReactElem
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
 
+  // A notification or link can open another screen above the one that owns this overlay.
+  const [isScreenFocused, setIsScreenFocused] = useState(() => navigation?.isFocused() ?? true);
+  useEffect(() => navigation?.addListener('focus', () => setIsScreenFocused(true)), [navigation]);
+  useEffect(() => navigation?.addListener('blur', () => setIsScreenFocused(false)), [navigation]);
+
   const handleBackPress = useEffectEvent(() => {
-    onDismiss();
-    return true;
+    if (isScreenFocused) onDismiss();
+    return isScreenFocused;
   });
 
   useEffect(() => {
@@ -46,7 +51,7 @@ export function Overlay({ onDismiss, style, children }: OverlayProps): ReactElem
         onAccessibilityEscape={onDismiss}
         entering={FadeIn.duration(motion.durationMs)}
         exiting={FadeOut.duration(motion.durationMs)}
-        style={styles.overlay}
+        style={[styles.overlay, !isScreenFocused && styles.hidden]}
       >
         <Pressable
           aria-hidden
@@ -70,5 +75,6 @@ export function Overlay({ onDismiss, style, children }: OverlayProps): ReactElem
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  hidden: { display: 'none' },
   content: { flex: 1, pointerEvents: 'box-none' },
 });

@@ -25,13 +25,14 @@ export function Screen(props: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const footerPadding = Math.max(bottomInset + spacing.xs, spacing.lg);
   const refreshControl = useRefreshControl(props);
 
   return (
     // Android draws edge to edge and does not resize the window, so both platforms need padding.
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={footer ? -bottomInset : 0}
+      keyboardVerticalOffset={footer ? spacing.gap - footerPadding : 0}
       style={[styles.fill, { backgroundColor: colors.background, paddingTop: header ? 0 : top }]}
     >
       {header}
@@ -52,7 +53,7 @@ export function Screen(props: ScreenProps): ReactElement {
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {footer ? <View style={[styles.footer, { paddingBottom: bottomInset + spacing.gap }]}>{footer}</View> : null}
+      {footer ? <View style={[styles.footer, { paddingBottom: footerPadding }]}>{footer}</View> : null}
     </KeyboardAvoidingView>
   );
 }

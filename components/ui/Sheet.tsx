@@ -81,18 +81,16 @@ function SheetPanel({ onDismiss, title, subtitle, footer, scroll = true, childre
         <View collapsable={false}>
           <View style={[styles.handle, { backgroundColor: colors.border }]} />
           <View style={styles.header}>
-            <View style={styles.fill}>
-              <Text role="heading" variant="cardTitle" numberOfLines={2}>
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text variant="caption" color="textSecondary">
-                  {subtitle}
-                </Text>
-              ) : null}
-            </View>
+            <Text role="heading" variant="cardTitle" numberOfLines={2} style={styles.fill}>
+              {title}
+            </Text>
             <IconButton icon="close" color="textSecondary" label={t('close')} onPress={onDismiss} />
           </View>
+          {subtitle ? (
+            <Text variant="caption" color="textSecondary" style={styles.subtitle}>
+              {subtitle}
+            </Text>
+          ) : null}
         </View>
       </GestureDetector>
       {scroll ? (
@@ -123,7 +121,8 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
   },
   handle: { alignSelf: 'center', width: 40, height: 5, marginTop: spacing.sm, borderRadius: 3 },
-  header: { flexDirection: 'row', alignItems: 'center', padding: 10, paddingLeft: spacing.gutter },
+  header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: spacing.gutter },
+  subtitle: { marginTop: -spacing.gap, marginBottom: spacing.lg, marginHorizontal: spacing.gutter },
   content: { gap: spacing.gap, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gap },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.gap },
 });

@@ -23,7 +23,7 @@ export const imports = {
     encodingAction: 'Read as Windows-1252',
   },
   preview: {
-    change: 'Change',
+    change: 'Choose another file',
     map: 'Map of the imported rows',
     swapTitle: 'Latitude and longitude look swapped',
     swapMessage: 'As they are, these rows land in the wrong part of the world.',
@@ -55,6 +55,10 @@ export const imports = {
     keepFixing: 'Keep fixing',
   },
   options: {
+    title: 'Date and order',
+    summary: '{{day}}, from {{time}}',
+    inBestOrder: 'In the best order',
+    inFileOrder: 'In the order of the rows',
     date: 'Date',
     startTime: 'Start time',
     startTimeHint: 'Stops without a time get one estimated from the start time.',

@@ -88,9 +88,10 @@ export const routes = {
   bestOrder: {
     title: 'Best order',
     options: 'Best order options',
-    subtitle: 'Fewest late stops first, then the shortest straight-line distance.',
+    subtitle: 'Least delay first, then the shortest straight-line distance.',
     applied: 'Best order applied',
     unchanged: 'This is already the best order.',
+    unchangedForDueTimes: 'This is already the best order for these due times.',
     shorter: '{{distance}} shorter',
     longer: '{{distance}} longer',
     lessLate: '{{duration}} less delay',

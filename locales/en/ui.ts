@@ -7,6 +7,9 @@ export const ui = {
   loadFailed: "Couldn't load this",
   loading: 'Loading',
   retry: 'Try again',
+  selectDate: 'Select a date',
+  selectDates: 'Select dates',
+  selectRange: 'Select the first and last day',
   selectTime: 'Select time',
   discard: {
     title: 'Discard changes?',

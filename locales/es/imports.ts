@@ -27,7 +27,7 @@ export const imports: typeof english = {
     encodingAction: 'Leer como Windows-1252',
   },
   preview: {
-    change: 'Cambiar',
+    change: 'Elegir otro archivo',
     map: 'Mapa de las filas importadas',
     swapTitle: 'La latitud y la longitud parecen invertidas',
     swapMessage: 'Tal como están, estas filas caen en otra parte del mundo.',
@@ -59,6 +59,10 @@ export const imports: typeof english = {
     keepFixing: 'Seguir revisando',
   },
   options: {
+    title: 'Fecha y orden',
+    summary: '{{day}}, desde las {{time}}',
+    inBestOrder: 'En el mejor orden',
+    inFileOrder: 'En el orden de las filas',
     date: 'Fecha',
     startTime: 'Hora de inicio',
     startTimeHint: 'A las paradas sin hora se les calcula una desde la hora de inicio.',

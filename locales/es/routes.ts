@@ -93,6 +93,7 @@ export const routes: typeof english = {
     subtitle: 'Primero, menos atrasos; después, la menor distancia en línea recta.',
     applied: 'Se aplicó el mejor orden',
     unchanged: 'Este ya es el mejor orden.',
+    unchangedForDueTimes: 'Este ya es el mejor orden para estas horas.',
     shorter: '{{distance}} menos',
     longer: '{{distance}} más',
     lessLate: '{{duration}} menos de atraso',

@@ -9,6 +9,9 @@ export const ui: typeof en = {
   loadFailed: 'No se pudo cargar',
   loading: 'Cargando',
   retry: 'Reintentar',
+  selectDate: 'Elige una fecha',
+  selectDates: 'Elige las fechas',
+  selectRange: 'Elige el primer y el último día',
   selectTime: 'Elige la hora',
   discard: {
     title: '¿Descartar los cambios?',

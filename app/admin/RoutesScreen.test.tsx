@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+
+import { WORKER_MEMBERSHIP_ID } from '@/dev/api/accountFixtures';
+import { buildItinerary, buildStop } from '@/dev/api/planningFixtures';
+import { renderApp } from '@/dev/testing/renderApp';
+import { addDaysToDate, getLocalDate } from '@/utils/dates';
+
+const today = getLocalDate(Date.now(), 'America/Montevideo');
+
+function renderRoutes(states) {
+  const stops = states.map((state, index) => buildStop({ id: `stop-${index}`, state }));
+  return renderApp({ screen: 'Routes', data: { itineraries: [buildItinerary({ date: today, stops })] } });
+}
+
+it("shows the progress of today's itinerary", async () => {
+  await renderRoutes(['done', 'pending', 'pending', 'pending']);
+
+  expect(await screen.findByRole('progressbar', { name: '1 of 4 done' })).toHaveAccessibilityValue({ now: 25 });
+});
+
+it.each([
+  [['failed', 'late'], '1 late'],
+  [['done', 'missed'], '1 missed'],
+  [['done', 'done'], 'Finished'],
+])('labels an itinerary with the states %j as "%s"', async (states, expected) => {
+  await renderRoutes(states);
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it('opens the planner for the worker and the chosen date', async () => {
+  const { user, navigation } = await renderRoutes(['pending']);
+
+  await user.press(screen.getByRole('button', { name: 'Next day' }));
+  await user.press(await screen.findByText('Plan route'));
+
+  await screen.findByText('No stops yet');
+  expect(navigation.getCurrentRoute().params).toEqual({
+    membershipId: WORKER_MEMBERSHIP_ID,
+    date: addDaysToDate(today, 1),
+  });
+});
+
+it('offers an invite when the company has no workers', async () => {
+  await renderApp({ screen: 'Routes', data: { members: [] } });
+
+  expect(await screen.findByRole('button', { name: 'Invite worker' })).toBeOnTheScreen();
+});
+
+it('requests no itineraries on the Free plan', async () => {
+  const { api } = await renderApp({ screen: 'Routes', plan: 'free' });
+
+  expect(screen.getByRole('heading', { name: 'Routes' })).toBeOnTheScreen();
+  expect(api.getRequests('get', '/itineraries')).toEqual([]);
+});

@@ -1,0 +1,162 @@
+import { createShops, getItinerary, planItinerary, SHOPS } from './scenarios/planning';
+import { test as base, expect } from './support';
+
+const WEDNESDAY = '2027-01-13';
+const FRIDAY = '2027-01-15';
+const DRAG_STEP_COUNT = 12;
+const [PHARMACY, BAKERY, HARDWARE_STORE] = SHOPS.map(({ name }) => name);
+
+const test = base.extend({
+  async company({ accounts }, provide) {
+    const admin = await accounts.createCompany('pro');
+    const mateo = await accounts.addMember(admin, 'Mateo Silva');
+    const lucia = await accounts.addMember(admin, 'Lucía Pereira');
+    const listPlaceNames = async (worker, date) =>
+      (await getItinerary(admin, worker, date)).stops.map(({ place }) => place.name);
+    await provide({ admin, mateo, lucia, shops: await createShops(admin), listPlaceNames });
+  },
+  async openPlanner({ company, openPhone }, provide) {
+    await provide(async () => {
+      const page = await openPhone({ session: company.admin });
+      await page.getByRole('tab', { name: 'Routes' }).click();
+      await tapButton(page, /Mateo Silva/);
+      return page;
+    });
+  },
+});
+
+function tapButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true }).click();
+}
+
+async function addStops(page, names) {
+  await tapButton(page, /^Add stops?$/);
+  for (const name of names) await page.getByRole('checkbox', { name }).click();
+  await tapButton(page, /^Add \d stops?$/);
+}
+
+async function saveRoute(page) {
+  await tapButton(page, 'Save and notify Mateo');
+  await expect(page.getByText('Route saved. Mateo was notified.')).toBeVisible();
+}
+
+async function dragStop(page, name, targetName) {
+  const getHandle = (placeName) => page.getByRole('img', { name: `Drag to reorder ${placeName}` });
+  await getHandle(name).hover();
+  const target = await getHandle(targetName).boundingBox();
+  await page.mouse.down();
+  // The lifted row is scaled up, which shows that the drag has started.
+  await expect.poll(async () => (await getHandle(name).boundingBox()).height).toBeGreaterThan(target.height);
+  await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: DRAG_STEP_COUNT });
+  await expect.poll(async () => (await getHandle(targetName).boundingBox()).y).not.toBe(target.y);
+  await page.mouse.up();
+}
+
+test('an owner plans a route and the worker sees it without reloading', async ({ company, openPlanner, openPhone }) => {
+  const workerPage = await openPhone({ session: company.mateo });
+  await expect(workerPage.getByRole('button', { name: 'Start workday' })).toBeVisible();
+  const page = await openPlanner();
+
+  await addStops(page, [BAKERY, PHARMACY]);
+  await saveRoute(page);
+
+  expect(await company.listPlaceNames(company.mateo)).toEqual([BAKERY, PHARMACY]);
+  await expect(workerPage.getByRole('button', { name: BAKERY })).toBeVisible();
+});
+
+test('dragging a stop reorders the route', async ({ company, openPlanner }) => {
+  await planItinerary(company.admin, company.mateo, company.shops.slice(0, 3));
+  const page = await openPlanner();
+
+  await dragStop(page, HARDWARE_STORE, PHARMACY);
+  await saveRoute(page);
+
+  expect(await company.listPlaceNames(company.mateo)).toEqual([HARDWARE_STORE, PHARMACY, BAKERY]);
+});
+
+test('a due time typed in the picker is saved in the company time zone', async ({ company, openPlanner }) => {
+  await planItinerary(company.admin, company.mateo, company.shops.slice(0, 1));
+  const page = await openPlanner();
+
+  await tapButton(page, /^Due time of/);
+  await tapButton(page, 'toggle keyboard');
+  await page.getByRole('textbox').first().fill('14');
+  await page.getByRole('textbox').last().fill('05');
+  await tapButton(page, 'Done');
+  await saveRoute(page);
+
+  const { stops } = await getItinerary(company.admin, company.mateo);
+  expect(new Date(stops[0].dueAt)).toEqual(new Date('2027-01-12T14:05:00-03:00'));
+});
+
+test('Best order shortens a route that doubles back', async ({ company, openPlanner }) => {
+  const page = await openPlanner();
+  await addStops(page, [PHARMACY, 'Librería Rodó', BAKERY]);
+
+  await tapButton(page, 'Best order');
+
+  await expect(page.getByText(/^\d\.\d km shorter$/)).toBeVisible();
+  await saveRoute(page);
+  expect(await company.listPlaceNames(company.mateo)).toEqual([PHARMACY, BAKERY, 'Librería Rodó']);
+});
+
+test("a conflicting save keeps the draft and combines it with another admin's edit", async ({
+  company,
+  openPlanner,
+}) => {
+  const page = await openPlanner();
+  await addStops(page, [BAKERY]);
+  await planItinerary(company.admin, company.mateo, company.shops.slice(0, 1));
+
+  await tapButton(page, 'Save and notify Mateo');
+  await tapButton(page, 'Combine both');
+  await saveRoute(page);
+
+  expect(await company.listPlaceNames(company.mateo)).toEqual([BAKERY, PHARMACY]);
+});
+
+test.describe('reuse', () => {
+  async function openReuseAction({ admin, mateo, shops }, openPlanner, actionName) {
+    await planItinerary(admin, mateo, shops.slice(0, 2));
+    const page = await openPlanner();
+    await tapButton(page, 'Reuse route');
+    await tapButton(page, actionName);
+    return page;
+  }
+
+  test('a route is copied to another worker and date', async ({ company, openPlanner }) => {
+    const page = await openReuseAction(company, openPlanner, /^Copy route/);
+
+    await tapButton(page, 'Worker: Mateo Silva');
+    await page.getByRole('radio', { name: 'Lucía Pereira' }).click();
+    await page.getByRole('checkbox', { name: 'Tomorrow' }).click();
+    await tapButton(page, 'Copy and notify Lucía');
+
+    await expect(page.getByText('2 stops copied')).toBeVisible();
+    expect(await company.listPlaceNames(company.lucia, WEDNESDAY)).toEqual([PHARMACY, BAKERY]);
+  });
+
+  test('a route repeats on the chosen weekdays only', async ({ company, openPlanner }) => {
+    const page = await openReuseAction(company, openPlanner, /^Repeat weekly/);
+
+    await page.getByRole('checkbox', { name: 'Fri' }).click();
+    await tapButton(page, 'Repeat route');
+
+    await expect(page.getByRole('alert', { name: 'Repeats Tue, Fri' })).toBeVisible();
+    expect(await company.listPlaceNames(company.mateo, FRIDAY)).toEqual([PHARMACY, BAKERY]);
+    expect(await company.listPlaceNames(company.mateo, WEDNESDAY)).toEqual([]);
+  });
+
+  test('an open stop moves to another worker', async ({ company, openPlanner }) => {
+    const page = await openReuseAction(company, openPlanner, /^Move open stops/);
+
+    await tapButton(page, /^Move to/);
+    await page.getByRole('radio', { name: 'Lucía Pereira' }).click();
+    await page.getByRole('checkbox', { name: PHARMACY }).click();
+    await tapButton(page, 'Move 1 stop');
+
+    await expect(page.getByText('1 stop moved to Lucía')).toBeVisible();
+    expect(await company.listPlaceNames(company.mateo)).toEqual([PHARMACY]);
+    expect(await company.listPlaceNames(company.lucia)).toEqual([BAKERY]);
+  });
+});
