@@ -30,7 +30,14 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
       </Screen>
     );
   }
-  if (isUnlocked && previewer.loaded) {
+  if (!isUnlocked) {
+    return (
+      <Screen header={header}>
+        <LockedFeature feature={kind === 'stops' ? 'routes' : 'places'} />
+      </Screen>
+    );
+  }
+  if (previewer.loaded) {
     return (
       <ImportReview
         header={header}
@@ -42,17 +49,12 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
     );
   }
   return (
-    <Screen header={header}>
-      {isUnlocked ? (
-        <ImportSourceForm
-          kind={kind}
-          previewer={previewer}
-          pastedText={pastedText}
-          onPastedTextChange={setPastedText}
-        />
-      ) : (
-        <LockedFeature feature="routes" />
-      )}
-    </Screen>
+    <ImportSourceForm
+      header={header}
+      kind={kind}
+      previewer={previewer}
+      pastedText={pastedText}
+      onPastedTextChange={setPastedText}
+    />
   );
 }

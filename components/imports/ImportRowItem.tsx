@@ -25,12 +25,11 @@ export function ImportRowItem({ row, workerName, onPress }: ImportRowItemProps):
   const errorText = useRowErrorText(row.errors);
   return (
     <Row
-      showChevron
       title={row.name || t('preview.unnamed')}
       caption={joinCaption(t('rowNumber', { rowNumber: row.rowNumber }), workerName, row.address)}
       captionLineCount={2}
       leading={<IconTile {...STATUS_TILES[row.status]} />}
-      trailing={row.dueTime !== undefined && <Text variant="bodyStrong">{row.dueTime}</Text>}
+      titleAccessory={row.dueTime !== undefined && <Text variant="bodyStrong">{row.dueTime}</Text>}
       onPress={onPress}
     >
       {row.status === 'invalid' && (

@@ -1,8 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Button, Card, IconTile, Text, TextField } from '@/components/ui';
+import { Banner, Button, Card, IconTile, Screen, Text, TextField } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useServices } from '@/hooks/useServices';
@@ -12,6 +12,7 @@ import type { ImportKind } from '@/types/api.gen';
 import type { ImportPreviewer } from './useImportPreview';
 
 interface ImportSourceFormProps {
+  header: ReactNode;
   kind: ImportKind;
   previewer: ImportPreviewer;
   pastedText: string;
@@ -22,6 +23,7 @@ interface ImportSourceFormProps {
 const MAX_FILE_MIB = 5;
 
 export function ImportSourceForm({
+  header,
   kind,
   previewer,
   pastedText,
@@ -67,8 +69,17 @@ export function ImportSourceForm({
     );
   }
 
+  const previewButton = (
+    <Button
+      label={t('source.preview')}
+      loading={isLoading && !isFileRequest}
+      disabled={isLoading}
+      onPress={() => requestPreview({ content: pastedText, options: { kind } })}
+    />
+  );
+
   return (
-    <>
+    <Screen header={header} footer={pastedText.trim() !== '' && previewButton}>
       {renderFileProblem()}
       <Card>
         <View style={styles.introduction}>
@@ -100,14 +111,7 @@ export function ImportSourceForm({
         onChangeText={onPastedTextChange}
         style={styles.pasteInput}
       />
-      <Button
-        variant="secondary"
-        label={t('source.preview')}
-        loading={isLoading && !isFileRequest}
-        disabled={isLoading || pastedText.trim() === ''}
-        onPress={() => requestPreview({ content: pastedText, options: { kind } })}
-      />
-    </>
+    </Screen>
   );
 }
 

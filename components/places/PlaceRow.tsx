@@ -11,12 +11,11 @@ export function PlaceRow({ place, onPress }: { place: Place; onPress: () => void
   const { formatDistance } = useFormatters();
   return (
     <Row
-      showChevron
       title={place.name}
       caption={joinCaption(place.address, formatDistance(place.radiusM))}
       captionLineCount={2}
       leading={<IconTile icon="location" />}
-      trailing={place.alertOnArrival && <Badge label={t('alertOn')} tone="accent" />}
+      titleAccessory={place.alertOnArrival && <Badge label={t('alertOn')} tone="accent" />}
       onPress={onPress}
     />
   );

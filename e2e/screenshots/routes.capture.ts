@@ -114,7 +114,7 @@ test('route reuse', async ({ accounts, clock, openPhone, server, t }) => {
 
   await tapButton(t('routes:reuse.title'));
   await tapButton(t('routes:copy.title'));
-  await tapButton(t('routes:copy.otherDates'));
+  await page.getByRole('button', { name: t('routes:copy.otherDates'), exact: true }).click();
   await captureScreen(page, 'planner-copy-dates');
 
   await clock.advanceTo(getTimestamp('09:00', '2027-01-13'));
