@@ -1,13 +1,14 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Calendar } from 'react-native-paper-dates';
 
 import { spacing } from '@/constants/theme';
 import { fromDeviceDate, toDeviceDate } from '@/utils/dates';
 
 import { Button } from './Button';
+import { Card } from './Card';
 import './pickerTranslations';
 import { Sheet } from './Sheet';
 
@@ -51,9 +52,9 @@ function CalendarSheet<Selection>(props: CalendarSheetProps<Selection>): ReactEl
       onDismiss={onDismiss}
       footer={<Button label={t('done')} onPress={() => onConfirm(selection)} />}
     >
-      <View style={[styles.calendar, isPaged ? styles.oneMonth : styles.fill]}>
+      <Card padded={false} style={[styles.calendar, isPaged ? styles.oneMonth : styles.fill]}>
         {renderCalendar({ locale: i18n.language, validRange, startWeekOnMonday: true }, selection, setSelection)}
-      </View>
+      </Card>
     </Sheet>
   );
 }
@@ -140,7 +141,8 @@ export function MultiDatePicker({ values, ...pickerProps }: MultiDatePickerProps
 }
 
 const styles = StyleSheet.create({
-  calendar: { marginHorizontal: -spacing.gap },
+  // Seven days need 322 points, more than the gutters leave on a small phone.
+  calendar: { marginHorizontal: -spacing.xs },
   fill: { flex: 1 },
   // The month's header, the weekday names and six weeks.
   oneMonth: { height: 424 },

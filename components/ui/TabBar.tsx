@@ -1,8 +1,9 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, sizes, spacing } from '@/constants/theme';
+import { applyOpacity, radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 import { playHaptic } from './haptics';
@@ -35,6 +36,11 @@ export function TabBar({ state, descriptors, navigation, insets, icons }: TabBar
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.gap) }]}
     >
+      <LinearGradient
+        colors={[applyOpacity(colors.background, 0), colors.background]}
+        locations={[0.2, 0.7]}
+        style={styles.fade}
+      />
       <View role="tablist" style={styles.tabs}>
         <View
           style={[
@@ -64,6 +70,8 @@ export function TabBar({ state, descriptors, navigation, insets, icons }: TabBar
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: 0, pointerEvents: 'box-none' },
+  // Hides the content that scrolls beside and below the bar.
+  fade: { position: 'absolute', top: 0, bottom: 0, left: -spacing.lg, right: -spacing.lg, pointerEvents: 'none' },
   tabs: {
     flexDirection: 'row',
     alignItems: 'flex-end',

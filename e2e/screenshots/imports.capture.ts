@@ -58,6 +58,6 @@ test('import', async ({ accounts, openPhone, t }) => {
   await captureScreen(page, 'import-confirm');
 
   await tapButton(t('imports:preview.confirm'));
-  await expect(page.getByText(t('imports:result.stops', { count: 5 }))).toBeVisible();
+  await expect(page.getByText(t('imports:result.notified', { count: 1 }))).toBeVisible();
   await captureScreen(page, 'import-result');
 });
