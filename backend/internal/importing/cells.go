@@ -10,13 +10,10 @@ import (
 
 	"jornada/api"
 	"jornada/internal/geocode"
+	"jornada/internal/place"
 )
 
-const (
-	localTimeLayout = "15:04"
-	minRadiusM      = 50
-	maxRadiusM      = 2000
-)
+const localTimeLayout = "15:04"
 
 var (
 	// dueTimePattern captures the hour, the minute and the first letter of AM or PM. It skips a leading date.
@@ -48,7 +45,7 @@ func parseRadius(cell string) (int, bool) {
 		return 0, false
 	}
 	radiusM, err := strconv.ParseFloat(parts[1]+parts[2]+parts[3]+"."+parts[4], 64)
-	return int(math.Round(radiusM)), err == nil && radiusM >= minRadiusM && radiusM <= maxRadiusM
+	return int(math.Round(radiusM)), err == nil && radiusM >= place.MinRadiusM && radiusM <= place.MaxRadiusM
 }
 
 // parseDegrees reads a latitude or a longitude, also in the exponent notation that spreadsheets export.

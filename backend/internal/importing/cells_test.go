@@ -6,6 +6,8 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"jornada/internal/place"
 )
 
 func TestParseDueTimeReadsCommonSpellings(t *testing.T) {
@@ -76,7 +78,7 @@ func FuzzParseRadius(f *testing.F) {
 	f.Add("1.200,5 m")
 	f.Fuzz(func(t *testing.T, cell string) {
 		if radiusM, isValid := parseRadius(cell); isValid {
-			require.True(t, radiusM >= minRadiusM && radiusM <= maxRadiusM)
+			require.True(t, radiusM >= place.MinRadiusM && radiusM <= place.MaxRadiusM)
 		}
 	})
 }

@@ -8,6 +8,7 @@ import (
 	"jornada/api"
 	"jornada/internal/geo"
 	"jornada/internal/geocode"
+	"jornada/internal/place"
 	"jornada/internal/spreadsheet"
 	"jornada/internal/textmatch"
 )
@@ -82,7 +83,7 @@ func (p rowParser) parseRow(source spreadsheet.Row) *draftRow {
 			row.RadiusM = &radiusM
 		} else {
 			row.addError(api.ImportErrorCodeRadiusInvalid, api.ImportFieldRadius, cell,
-				fmt.Sprintf("must be between %d and %d metres", minRadiusM, maxRadiusM))
+				fmt.Sprintf("must be between %d and %d metres", place.MinRadiusM, place.MaxRadiusM))
 		}
 	}
 	if p.kind == api.ImportKindStops {

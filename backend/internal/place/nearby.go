@@ -9,7 +9,7 @@ import (
 )
 
 // maxBoundsHeight exceeds north minus south of every place, in degrees. It gives the index scan its lower limit.
-const maxBoundsHeight = (2*maxRadiusM + 1) / geo.MetersPerDegree
+const maxBoundsHeight = (2*MaxRadiusM + 1) / geo.MetersPerDegree
 
 // Area is the bounding box of the points of one upload.
 type Area struct {

@@ -15,8 +15,8 @@ const (
 	DefaultRadiusM = 150
 	// MaxListedCount limits the Places list of a company.
 	MaxListedCount = 20000
-
-	maxRadiusM = 2000
+	// MinRadiusM and MaxRadiusM are the limits of the RadiusM schema.
+	MinRadiusM, MaxRadiusM = 50, 2000
 )
 
 // New returns a place with a new ID.
