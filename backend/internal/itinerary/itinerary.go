@@ -131,10 +131,10 @@ func (i *Itinerary) setStops(stops []*Stop) {
 	i.Stops = stops
 }
 
-// ExcludeDuplicates returns the candidates that the itinerary does not have yet. Each existing stop accounts for one
-// candidate with its place and due time, or with its place and a zero due time.
-func (i *Itinerary) ExcludeDuplicates(candidates []*Stop) []*Stop {
-	unmatched := slices.Clone(i.Stops)
+// ExcludeDuplicates returns the candidates that are not in existing. Each existing stop accounts for one candidate with
+// its place and due time, or with its place and a zero due time.
+func ExcludeDuplicates(candidates, existing []*Stop) []*Stop {
+	unmatched := slices.Clone(existing)
 	candidates = slices.DeleteFunc(slices.Clone(candidates), func(candidate *Stop) bool {
 		isSame := func(stop *Stop) bool { return stop.PlaceID == candidate.PlaceID && stop.DueAt.Equal(candidate.DueAt) }
 		return takeFirst(&unmatched, isSame) != nil
@@ -147,7 +147,7 @@ func (i *Itinerary) ExcludeDuplicates(candidates []*Stop) []*Stop {
 
 // AppendStops adds new stops at the end.
 func (i *Itinerary) AppendStops(stops []*Stop) error {
-	if err := i.checkCapacity(len(stops)); err != nil {
+	if err := CheckCapacity(i.Key, len(i.Stops), len(stops)); err != nil {
 		return err
 	}
 	for _, stop := range stops {
@@ -158,8 +158,8 @@ func (i *Itinerary) AppendStops(stops []*Stop) error {
 }
 
 // TransferStops moves open stops to target, each before target's first unreached stop that is due later.
-func (i *Itinerary) TransferStops(stopIDs []uuid.UUID, target *Itinerary) error {
-	if err := target.checkCapacity(len(stopIDs)); err != nil {
+func (i *Itinerary) TransferStops(stopIDs []uuid.UUID, target *Itinerary, now time.Time) error {
+	if err := CheckCapacity(target.Key, len(target.Stops), len(stopIDs)); err != nil {
 		return err
 	}
 	for index, stopID := range stopIDs {
@@ -171,6 +171,10 @@ func (i *Itinerary) TransferStops(stopIDs []uuid.UUID, target *Itinerary) error 
 		if !stop.IsOpen() {
 			return apperror.New(api.ErrorCodeVersionConflict, "%s must name an open stop, got state %s", field, stop.State).
 				WithField(field)
+		}
+		// As a pending stop it would make a late alert against target's worker, dated before the transfer.
+		if stop.State == api.StopStateArrived && stop.IsOverdue(now) {
+			stop.State = api.StopStateLate
 		}
 		stop.IsRecurring = false
 		stop.assignToItinerary(target.Key)
@@ -185,13 +189,14 @@ func (i *Itinerary) TransferStops(stopIDs []uuid.UUID, target *Itinerary) error 
 	return nil
 }
 
-func (i *Itinerary) checkCapacity(addedCount int) error {
-	count := len(i.Stops) + addedCount
+// CheckCapacity returns a stopLimitExceeded error unless an itinerary with stopCount stops can take addedCount more.
+func CheckCapacity(key Key, stopCount, addedCount int) error {
+	count := stopCount + addedCount
 	if addedCount == 0 || count <= MaxStopCount {
 		return nil
 	}
 	return apperror.New(api.ErrorCodeStopLimitExceeded, "an itinerary has at most %d stops, got %d for membership %s on %s",
-		MaxStopCount, count, i.Key.MembershipID, i.Key.Date.Format(time.DateOnly)).WithLimit(MaxStopCount)
+		MaxStopCount, count, key.MembershipID, key.Date.Format(time.DateOnly)).WithLimit(MaxStopCount)
 }
 
 // CheckTimeOnDate returns a dueAtOutsideDate error for field unless instant falls on date in location.

@@ -48,6 +48,40 @@ func ListStopsByKey(ctx context.Context, db postgres.Querier, keys []Key) (map[K
 	return queryStopsByKey(ctx, db, selectVisibleStops, keys)
 }
 
+// ListTransferredStops returns, for each worker, the stops on date that were assigned to them and are now another's.
+func ListTransferredStops(
+	ctx context.Context, db postgres.Querier, companyID uuid.UUID, date time.Time,
+) (map[uuid.UUID][]*Stop, error) {
+	rows, _ := db.Query(ctx, selectStops+`
+		WHERE s.company_id = $1 AND s.date = $2 AND s.is_visible AND cardinality(s.assigned_membership_ids) > 1`,
+		companyID, date)
+	stops, err := pgx.CollectRows(rows, scanStop)
+	if err != nil {
+		return nil, fmt.Errorf("read transferred stops: %w", err)
+	}
+	stopsByWorker := map[uuid.UUID][]*Stop{}
+	for _, stop := range stops {
+		for _, workerID := range stop.AssignedMembershipIDs {
+			if workerID != stop.Key.MembershipID {
+				stopsByWorker[workerID] = append(stopsByWorker[workerID], stop)
+			}
+		}
+	}
+	return stopsByWorker, nil
+}
+
+// ListLaterKeys returns the itineraries of the worker of key after its date.
+func ListLaterKeys(ctx context.Context, db postgres.Querier, key Key) ([]Key, error) {
+	rows, _ := db.Query(ctx, `
+		SELECT company_id, membership_id, date FROM itineraries WHERE company_id = $1 AND membership_id = $2 AND date > $3`,
+		key.CompanyID, key.MembershipID, key.Date)
+	keys, err := pgx.CollectRows(rows, pgx.RowToStructByPos[Key])
+	if err != nil {
+		return nil, fmt.Errorf("list itineraries after %s: %w", key.Date.Format(time.DateOnly), err)
+	}
+	return keys, nil
+}
+
 // ConvertStops returns the API form of stops, never nil.
 func ConvertStops(stops []*Stop) []api.Stop {
 	converted := make([]api.Stop, len(stops))

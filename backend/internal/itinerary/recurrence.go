@@ -80,6 +80,28 @@ func GetRepeatWeekdays(ctx context.Context, db postgres.Querier, key Key) ([]int
 	return weekdays, nil
 }
 
+// ListUngeneratedTemplates returns the stops that a recurrence will add to each of keys. It omits the other keys.
+func ListUngeneratedTemplates(ctx context.Context, db postgres.Querier, keys []Key) (map[Key][]StopTemplate, error) {
+	type occurrence struct {
+		Key
+		StopTemplates []StopTemplate
+	}
+	rows, _ := db.Query(ctx, `
+		SELECT k.company_id, k.membership_id, k.date, r.stop_templates
+		FROM `+keysTable+` JOIN recurrences r USING (company_id, membership_id)
+		WHERE r.weekday = extract(isodow FROM k.date) AND r.next_date <= k.date`,
+		getKeyColumns(keys)...)
+	occurrences, err := pgx.CollectRows(rows, pgx.RowToStructByPos[occurrence])
+	if err != nil {
+		return nil, fmt.Errorf("list ungenerated occurrences: %w", err)
+	}
+	templatesByKey := make(map[Key][]StopTemplate, len(occurrences))
+	for _, ungenerated := range occurrences {
+		templatesByKey[ungenerated.Key] = ungenerated.StopTemplates
+	}
+	return templatesByKey, nil
+}
+
 // ListDueRecurrenceAuthors returns the authors of recurrences with an ungenerated occurrence up to toDate, in companies
 // whose plan includes routes.
 func ListDueRecurrenceAuthors(

@@ -1,6 +1,7 @@
 package itinerary
 
 import (
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -51,4 +52,15 @@ func BuildStops(
 		}
 	}
 	return stops
+}
+
+// BuildRecurringStops is BuildStops for a date of a recurrence. It omits the stops that are already due at now.
+func BuildRecurringStops(
+	templates []StopTemplate, places map[uuid.UUID]api.Place, date time.Time, location *time.Location, now time.Time,
+) []*Stop {
+	stops := BuildStops(templates, places, date, location)
+	for _, stop := range stops {
+		stop.IsRecurring = true
+	}
+	return slices.DeleteFunc(stops, func(stop *Stop) bool { return stop.DueAt.Before(now) })
 }

@@ -14,6 +14,7 @@ import (
 	"jornada/internal/place"
 	"jornada/internal/shift"
 	"jornada/internal/timezone"
+	"jornada/internal/worker"
 )
 
 // defaultStartTimeOfDay starts a draft that has neither a start time nor a due time.
@@ -57,7 +58,7 @@ func (s *Service) EstimateDueTimes(
 func (s *Service) buildDraftRoute(
 	ctx context.Context, key itinerary.Key, draft api.ItineraryDraft, location *time.Location,
 ) (route itinerary.Route, err error) {
-	if err := requireWorker(ctx, s.Pool, key.CompanyID, key.MembershipID); err != nil {
+	if _, err := worker.Get(ctx, s.Pool, key.CompanyID, key.MembershipID); err != nil {
 		return route, err
 	}
 	if err := checkDraftTimes(draft, key.Date, location); err != nil {

@@ -2,7 +2,6 @@ package planning
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,6 +11,7 @@ import (
 	"jornada/internal/auth"
 	"jornada/internal/itinerary"
 	"jornada/internal/push"
+	"jornada/internal/worker"
 )
 
 // A date or time outside these years is a client error.
@@ -37,10 +37,7 @@ func (s *Service) editItineraries(
 		if edited, err = edit(locked); err != nil {
 			return err
 		}
-		if err := itinerary.Save(ctx, tx, edited); err != nil {
-			return err
-		}
-		return s.notifyWorkers(ctx, tx, caller, edited)
+		return s.saveEdits(ctx, tx, caller, edited)
 	})
 	if err != nil {
 		return err
@@ -60,31 +57,21 @@ func lockItineraries(
 		}
 		workerIDs[index] = key.MembershipID
 	}
-	if err := lockActiveWorkers(ctx, tx, caller.CompanyID, workerIDs...); err != nil {
+	if err := worker.LockActive(ctx, tx, caller.CompanyID, workerIDs...); err != nil {
 		return nil, err
 	}
 	return itinerary.Lock(ctx, tx, keys, caller.MembershipID)
 }
 
-// lockActiveWorkers returns a notFound error unless each ID is an active worker, and delays their removal until tx ends.
-func lockActiveWorkers(ctx context.Context, tx pgx.Tx, companyID uuid.UUID, workerIDs ...uuid.UUID) error {
-	rows, _ := tx.Query(ctx, `
-		WITH workers AS (
-			SELECT id FROM memberships
-			WHERE company_id = $1 AND id = ANY($2) AND role = 'worker' AND status = 'active'
-			ORDER BY id
-			FOR NO KEY UPDATE
-		)
-		SELECT unnest($2) EXCEPT SELECT id FROM workers`,
-		companyID, workerIDs)
-	missingIDs, err := pgx.CollectRows(rows, pgx.RowTo[uuid.UUID])
-	if err != nil {
-		return fmt.Errorf("lock workers: %w", err)
+// saveEdits stores itineraries that an admin edited and notifies their workers.
+func (s *Service) saveEdits(ctx context.Context, tx pgx.Tx, caller auth.Caller, edited []*itinerary.Itinerary) error {
+	if err := itinerary.Save(ctx, tx, edited); err != nil {
+		return err
 	}
-	if len(missingIDs) > 0 {
-		return apperror.NewNotFound("worker", missingIDs[0])
+	if err := s.checkRecurrenceCapacity(ctx, tx, listKeys(edited), caller.Location); err != nil {
+		return err
 	}
-	return nil
+	return s.notifyWorkers(ctx, tx, caller, edited)
 }
 
 // notifyWorkers stores a route notification for each worker whose itinerary changed.

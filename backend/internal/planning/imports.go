@@ -46,7 +46,8 @@ type StopImportResult struct {
 	ChangedKeys []itinerary.Key
 }
 
-// AppendImportedStops adds the stops that the workers' itineraries do not have yet, and stores their notifications.
+// AppendImportedStops adds stops to the workers' itineraries and stores their notifications. It skips a stop that its
+// worker has, or had until a transfer.
 func (s *Service) AppendImportedStops(
 	ctx context.Context, tx pgx.Tx, caller auth.Caller, stopImport StopImport,
 ) (result StopImportResult, err error) {
@@ -63,8 +64,13 @@ func (s *Service) AppendImportedStops(
 	if err != nil {
 		return result, err
 	}
+	transferredStops, err := itinerary.ListTransferredStops(ctx, tx, caller.CompanyID, stopImport.Date.Time)
+	if err != nil {
+		return result, err
+	}
 	for _, target := range targets {
-		stops := target.ExcludeDuplicates(stopsByKey[target.Key])
+		existing := slices.Concat(target.Stops, transferredStops[target.Key.MembershipID])
+		stops := itinerary.ExcludeDuplicates(stopsByKey[target.Key], existing)
 		if err := target.AppendStops(stops); err != nil {
 			return result, err
 		}
@@ -86,10 +92,7 @@ func (s *Service) AppendImportedStops(
 	for _, route := range routes {
 		route.FillDueTimes(dayEnd)
 	}
-	if err := itinerary.Save(ctx, tx, changed); err != nil {
-		return result, err
-	}
-	return result, s.notifyWorkers(ctx, tx, caller, changed)
+	return result, s.saveEdits(ctx, tx, caller, changed)
 }
 
 // buildImportRoutes returns a route for each itinerary. A route shares its slice of stops with its itinerary.

@@ -2,6 +2,7 @@ package planning_test
 
 import (
 	"fmt"
+	"net/http"
 	"testing"
 
 	"github.com/jackc/pgx/v5"
@@ -93,4 +94,13 @@ func TestRepeatedImportChangesNothing(t *testing.T) {
 
 	assert.Equal(t, 3, result.DuplicateCount)
 	assert.Empty(t, result.ChangedKeys)
+}
+
+func TestRepeatedImportSkipsTransferredStop(t *testing.T) {
+	f := newFixture(t)
+	stopImport := f.newImport(0, 1000)
+	f.appendImportedStops(stopImport)
+	f.transferStop(f.listStops()[0], f.admin.AddWorker("Bruno")).RequireStatus(http.StatusOK)
+
+	assert.Zero(t, f.appendImportedStops(stopImport).CreatedStopCount)
 }

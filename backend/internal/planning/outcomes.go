@@ -11,9 +11,9 @@ import (
 	"jornada/api"
 	"jornada/internal/alert"
 	"jornada/internal/auth"
-	"jornada/internal/clock"
 	"jornada/internal/itinerary"
 	"jornada/internal/push"
+	"jornada/internal/shift"
 	"jornada/internal/timezone"
 )
 
@@ -21,7 +21,7 @@ import (
 func (s *Service) CompleteStop(
 	ctx context.Context, caller auth.Caller, stopID uuid.UUID, completion api.StopCompletion,
 ) (api.Stop, error) {
-	doneAt, err := s.resolveCommandTime("doneAt", completion.DoneAt)
+	doneAt, err := s.resolveOutcomeTime("doneAt", completion.DoneAt)
 	if err != nil {
 		return api.Stop{}, err
 	}
@@ -34,7 +34,7 @@ func (s *Service) CompleteStop(
 func (s *Service) FailStop(
 	ctx context.Context, caller auth.Caller, stopID uuid.UUID, failure api.StopFailure,
 ) (api.Stop, error) {
-	failedAt, err := s.resolveCommandTime("failedAt", failure.FailedAt)
+	failedAt, err := s.resolveOutcomeTime("failedAt", failure.FailedAt)
 	if err != nil {
 		return api.Stop{}, err
 	}
@@ -61,12 +61,10 @@ func (s *Service) SetStopNote(ctx context.Context, caller auth.Caller, stopID uu
 	})
 }
 
-// resolveCommandTime returns now for a time that is absent or in the future.
-func (s *Service) resolveCommandTime(field string, reportedAt *time.Time) (time.Time, error) {
-	if now := s.Clock.Now(); reportedAt == nil || reportedAt.After(now) {
-		return now, nil
-	}
-	return clock.Normalize(*reportedAt), checkYear(field, *reportedAt)
+// resolveOutcomeTime returns the time of the worker's tap, or an error for field if that time is implausible.
+func (s *Service) resolveOutcomeTime(field string, reportedAt *time.Time) (time.Time, error) {
+	tappedAt := shift.ResolveCommandTime(reportedAt, s.Clock.Now())
+	return tappedAt, checkYear(field, tappedAt)
 }
 
 // updateStop applies update to a stop that is or was assigned to the caller, and stores it with its alerts.

@@ -13,7 +13,6 @@ import (
 	"jornada/api"
 	"jornada/internal/alert"
 	"jornada/internal/company"
-	"jornada/internal/entitlement"
 	"jornada/internal/geo"
 	"jornada/internal/itinerary"
 	"jornada/internal/routing"
@@ -65,8 +64,7 @@ func (s *Service) predictCompanyDelays(ctx context.Context, companyID uuid.UUID,
 	positions := map[itinerary.Key]geo.Point{}
 	for _, activeShift := range activeShifts {
 		position := getCurrentPosition(activeShift, today, tenant.Location, now)
-		plan := tenant.Subscription.GetEffectivePlan(activeShift.StartedAt)
-		if position != nil && entitlement.HasFeature(plan, api.FeatureRoutes) {
+		if position != nil && activeShift.HasItinerary(tenant.Subscription) {
 			positions[itinerary.Key{CompanyID: companyID, MembershipID: activeShift.MembershipID, Date: today}] = *position
 		}
 	}

@@ -2,22 +2,17 @@ package planning
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"jornada/api"
-	"jornada/internal/apperror"
 	"jornada/internal/auth"
-	"jornada/internal/entitlement"
 	"jornada/internal/geo"
 	"jornada/internal/itinerary"
-	"jornada/internal/membership"
-	"jornada/internal/postgres"
 	"jornada/internal/shift"
 	"jornada/internal/timezone"
+	"jornada/internal/worker"
 )
 
 // ListItineraries returns every active worker, by name, with their progress on date.
@@ -26,18 +21,15 @@ func (s *Service) ListItineraries(ctx context.Context, caller auth.Caller, date 
 	if err != nil {
 		return nil, err
 	}
-	rows, _ := s.Pool.Query(ctx, `
-		SELECT id, display_name FROM memberships
-		WHERE company_id = $1 AND status = 'active' AND role = 'worker'
-		ORDER BY folded_name, id`,
-		caller.CompanyID)
-	summaries, err := pgx.CollectRows(rows, func(row pgx.CollectableRow) (summary api.ItinerarySummary, err error) {
-		err = row.Scan(&summary.MembershipID, &summary.DisplayName)
-		summary.Progress = progressByWorker[summary.MembershipID]
-		return summary, err
-	})
+	workers, err := worker.ListActive(ctx, s.Pool, caller.CompanyID)
 	if err != nil {
-		return nil, fmt.Errorf("list workers: %w", err)
+		return nil, err
+	}
+	summaries := make([]api.ItinerarySummary, len(workers))
+	for index, member := range workers {
+		summaries[index] = api.ItinerarySummary{
+			MembershipID: member.MembershipID, DisplayName: member.DisplayName, Progress: progressByWorker[member.MembershipID],
+		}
 	}
 	return summaries, nil
 }
@@ -49,7 +41,7 @@ func (s *Service) GetItinerary(
 	if err := caller.RequireSelfOrAdmin(workerID); err != nil {
 		return api.Itinerary{}, err
 	}
-	if err := requireWorker(ctx, s.Pool, caller.CompanyID, workerID); err != nil {
+	if _, err := worker.Get(ctx, s.Pool, caller.CompanyID, workerID); err != nil {
 		return api.Itinerary{}, err
 	}
 	activeShift, err := shift.GetActive(ctx, s.Pool, caller.CompanyID, workerID)
@@ -70,8 +62,7 @@ func (s *Service) GetItinerary(
 
 // isKeptByShift reports whether date belongs to an active shift that started while the plan included routes.
 func (s *Service) isKeptByShift(caller auth.Caller, activeShift *shift.Shift, date time.Time) bool {
-	return activeShift != nil &&
-		entitlement.HasFeature(caller.Subscription.GetEffectivePlan(activeShift.StartedAt), api.FeatureRoutes) &&
+	return activeShift != nil && activeShift.HasItinerary(caller.Subscription) &&
 		!date.Before(timezone.GetLocalDate(activeShift.StartedAt, caller.Location)) &&
 		!date.After(timezone.GetLocalDate(s.Clock.Now(), caller.Location))
 }
@@ -106,13 +97,4 @@ func (s *Service) readItinerary(ctx context.Context, key itinerary.Key, position
 		Version:        version,
 		RepeatWeekdays: weekdays,
 	}, nil
-}
-
-// requireWorker returns a notFound error unless workerID is a present or former worker of the company.
-func requireWorker(ctx context.Context, db postgres.Querier, companyID, workerID uuid.UUID) error {
-	member, err := membership.Get(ctx, db, companyID, workerID)
-	if err == nil && member.Role != api.RoleWorker {
-		return apperror.NewNotFound("worker", workerID)
-	}
-	return err
 }

@@ -12,6 +12,7 @@ import (
 	"jornada/internal/apperror"
 	"jornada/internal/auth"
 	"jornada/internal/itinerary"
+	"jornada/internal/worker"
 )
 
 // maxRecurrenceLeadDays bounds the occurrences that SetRecurrence generates up to its date.
@@ -32,7 +33,7 @@ func (s *Service) SetRecurrence(
 	key := newKey(caller, workerID, date)
 	var changed []*itinerary.Itinerary
 	err := pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
-		if err := lockActiveWorkers(ctx, tx, caller.CompanyID, workerID); err != nil {
+		if err := worker.LockActive(ctx, tx, caller.CompanyID, workerID); err != nil {
 			return err
 		}
 		cleared, err := s.endRecurrences(ctx, tx, caller, key, weekdays)
@@ -108,6 +109,16 @@ func (s *Service) startRecurrences(
 	recurrences := make([]*itinerary.Recurrence, len(weekdays))
 	for index, weekday := range weekdays {
 		recurrences[index] = itinerary.NewRecurrence(key, weekday, templates, caller.MembershipID)
+	}
+	if err := itinerary.SaveRecurrences(ctx, tx, recurrences); err != nil {
+		return nil, err
+	}
+	plannedKeys, err := itinerary.ListLaterKeys(ctx, tx, key)
+	if err != nil {
+		return nil, err
+	}
+	if err := s.checkRecurrenceCapacity(ctx, tx, plannedKeys, caller.Location); err != nil {
+		return nil, err
 	}
 	return s.generateOccurrences(ctx, tx, recurrences, caller.Location, getHorizonDate(s.Clock.Now()))
 }

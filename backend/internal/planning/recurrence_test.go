@@ -170,17 +170,6 @@ func TestEndingRecurrenceBeyondHorizonKeepsOccurrencesUpToThatDate(t *testing.T)
 	assert.Equal(t, 1, f.CountRows("stops WHERE date >= $1", tuesdayBeyondHorizon))
 }
 
-func TestRecurrenceSkipsOnlyFullDate(t *testing.T) {
-	f := newFixture(t)
-	f.planStop("10:00")
-	f.fillItinerary(f.worker, nextTuesday)
-
-	f.setRecurrence(today, tuesday)
-
-	assert.Len(t, f.listStopsOn(nextTuesday), 50)
-	assert.Len(t, f.listStopsOn(secondTuesday), 1)
-}
-
 func TestRemovingWorkerEndsRecurrence(t *testing.T) {
 	f := newRecurrenceFixture(t)
 

@@ -34,6 +34,27 @@ func Lock(ctx context.Context, tx pgx.Tx, companyID, membershipID uuid.UUID) (Wo
 	return queryWorker(ctx, tx, selectWorkers+`AND id = $2 FOR NO KEY UPDATE`, companyID, membershipID)
 }
 
+// LockActive returns a notFound error unless each ID is an active worker, and delays their removal until tx ends.
+func LockActive(ctx context.Context, tx pgx.Tx, companyID uuid.UUID, membershipIDs ...uuid.UUID) error {
+	rows, _ := tx.Query(ctx, `
+		WITH workers AS (
+			SELECT id FROM memberships
+			WHERE company_id = $1 AND id = ANY($2) AND role = 'worker' AND status = 'active'
+			ORDER BY id
+			FOR NO KEY UPDATE
+		)
+		SELECT unnest($2) EXCEPT SELECT id FROM workers`,
+		companyID, membershipIDs)
+	missingIDs, err := pgx.CollectRows(rows, pgx.RowTo[uuid.UUID])
+	if err != nil {
+		return fmt.Errorf("lock workers: %w", err)
+	}
+	if len(missingIDs) > 0 {
+		return apperror.NewNotFound("worker", missingIDs[0])
+	}
+	return nil
+}
+
 // ListActive returns the company's current workers by name.
 func ListActive(ctx context.Context, db postgres.Querier, companyID uuid.UUID) ([]Worker, error) {
 	return queryWorkers(ctx, db, selectWorkers+`AND status = 'active' ORDER BY folded_name, id`, companyID)
