@@ -33,8 +33,8 @@ func newGuard(sessions *auth.Sessions, maxAccountRequestsPerMinute int) (*guard,
 		return nil, err
 	}
 	budgets := make(map[string]memoryBudget, len(operations))
-	for route := range operations {
-		budgets[route] = newMemoryBudget()
+	for route, operation := range operations {
+		budgets[route] = newMemoryBudget(operation.maxBodyBytes)
 	}
 	return &guard{
 		operations:     operations,
@@ -79,7 +79,7 @@ func (g *guard) serveRequest(w http.ResponseWriter, r *http.Request, next http.H
 		}
 	}
 
-	body, releaseMemory, err := g.budgets[route].readBody(w, r, operation.maxBodyBytes)
+	body, releaseMemory, err := g.budgets[route].readBody(w, r)
 	if err != nil {
 		return err
 	}

@@ -51,7 +51,8 @@ func NewRouter(handlers *Handlers, options Options) (chi.Router, error) {
 	pages := pageHandlers{settings: options.Settings, codes: handlers.Codes, accounts: handlers.Accounts}
 	router.Group(pages.registerRoutes)
 	router.Method(http.MethodGet, "/events", newEventsHandler(options))
-	strictHandler := api.NewStrictHandlerWithOptions(handlers, nil, api.StrictHTTPServerOptions{
+	strictMiddlewares := []api.StrictMiddlewareFunc{newWorkbookLimiter()}
+	strictHandler := api.NewStrictHandlerWithOptions(handlers, strictMiddlewares, api.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  writeDecodingError,
 		ResponseErrorHandlerFunc: writeError,
 	})
