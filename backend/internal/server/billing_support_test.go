@@ -78,3 +78,18 @@ func TestSupportTicketIsEmailedOnceAfterMailOutage(t *testing.T) {
 
 	assert.Len(t, s.Mailbox.ListMessages(servertest.OperatorEmail), 1)
 }
+
+func TestUpgradeRequestsDuringMailOutageCountTowardNoLimit(t *testing.T) {
+	t.Parallel()
+	s := servertest.New(t, servertest.DiscardLogs)
+	admin := s.CreateCompany(api.PlanFree)
+	request := api.UpgradeRequest{Plan: api.PlanPro}
+	s.Mailbox.SetSendError(errors.New("connection refused"))
+	for range 20 {
+		admin.Post("/billing/upgrade-requests", request).RequireError(api.ErrorCodeServiceUnavailable)
+	}
+
+	s.Mailbox.SetSendError(nil)
+
+	admin.Post("/billing/upgrade-requests", request).RequireStatus(http.StatusNoContent)
+}

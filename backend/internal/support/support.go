@@ -51,7 +51,11 @@ func (s *Service) RequestUpgrade(ctx context.Context, caller auth.Caller, plan a
 	}
 	command := fmt.Sprintf("jornada set-plan -company %s -plan %s", caller.CompanyID, plan)
 	body := fmt.Sprintf("The company asks for the %s plan. To apply it, run:\n\n%s", plan, command)
-	return s.mailOperator(ctx, caller.CompanyID, caller.UserID, "Upgrade request: "+string(plan), body)
+	if err := s.mailOperator(ctx, caller.CompanyID, caller.UserID, "Upgrade request: "+string(plan), body); err != nil {
+		// Retries during a mail outage must not use up the limit.
+		return errors.Join(err, messagesByCompany.CancelEvent(ctx, s.pool, caller.CompanyID.String()))
+	}
+	return nil
 }
 
 // CreateTicket stores a ticket and emails it. After a mail failure the ticket still counts, and MailDueTickets sends it.
