@@ -11,6 +11,7 @@ import (
 
 	"jornada/api"
 	"jornada/internal/postgres/postgrestest"
+	"jornada/internal/server/processtest"
 	"jornada/internal/server/servertest"
 )
 
@@ -64,7 +65,7 @@ func TestServeExposesMetricsOnlyOnTheirOwnAddress(t *testing.T) {
 func TestServeExitsAndNamesMissingSetting(t *testing.T) {
 	t.Parallel()
 
-	output, err := runBinary(nil, "serve")
+	output, err := processtest.RunCommand(nil, "serve")
 
 	assert.EqualError(t, err, "exit status 1")
 	assert.Contains(t, output, "SESSION_SECRET")
@@ -74,7 +75,7 @@ func TestMigrateCreatesSchema(t *testing.T) {
 	t.Parallel()
 	databaseURL := createEmptyDatabase(t)
 
-	output, err := runBinary([]string{"DATABASE_URL=" + databaseURL}, "migrate")
+	output, err := processtest.RunCommand([]string{"DATABASE_URL=" + databaseURL}, "migrate")
 
 	require.NoError(t, err, output)
 	_, err = postgrestest.OpenPool(t, databaseURL).Exec(t.Context(), "SELECT FROM companies")
@@ -87,7 +88,7 @@ func TestSetPlanChangesPlanOfRunningServer(t *testing.T) {
 	admin := s.createAdmin()
 	companyID := admin.GetAccount().Company.ID.String()
 
-	output, err := runBinary(s.variables, "set-plan", "-company", companyID, "-plan", "enterprise", "-expires", "2999-01-31")
+	output, err := processtest.RunCommand(s.variables, "set-plan", "-company", companyID, "-plan", "enterprise", "-expires", "2999-01-31")
 
 	require.NoError(t, err, output)
 	assert.Equal(t, "\"Ruta Norte\" is on the enterprise plan until 2999-01-31T00:00:00Z.\n", output)
@@ -105,7 +106,7 @@ func TestSetPlanNamesInvalidArgument(t *testing.T) {
 		`-expires must be a future date`:        {"set-plan", "-company", companyID, "-plan", "pro", "-expires", "2020-01-01"},
 		companyID + " not found":                {"set-plan", "-company", companyID, "-plan", "pro"},
 	} {
-		output, err := runBinary(variables, arguments...)
+		output, err := processtest.RunCommand(variables, arguments...)
 		assert.Error(t, err)
 		assert.Contains(t, output, expected)
 	}
