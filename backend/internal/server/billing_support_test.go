@@ -83,13 +83,12 @@ func TestUpgradeRequestsDuringMailOutageCountTowardNoLimit(t *testing.T) {
 	t.Parallel()
 	s := servertest.New(t, servertest.DiscardLogs)
 	admin := s.CreateCompany(api.PlanFree)
-	request := api.UpgradeRequest{Plan: api.PlanPro}
 	s.Mailbox.SetSendError(errors.New("connection refused"))
 	for range 20 {
-		admin.Post("/billing/upgrade-requests", request).RequireError(api.ErrorCodeServiceUnavailable)
+		postUpgradeRequest(admin).RequireError(api.ErrorCodeServiceUnavailable)
 	}
 
 	s.Mailbox.SetSendError(nil)
 
-	admin.Post("/billing/upgrade-requests", request).RequireStatus(http.StatusNoContent)
+	postUpgradeRequest(admin).RequireStatus(http.StatusNoContent)
 }

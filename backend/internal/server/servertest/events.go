@@ -43,6 +43,7 @@ func (c *Client) SubscribeEvents() *EventStream {
 func (s *EventStream) ReadChange() api.ChangeEvent {
 	s.t.Helper()
 	var event api.ChangeEvent
+	s.resetDeadline()
 	s.readEvent(&event)
 	return event
 }
@@ -50,8 +51,10 @@ func (s *EventStream) ReadChange() api.ChangeEvent {
 // WaitForChange skips events until one has changeType.
 func (s *EventStream) WaitForChange(changeType api.ChangeType) api.ChangeEvent {
 	s.t.Helper()
+	s.resetDeadline()
 	for {
-		if event := s.ReadChange(); event.Type == changeType {
+		var event api.ChangeEvent
+		if s.readEvent(&event); event.Type == changeType {
 			return event
 		}
 	}
@@ -60,6 +63,7 @@ func (s *EventStream) WaitForChange(changeType api.ChangeType) api.ChangeEvent {
 // WaitForPosition skips events until a position event arrives.
 func (s *EventStream) WaitForPosition() api.PositionEvent {
 	s.t.Helper()
+	s.resetDeadline()
 	for {
 		var event api.PositionEvent
 		if s.readEvent(&event); event.Type == api.PositionEventTypePosition {
@@ -71,7 +75,8 @@ func (s *EventStream) WaitForPosition() api.PositionEvent {
 // WaitForClose skips events until the server closes the connection, and returns the close code.
 func (s *EventStream) WaitForClose() int {
 	s.t.Helper()
-	err := s.socket.SetReadDeadline(time.Now().Add(eventTimeout))
+	s.resetDeadline()
+	var err error
 	for err == nil {
 		_, _, err = s.socket.ReadMessage()
 	}
@@ -80,9 +85,14 @@ func (s *EventStream) WaitForClose() int {
 	return closeError.Code
 }
 
-func (s *EventStream) readEvent(event any) {
+// resetDeadline runs once for each wait. A deadline for each message would never pass, because heartbeats keep arriving.
+func (s *EventStream) resetDeadline() {
 	s.t.Helper()
 	require.NoError(s.t, s.socket.SetReadDeadline(time.Now().Add(eventTimeout)))
+}
+
+func (s *EventStream) readEvent(event any) {
+	s.t.Helper()
 	_, message, err := s.socket.ReadMessage()
 	require.NoError(s.t, err)
 	require.NoError(s.t, json.Unmarshal(message, event))
