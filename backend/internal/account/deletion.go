@@ -15,8 +15,8 @@ import (
 	"jornada/internal/membership"
 	"jornada/internal/push"
 	"jornada/internal/realtime"
+	"jornada/internal/shift"
 	"jornada/internal/team"
-	"jornada/internal/tracking"
 	"jornada/internal/user"
 )
 
@@ -111,7 +111,7 @@ func erasePersonalData(
 	if err := membership.SetDisplayName(ctx, tx, member.CompanyID, member.ID, anonymousName); err != nil {
 		return err
 	}
-	if err := tracking.DeleteMemberPoints(ctx, tx, member.CompanyID, member.ID); err != nil {
+	if err := shift.DeleteMemberTracks(ctx, tx, member.CompanyID, member.ID); err != nil {
 		return err
 	}
 	if err := itinerary.DeleteMemberPhotos(ctx, tx, member.CompanyID, member.ID, now); err != nil {
