@@ -2,12 +2,13 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addDaysToDate } from '@/utils/dates';
+import type { DateStyle } from '@/utils/format';
 
 import { useFormatters } from './useFormatters';
 import { useToday } from './useToday';
 
 /** Returns a function that names a date: "Yesterday", "Today", "Tomorrow" or "Tue 12 Jan". */
-export function useDayLabel(): (date: string) => string {
+export function useDayLabel(style?: DateStyle): (date: string) => string {
   const { t } = useTranslation('history');
   const { formatDate } = useFormatters();
   const today = useToday();
@@ -17,8 +18,8 @@ export function useDayLabel(): (date: string) => string {
       if (date === today) return t('days.today');
       if (date === addDaysToDate(today, -1)) return t('days.yesterday');
       if (date === addDaysToDate(today, 1)) return t('days.tomorrow');
-      return formatDate(date);
+      return formatDate(date, style);
     },
-    [t, formatDate, today],
+    [t, formatDate, style, today],
   );
 }

@@ -11,7 +11,8 @@ export interface Size {
 export const TILE_SIZE = 256;
 
 const MAX_MERCATOR_LAT = 85;
-const MAX_MARGIN = 56;
+const DEFAULT_SIDE_MARGIN = 44;
+const MAX_VERTICAL_MARGIN = 60;
 
 /** Returns the Web Mercator ordinate, in the same unit as a degree of longitude. */
 function projectLat(lat: number): number {
@@ -24,13 +25,17 @@ function unprojectLat(y: number): number {
 }
 
 /** Returns bounds with the aspect ratio of `size` that contain `coordinates` and leave a margin for their markers. */
-export function calculateFocusBounds(coordinates: readonly Coordinate[], size: Size, maxZoom: number): Bounds {
+export function calculateFocusBounds(
+  coordinates: readonly Coordinate[],
+  size: Size,
+  maxZoom: number,
+  sideMargin = DEFAULT_SIDE_MARGIN,
+): Bounds {
   const { south, west, north, east } = calculateBounds(coordinates);
   const [bottom, top] = [projectLat(south), projectLat(north)];
-  const margin = Math.min(MAX_MARGIN, size.width / 6, size.height / 6);
   const degreesPerPoint = Math.max(
-    (east - west) / (size.width - 2 * margin),
-    (top - bottom) / (size.height - 2 * margin),
+    (east - west) / (size.width - 2 * Math.min(sideMargin, size.width / 3)),
+    (top - bottom) / (size.height - 2 * Math.min(MAX_VERTICAL_MARGIN, size.height / 5)),
     360 / (TILE_SIZE * 2 ** maxZoom),
   );
   const halfWidth = (size.width * degreesPerPoint) / 2;

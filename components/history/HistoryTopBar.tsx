@@ -6,6 +6,7 @@ import { DatePicker, IconButton, Stepper } from '@/components/ui';
 import { WorkerPicker } from '@/components/workers/WorkerPicker';
 import { useCompany, useMembership } from '@/hooks/useAccount';
 import { useDayLabel } from '@/hooks/useDayLabel';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useToday } from '@/hooks/useToday';
 import { addDaysToDate } from '@/utils/dates';
 import { joinCaption } from '@/utils/format';
@@ -36,7 +37,7 @@ export function HistoryTopBar({
 }: HistoryTopBarProps): ReactElement {
   const { t } = useTranslation(['history', 'map']);
   const isAdmin = useMembership().role === 'admin';
-  const getDayLabel = useDayLabel();
+  const getDayLabel = useDayLabel(useIsNarrow() ? 'dayMonth' : 'short');
   const today = useToday();
   const minDate = addDaysToDate(today, -useCompany().limits.historyDays);
   const [openPicker, setOpenPicker] = useState<'date' | 'worker'>();

@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { StopStateBadge } from '@/components/stops/StopStateBadge';
 import { useStopCaption } from '@/components/stops/useStopCaption';
 import { Badge, IconTile, Row, type IconName } from '@/components/ui';
-import { StopOutcome } from '@/components/workday/StopOutcome';
-import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Stop, StopState } from '@/types/api.gen';
 import { getSecondsBetween, type Instant } from '@/utils/dates';
 import { formatDuration, joinCaption } from '@/utils/format';
 import { getStopTone } from '@/utils/stops';
 import type { TimelineEntry } from '@/utils/timeline';
+
+import { StopReport } from './StopReport';
 
 const STOP_ICONS: Record<StopState, IconName> = {
   pending: 'time-outline',
@@ -67,9 +66,7 @@ function StopTimelineRow({ stop, onPress }: { stop: Stop; onPress?: () => void }
         trailing={renderBadge()}
         onPress={onPress}
       />
-      <View style={styles.outcome}>
-        <StopOutcome stop={stop} />
-      </View>
+      <StopReport stop={stop} indent={52} />
     </>
   );
 }
@@ -118,7 +115,3 @@ export function TimelineRow({ entry, onPress }: { entry: TimelineEntry; onPress?
     }
   }
 }
-
-const styles = StyleSheet.create({
-  outcome: { marginLeft: 52, gap: spacing.sm },
-});

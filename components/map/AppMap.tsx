@@ -38,6 +38,8 @@ interface AppMapProps {
   focus: readonly Coordinate[];
   /** The map fits `focus` again when this value changes. Otherwise the camera stays where the user left it. */
   focusKey?: string | number;
+  /** The space that a fit leaves to the left and right of the coordinates. */
+  sideMargin?: number;
   insets?: MapInsets;
   isInteractive?: boolean;
   onPress?: () => void;
@@ -52,6 +54,7 @@ export function AppMap({
   label,
   focus,
   focusKey,
+  sideMargin,
   insets = NO_INSETS,
   isInteractive = true,
   onPress,
@@ -83,9 +86,10 @@ export function AppMap({
   const showCoordinates = useCallback(
     (coordinates: readonly Coordinate[], maxZoom = STREET_ZOOM) => {
       if (coordinates.length === 0) return;
-      viewRef.current?.fitBounds(calculateFocusBounds(coordinates, { width, height }, maxZoom), CAMERA_DURATION_MS);
+      const focusBounds = calculateFocusBounds(coordinates, { width, height }, maxZoom, sideMargin);
+      viewRef.current?.fitBounds(focusBounds, CAMERA_DURATION_MS);
     },
-    [width, height],
+    [width, height, sideMargin],
   );
   useImperativeHandle(ref, () => ({ showCoordinates }), [showCoordinates]);
 

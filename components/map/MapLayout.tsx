@@ -1,4 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -12,6 +13,7 @@ import type { Coordinate } from '@/types/api.gen';
 import { AppMap, type AppMapHandle } from './AppMap';
 
 const COLLAPSED_DRAWER_HEIGHT = 88;
+const FOOTER_HEIGHT = sizes.button + 2 * spacing.gap;
 const DRAWER_INDEXES = { collapsed: 0, default: 1, expanded: 2 };
 
 export interface MapLayoutHandle {
@@ -23,6 +25,7 @@ interface MapLayoutProps {
   mapLabel: string;
   focus: readonly Coordinate[];
   focusKey?: string;
+  sideMargin?: number;
   /** The label of the button that fits `focus` again. */
   fitLabel: string;
   /** The markers and lines of the map. */
@@ -43,6 +46,7 @@ export function MapLayout({
   mapLabel,
   focus,
   focusKey,
+  sideMargin,
   fitLabel,
   overlays,
   topBar,
@@ -56,22 +60,21 @@ export function MapLayout({
   const topInset = useSafeAreaInsets().top + spacing.sm;
   const bottomInset = useBottomInset();
   const mapRef = useRef<AppMapHandle>(null);
-  const drawerRef = useRef<BottomSheet>(null);
-  const [areaHeight, setAreaHeight] = useState(windowHeight - bottomInset);
+  const navigation = useNavigation();
+  const [measuredAreaHeight, setMeasuredAreaHeight] = useState<number>();
   const [topBarHeight, setTopBarHeight] = useState<number>(sizes.touchTarget);
   const [drawerIndex, setDrawerIndex] = useState(DRAWER_INDEXES.default);
 
+  // A hidden screen has a height of 0, at which the drawer would lose its position.
+  const isHidden = measuredAreaHeight === 0;
+  const areaHeight = measuredAreaHeight || windowHeight - bottomInset - (footer ? FOOTER_HEIGHT : 0);
   const mapTop = topInset + topBarHeight;
   const defaultHeight = Math.max(2 * COLLAPSED_DRAWER_HEIGHT, Math.round(areaHeight - windowHeight * mapFraction));
   const expandedHeight = Math.max(defaultHeight + 1, areaHeight - mapTop - spacing.gap);
   const mapBottom = drawerIndex === DRAWER_INDEXES.collapsed ? COLLAPSED_DRAWER_HEIGHT : defaultHeight;
   const isDefault = drawerIndex === DRAWER_INDEXES.default;
 
-  useImperativeHandle(
-    ref,
-    () => ({ moveDrawer: (position) => drawerRef.current?.snapToIndex(DRAWER_INDEXES[position]) }),
-    [],
-  );
+  useImperativeHandle(ref, () => ({ moveDrawer: (position) => setDrawerIndex(DRAWER_INDEXES[position]) }), []);
 
   const renderHandle = useCallback(
     () => (
@@ -79,7 +82,7 @@ export function MapLayout({
         aria-label={t('drawerHandle')}
         hitSlop={spacing.gap}
         style={styles.handle}
-        onPress={() => drawerRef.current?.snapToIndex(isDefault ? DRAWER_INDEXES.expanded : DRAWER_INDEXES.default)}
+        onPress={() => setDrawerIndex(isDefault ? DRAWER_INDEXES.expanded : DRAWER_INDEXES.default)}
       >
         <View style={[styles.handleBar, { backgroundColor: colors.border }]} />
       </Touchable>
@@ -89,15 +92,14 @@ export function MapLayout({
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.background, paddingBottom: bottomInset }]}>
-      <View
-        style={styles.area}
-        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setAreaHeight(layout.height)}
-      >
+      <View style={styles.area} onLayout={({ nativeEvent: { layout } }) => setMeasuredAreaHeight(layout.height)}>
         <AppMap
           ref={mapRef}
           label={mapLabel}
           focus={focus}
-          focusKey={focusKey}
+          // A change of the insets cancels a running camera animation.
+          focusKey={`${focusKey} ${mapTop}`}
+          sideMargin={sideMargin}
           insets={{ top: mapTop, bottom: mapBottom }}
           style={StyleSheet.absoluteFill}
         >
@@ -118,29 +120,30 @@ export function MapLayout({
             onPress={() => mapRef.current?.showCoordinates(focus)}
           />
         )}
-        <BottomSheet
-          ref={drawerRef}
-          index={DRAWER_INDEXES.default}
-          snapPoints={[COLLAPSED_DRAWER_HEIGHT, defaultHeight, expandedHeight]}
-          enableDynamicSizing={false}
-          animateOnMount={false}
-          // The default makes the drawer one element for VoiceOver, which hides its rows.
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          // Leaves horizontal drags to the chips and the slider.
-          activeOffsetY={[-8, 8]}
-          failOffsetX={[-12, 12]}
-          handleComponent={renderHandle}
-          backgroundComponent={null}
-          style={[
-            styles.drawer,
-            { backgroundColor: colors.background, borderColor: colors.border, boxShadow: shadows.floating },
-          ]}
-          onChange={setDrawerIndex}
-        >
-          {children}
-        </BottomSheet>
+        {!isHidden && (
+          <BottomSheet
+            index={drawerIndex}
+            snapPoints={[COLLAPSED_DRAWER_HEIGHT, defaultHeight, expandedHeight]}
+            enableDynamicSizing={false}
+            animateOnMount={false}
+            // The default makes the drawer one element for VoiceOver, which hides its rows.
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            // Leaves horizontal drags to the chips and the slider.
+            activeOffsetY={[-8, 8]}
+            failOffsetX={[-12, 12]}
+            handleComponent={renderHandle}
+            backgroundComponent={null}
+            style={[
+              styles.drawer,
+              { backgroundColor: colors.background, borderColor: colors.border, boxShadow: shadows.floating },
+            ]}
+            onChange={(index) => index >= 0 && navigation.isFocused() && setDrawerIndex(index)}
+          >
+            {children}
+          </BottomSheet>
+        )}
       </View>
       {footer !== undefined && <View style={styles.footer}>{footer}</View>}
     </View>

@@ -41,10 +41,18 @@ export function MapTopBar({ counts, isSearching, onToggleSearch }: MapTopBarProp
           </Text>
           <View style={styles.status}>
             <View style={[styles.dot, { backgroundColor: isConnected ? colors.success : colors.warning }]} />
-            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.texts}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={styles.texts}
+            >
               {joinCaption(
                 t(isConnected ? 'connection.live' : 'connection.connecting'),
-                hasWorkers && t('workingCount', { working: counts.all - counts.offShift, total: counts.all }),
+                isConnected &&
+                  hasWorkers &&
+                  t('workingCount', { working: counts.all - counts.offShift, total: counts.all }),
               )}
             </Text>
           </View>
@@ -74,7 +82,8 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: 9,
+    minHeight: 64,
+    paddingVertical: spacing.sm,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
     borderRadius: radii.card,

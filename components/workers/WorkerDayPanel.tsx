@@ -1,13 +1,12 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { StopReport } from '@/components/history/StopReport';
 import { drawerStyles } from '@/components/map/MapLayout';
 import { StopRow } from '@/components/stops/StopRow';
 import { Banner, IconTile, Row, SectionLabel, SkeletonRows } from '@/components/ui';
-import { StopOutcome } from '@/components/workday/StopOutcome';
-import { spacing } from '@/constants/theme';
 import { useFeature } from '@/hooks/useAccount';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -24,9 +23,7 @@ const StopEntry = memo(function StopEntry({ stop, number }: { stop: Stop; number
   return (
     <>
       <StopRow stop={stop} number={number} />
-      <View style={styles.outcome}>
-        <StopOutcome stop={stop} />
-      </View>
+      <StopReport stop={stop} indent={42} />
     </>
   );
 });
@@ -99,7 +96,3 @@ export function WorkerDayPanel({ worker, day, nowMs, banner }: WorkerDayPanelPro
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  outcome: { marginLeft: 42, gap: spacing.sm },
-});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useWorkerPosition } from '@/hooks/useLiveWorkers';
 import type { MapWorker } from '@/types/api.gen';
 import { applyPosition, getWorkerBadge, getWorkerStatus } from '@/utils/workerStatus';
@@ -23,6 +24,7 @@ export const WorkerRow = memo(function WorkerRow({
 }: WorkerRowProps): ReactElement {
   const { t } = useTranslation('map');
   const formatters = useFormatters();
+  const isNarrow = useIsNarrow();
   const worker = applyPosition(storedWorker, useWorkerPosition(storedWorker.membershipId));
   const badge = getWorkerBadge(worker, nowMs);
   const caption = describeWorker(worker, nowMs, t, formatters);
@@ -33,7 +35,9 @@ export const WorkerRow = memo(function WorkerRow({
       caption={caption}
       aria-label={`${worker.displayName}, ${t(`status.${badge}`)}, ${caption}`}
       leading={<WorkerAvatar name={worker.displayName} status={getWorkerStatus(worker, nowMs)} />}
-      trailing={<WorkerStatusBadge badge={badge} />}
+      titleAccessory={isNarrow && <WorkerStatusBadge badge={badge} />}
+      trailing={!isNarrow && <WorkerStatusBadge badge={badge} />}
+      showChevron={false}
       onPress={() => onPress(worker.membershipId)}
     />
   );

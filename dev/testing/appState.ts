@@ -7,7 +7,7 @@ const changes = createEmitter<AppStateStatus>();
 
 // React Native's Jest preset replaces addEventListener with a mock that never calls its listener.
 jest.mocked(AppState).addEventListener.mockImplementation((type, listener) => ({
-  remove: changes.subscribe(listener as (status: AppStateStatus) => void),
+  remove: changes.subscribe(listener),
 }));
 
 /** Moves the rendered app to the foreground (`active`) or the background. */

@@ -21,6 +21,7 @@ export const history = {
   since: 'Since {{time}}',
   arrivedOnTime: 'on time',
   lateBy: '{{duration}} late',
+  viewPhoto: 'View photo',
   endReason: {
     replaced: 'a new workday was started',
     admin: 'ended by an admin',

@@ -42,7 +42,7 @@ export const alerts: typeof english = {
     stopFailed: '{{name}} no pudo entregar',
     trackingInterrupted: 'Sin posición de {{name}}',
   },
-  due: 'prevista {{time}}',
+  due: 'para las {{time}}',
   arrived: 'llegó {{time}}',
   onTime: 'a tiempo',
   lateBy: '{{duration}} tarde',

@@ -28,6 +28,7 @@ export const history: typeof english = {
   since: 'Desde las {{time}}',
   arrivedOnTime: 'a tiempo',
   lateBy: '{{duration}} tarde',
+  viewPhoto: 'Ver foto',
   endReason: {
     replaced: 'empezó otra jornada',
     admin: 'la terminó un administrador',

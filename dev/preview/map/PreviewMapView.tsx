@@ -9,7 +9,7 @@ import type { Bounds } from '@/utils/geo';
 import { MapLibreContext } from './MapLibreContext';
 import { createStreetLayers, STREET_SOURCE_ID } from './streetStyle';
 
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- An import makes tsc infer a type for 2 MB of JSON.
+ 
 const streets = require('./montevideo.gen.json') as FeatureCollection;
 
 /** `?map=unavailable` simulates tiles that fail to load. */
@@ -29,6 +29,12 @@ function getPaddedBounds(map: MapLibreMap): Bounds {
   const northWest = map.unproject([0, top]);
   const southEast = map.unproject([map.transform.width, map.transform.height - bottom]);
   return { south: southEast.lat, west: northWest.lng, north: northWest.lat, east: southEast.lng };
+}
+
+function fitBounds(map: MapLibreMap, bounds: Bounds, durationMs: number): void {
+  const isHidden = map.getContainer().clientHeight === 0;
+  if (isHidden) void map.once('resize', () => fitBounds(map, bounds, 0));
+  else map.fitBounds(toLngLatBounds(bounds), { duration: durationMs, linear: true });
 }
 
 export function PreviewMapView({ ref, insets, colors, children, ...props }: MapViewProps): ReactElement {
@@ -54,6 +60,13 @@ export function PreviewMapView({ ref, insets, colors, children, ...props }: MapV
       getProps().onReady();
       if (hasTiles) getProps().onLoad();
     });
+    // Screenshots wait for this attribute to disappear.
+    const setIsDrawing = (isDrawing: boolean): boolean =>
+      newMap.getContainer().toggleAttribute('data-drawing', isDrawing);
+    setIsDrawing(true);
+    newMap.on('dataloading', () => setIsDrawing(true));
+    newMap.on('movestart', () => setIsDrawing(true));
+    newMap.on('idle', () => setIsDrawing(false));
     newMap.on('moveend', () => getProps().onBoundsChange(getPaddedBounds(newMap)));
     newMap.on('click', () => getProps().onPress?.());
     newMap.on('contextmenu', ({ lngLat }) => getProps().onLongPress?.({ lat: lngLat.lat, lon: lngLat.lng }));
@@ -74,7 +87,7 @@ export function PreviewMapView({ ref, insets, colors, children, ...props }: MapV
   }, [map, insets.top, insets.bottom]);
 
   useImperativeHandle(ref, () => ({
-    fitBounds: (bounds, durationMs) => map?.fitBounds(toLngLatBounds(bounds), { duration: durationMs, linear: true }),
+    fitBounds: (bounds, durationMs) => map && fitBounds(map, bounds, durationMs),
   }));
 
   return (

@@ -1,0 +1,74 @@
+import { offsetCoordinate } from '@/utils/geo';
+
+import { createPlace, planItinerary } from './scenarios/planning';
+import { DEPOT, startShift } from './scenarios/shifts';
+import { expect, getTimestamp, injectFault, test } from './support';
+
+const GREEN = 'rgb(4, 120, 87)';
+const GREY = 'rgb(100, 116, 139)';
+
+test('a pin turns grey and its worker stale 6 minutes after the last point', async ({ accounts, clock, openPhone }) => {
+  const admin = await accounts.createCompany('free');
+  const shift = await startShift(await accounts.addMember(admin, 'Mateo Silva'));
+  await shift.uploadTrack([[clock.getNow(), DEPOT]]);
+  const page = await openPhone({ session: admin });
+  const pinDisc = page.getByRole('button', { name: 'Position of Mateo Silva' }).getByText('MS').locator('..');
+  await expect(pinDisc).toHaveCSS('background-color', GREEN);
+
+  await clock.advanceBy(6 * 60_000);
+
+  await expect(pinDisc).toHaveCSS('background-color', GREY);
+  await expect(page.getByRole('button', { name: /^Mateo Silva, Stale, Seen 6 min ago/ })).toBeVisible();
+});
+
+test('an uploaded point reaches the open map over the WebSocket', async ({ accounts, clock, openPhone }) => {
+  const admin = await accounts.createCompany('free');
+  const shift = await startShift(await accounts.addMember(admin, 'Mateo Silva'), getTimestamp('08:57'));
+  await shift.uploadTrack([[getTimestamp('08:57'), DEPOT]]);
+  const page = await openPhone({ session: admin });
+  const pin = page.getByRole('button', { name: 'Position of Mateo Silva' });
+  await expect(pin).toHaveText(/\d min$/);
+  await expect(page.getByText('Live · 1 of 1 working')).toBeVisible();
+  await injectFault(page, '/map', 'hang');
+
+  await shift.uploadTrack([[clock.getNow(), offsetCoordinate(DEPOT, 100)]]);
+
+  await expect(pin).toHaveText(/\d s$/);
+});
+
+test('a distant stop is at risk before its due time', async ({ accounts, clock, openPhone, server }) => {
+  const admin = await accounts.createCompany('pro');
+  const worker = await accounts.addMember(admin, 'Mateo Silva');
+  const place = await createPlace(admin, offsetCoordinate(DEPOT, 25_000));
+  await planItinerary(admin, worker, [place], { dueTimes: ['09:15'] });
+  const page = await openPhone({ session: admin });
+  await expect(page.getByText('Live · 0 of 1 working')).toBeVisible();
+
+  const shift = await startShift(worker);
+  await shift.uploadTrack([[clock.getNow(), DEPOT]]);
+  await server.runJobs();
+
+  await page.getByRole('button', { name: /^Mateo Silva, At risk/ }).click();
+  await expect(page.getByText(/^Due 09:15 · arrives about/)).toBeVisible();
+  const { alerts } = await admin.get('/alerts?category=problems');
+  expect(alerts).toMatchObject([{ type: 'latePredicted' }]);
+  expect(Date.parse(alerts[0].createdAt)).toBeLessThan(Date.parse(getTimestamp('09:15')));
+});
+
+test('a touch drag on the worker list expands the drawer', async ({ accounts, openPhone }) => {
+  const admin = await accounts.createCompany('free');
+  await accounts.addMember(admin, 'Mateo Silva');
+  const page = await openPhone({ session: admin });
+  const row = page.getByRole('button', { name: /^Mateo Silva/ });
+  await row.hover();
+  const { y: startY } = await row.boundingBox();
+  const devTools = await page.context().newCDPSession(page);
+
+  for (let offset = 0; offset <= 300; offset += 30) {
+    const type = offset === 0 ? 'touchStart' : 'touchMove';
+    await devTools.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x: 200, y: startY + 20 - offset }] });
+  }
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await expect.poll(async () => (await row.boundingBox())?.y).toBeLessThan(startY - 250);
+});
