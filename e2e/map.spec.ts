@@ -60,6 +60,7 @@ test('a touch drag on the worker list expands the drawer', async ({ accounts, op
   await accounts.addMember(admin, 'Mateo Silva');
   const page = await openPhone({ session: admin });
   const row = page.getByRole('button', { name: /^Mateo Silva/ });
+  await expect(row).toBeInViewport({ ratio: 1 });
   await row.hover();
   const { y: startY } = await row.boundingBox();
   const devTools = await page.context().newCDPSession(page);

@@ -11,8 +11,8 @@ export interface Size {
 export const TILE_SIZE = 256;
 
 const MAX_MERCATOR_LAT = 85;
-const DEFAULT_SIDE_MARGIN = 44;
-const MAX_VERTICAL_MARGIN = 60;
+const MAX_MARGIN = 56;
+const MAX_EDGE_DEVIATION = 0.12;
 
 /** Returns the Web Mercator ordinate, in the same unit as a degree of longitude. */
 function projectLat(lat: number): number {
@@ -24,18 +24,17 @@ function unprojectLat(y: number): number {
   return (Math.atan(Math.sinh((y * Math.PI) / 180)) * 180) / Math.PI;
 }
 
+function subtractMargins(length: number): number {
+  return length - 2 * Math.min(MAX_MARGIN, length / 6.5);
+}
+
 /** Returns bounds with the aspect ratio of `size` that contain `coordinates` and leave a margin for their markers. */
-export function calculateFocusBounds(
-  coordinates: readonly Coordinate[],
-  size: Size,
-  maxZoom: number,
-  sideMargin = DEFAULT_SIDE_MARGIN,
-): Bounds {
+export function calculateFocusBounds(coordinates: readonly Coordinate[], size: Size, maxZoom: number): Bounds {
   const { south, west, north, east } = calculateBounds(coordinates);
   const [bottom, top] = [projectLat(south), projectLat(north)];
   const degreesPerPoint = Math.max(
-    (east - west) / (size.width - 2 * Math.min(sideMargin, size.width / 3)),
-    (top - bottom) / (size.height - 2 * Math.min(MAX_VERTICAL_MARGIN, size.height / 5)),
+    (east - west) / subtractMargins(size.width),
+    (top - bottom) / subtractMargins(size.height),
     360 / (TILE_SIZE * 2 ** maxZoom),
   );
   const halfWidth = (size.width * degreesPerPoint) / 2;
@@ -63,4 +62,13 @@ export function expandBounds({ south, west, north, east }: Bounds, fraction: num
     north: Math.min(90, north + latMargin),
     east: Math.min(180, east + lonMargin),
   };
+}
+
+export function areBoundsSimilar(actual: Bounds, expected: Bounds): boolean {
+  const latDeviation = Math.max(Math.abs(actual.south - expected.south), Math.abs(actual.north - expected.north));
+  const lonDeviation = Math.max(Math.abs(actual.west - expected.west), Math.abs(actual.east - expected.east));
+  return (
+    latDeviation <= (expected.north - expected.south) * MAX_EDGE_DEVIATION &&
+    lonDeviation <= (expected.east - expected.west) * MAX_EDGE_DEVIATION
+  );
 }

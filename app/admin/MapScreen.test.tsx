@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildAccount, buildCompany, WORKER_MEMBERSHIP_ID } from '@/dev/api/accountFixtures';
 import { buildMapWorker, buildPoint, buildPositionEvent } from '@/dev/api/mapFixtures';
@@ -79,6 +79,17 @@ describe('pins', () => {
     await user.press(await screen.findByLabelText('2 workers'));
 
     expect(screen.getByText('2 workers here')).toBeOnTheScreen();
+  });
+
+  it('return into view with "Show everyone" after a pan', async () => {
+    const { user } = await renderMap([buildMapWorker()]);
+    await screen.findByTestId('map-marker');
+    await fireEvent(screen.getByTestId('map-view'), 'boundsChange', { south: 40, west: -4, north: 41, east: -3 });
+    expect(screen.queryByTestId('map-marker')).not.toBeOnTheScreen();
+
+    await user.press(screen.getByLabelText('Show everyone'));
+
+    expect(screen.getByTestId('map-marker')).toBeOnTheScreen();
   });
 
   it('open Worker detail', async () => {

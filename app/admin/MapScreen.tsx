@@ -19,8 +19,6 @@ import { useWorkers } from '@/hooks/useWorkers';
 import { useGetMapQuery } from '@/store/mapApi';
 import type { ScreenProps } from '@/types/navigation';
 
-/** Keeps the outermost pin's tag clear of the button that fits the map. */
-const PIN_SIDE_MARGIN = 100;
 const FIX_AGE_INTERVAL_MS = 5000;
 // Arrival estimates and the date's stops change with time alone, which no event reports.
 const SNAPSHOT_INTERVAL_MS = 60_000;
@@ -87,7 +85,6 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
         mapFraction={0.52}
         focus={pinCoordinates.length > 0 ? pinCoordinates : (snapshot?.places ?? [])}
         focusKey={`${filter.status} ${filter.query ?? ''} ${pinCoordinates.length > 0}`}
-        sideMargin={PIN_SIDE_MARGIN}
         fitLabel={t('showEveryone')}
         topBar={<MapTopBar counts={filter.counts} isSearching={isSearching} onToggleSearch={toggleSearch} />}
         overlays={

@@ -12,13 +12,15 @@ import {
 } from 'react';
 import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { IconButton } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { useCompany } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import type { MapInsets, MapViewHandle } from '@/services/map';
 import type { Coordinate } from '@/types/api.gen';
 import type { Bounds } from '@/utils/geo';
-import { calculateFocusBounds, calculateZoom, expandBounds, type Size } from '@/utils/viewport';
+import { areBoundsSimilar, calculateFocusBounds, calculateZoom, expandBounds, type Size } from '@/utils/viewport';
 
 import { MapUnavailableNotice } from './MapUnavailableNotice';
 import { MapViewportContext, type MapViewport } from './MapViewportContext';
@@ -38,8 +40,8 @@ interface AppMapProps {
   focus: readonly Coordinate[];
   /** The map fits `focus` again when this value changes. Otherwise the camera stays where the user left it. */
   focusKey?: string | number;
-  /** The space that a fit leaves to the left and right of the coordinates. */
-  sideMargin?: number;
+  /** Adds a button with this label that fits `focus`. It appears while the camera shows something else. */
+  fitLabel?: string;
   insets?: MapInsets;
   isInteractive?: boolean;
   onPress?: () => void;
@@ -54,7 +56,7 @@ export function AppMap({
   label,
   focus,
   focusKey,
-  sideMargin,
+  fitLabel,
   insets = NO_INSETS,
   isInteractive = true,
   onPress,
@@ -86,10 +88,10 @@ export function AppMap({
   const showCoordinates = useCallback(
     (coordinates: readonly Coordinate[], maxZoom = STREET_ZOOM) => {
       if (coordinates.length === 0) return;
-      const focusBounds = calculateFocusBounds(coordinates, { width, height }, maxZoom, sideMargin);
+      const focusBounds = calculateFocusBounds(coordinates, { width, height }, maxZoom);
       viewRef.current?.fitBounds(focusBounds, CAMERA_DURATION_MS);
     },
-    [width, height, sideMargin],
+    [width, height],
   );
   useImperativeHandle(ref, () => ({ showCoordinates }), [showCoordinates]);
 
@@ -98,6 +100,10 @@ export function AppMap({
     if (isReady) showFocus();
   }, [isReady, hasLayout, hasFocus, focusKey]);
 
+  const isOffFocus = useMemo(
+    () => hasFocus && !areBoundsSimilar(bounds, calculateFocusBounds(focus, { width, height }, STREET_ZOOM)),
+    [hasFocus, bounds, focus, width, height],
+  );
   const colors = useMemo(() => ({ ...theme.map, label: theme.colors.textSecondary }), [theme]);
   const viewport = useMemo(
     () => ({ bounds: expandBounds(bounds, 1), zoom: calculateZoom(bounds, width), showCoordinates }),
@@ -132,6 +138,15 @@ export function AppMap({
       >
         <MapViewportContext value={viewport}>{children}</MapViewportContext>
       </map.View>
+      {fitLabel !== undefined && isOffFocus && (
+        <IconButton
+          variant="floating"
+          icon="scan-outline"
+          label={fitLabel}
+          style={[styles.fitButton, { bottom: insets.bottom + spacing.gap }]}
+          onPress={() => showCoordinates(focus)}
+        />
+      )}
       {!isLoaded && <MapUnavailableNotice insets={insets} />}
     </View>
   );
@@ -139,4 +154,5 @@ export function AppMap({
 
 const styles = StyleSheet.create({
   container: { overflow: 'hidden' },
+  fitButton: { position: 'absolute', right: spacing.lg },
 });

@@ -1,19 +1,20 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useCallback, useImperativeHandle, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton, Touchable, useBottomInset } from '@/components/ui';
-import { radii, sizes, spacing } from '@/constants/theme';
+import { Touchable, useBottomInset } from '@/components/ui';
+import { motion, radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { Coordinate } from '@/types/api.gen';
 
-import { AppMap, type AppMapHandle } from './AppMap';
+import { AppMap } from './AppMap';
 
 const COLLAPSED_DRAWER_HEIGHT = 88;
 const FOOTER_HEIGHT = sizes.button + 2 * spacing.gap;
+const DRAWER_ANIMATION = { duration: motion.durationMs };
 const DRAWER_INDEXES = { collapsed: 0, default: 1, expanded: 2 };
 
 export interface MapLayoutHandle {
@@ -25,7 +26,6 @@ interface MapLayoutProps {
   mapLabel: string;
   focus: readonly Coordinate[];
   focusKey?: string;
-  sideMargin?: number;
   /** The label of the button that fits `focus` again. */
   fitLabel: string;
   /** The markers and lines of the map. */
@@ -46,7 +46,6 @@ export function MapLayout({
   mapLabel,
   focus,
   focusKey,
-  sideMargin,
   fitLabel,
   overlays,
   topBar,
@@ -59,7 +58,6 @@ export function MapLayout({
   const windowHeight = useWindowDimensions().height;
   const topInset = useSafeAreaInsets().top + spacing.sm;
   const bottomInset = useBottomInset();
-  const mapRef = useRef<AppMapHandle>(null);
   const navigation = useNavigation();
   const [measuredAreaHeight, setMeasuredAreaHeight] = useState<number>();
   const [topBarHeight, setTopBarHeight] = useState<number>(sizes.touchTarget);
@@ -94,12 +92,11 @@ export function MapLayout({
     <View style={[styles.fill, { backgroundColor: colors.background, paddingBottom: bottomInset }]}>
       <View style={styles.area} onLayout={({ nativeEvent: { layout } }) => setMeasuredAreaHeight(layout.height)}>
         <AppMap
-          ref={mapRef}
           label={mapLabel}
           focus={focus}
           // A change of the insets cancels a running camera animation.
           focusKey={`${focusKey} ${mapTop}`}
-          sideMargin={sideMargin}
+          fitLabel={fitLabel}
           insets={{ top: mapTop, bottom: mapBottom }}
           style={StyleSheet.absoluteFill}
         >
@@ -111,21 +108,13 @@ export function MapLayout({
         >
           {topBar}
         </View>
-        {focus.length > 0 && (
-          <IconButton
-            variant="floating"
-            icon="scan-outline"
-            label={fitLabel}
-            style={[styles.fitButton, { bottom: mapBottom + spacing.gap }]}
-            onPress={() => mapRef.current?.showCoordinates(focus)}
-          />
-        )}
         {!isHidden && (
           <BottomSheet
             index={drawerIndex}
             snapPoints={[COLLAPSED_DRAWER_HEIGHT, defaultHeight, expandedHeight]}
             enableDynamicSizing={false}
             animateOnMount={false}
+            animationConfigs={DRAWER_ANIMATION}
             // The default makes the drawer one element for VoiceOver, which hides its rows.
             accessible={false}
             accessibilityRole={null}
@@ -169,7 +158,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  fitButton: { position: 'absolute', right: spacing.lg },
   drawer: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, borderTopWidth: 1 },
   handle: { height: spacing.xl, alignItems: 'center', justifyContent: 'center' },
   handleBar: { width: 40, height: 4, borderRadius: 2 },

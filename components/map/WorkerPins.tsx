@@ -14,7 +14,7 @@ import { CLUSTER_MAX_ZOOM, ClusterMarker } from './ClusterMarker';
 import { useMapViewport } from './MapViewportContext';
 import { Pin } from './Pin';
 
-const CLUSTER_RADIUS = 52;
+const CLUSTER_RADIUS = 48;
 /** Pins this close to their cluster's centre can still overlap at CLUSTER_MAX_ZOOM. */
 const INSEPARABLE_RADIUS_M = 35;
 

@@ -38,7 +38,12 @@ export function WorkerList({ filter, nowMs, banner, onPressWorker }: WorkerListP
     <>
       <View style={drawerStyles.header}>
         {query !== undefined && (
-          <SearchField autoFocus value={query} onChangeText={setQuery} placeholder={t('search.placeholder')} />
+          <SearchField
+            autoFocus={query === ''}
+            value={query}
+            onChangeText={setQuery}
+            placeholder={t('search.placeholder')}
+          />
         )}
         {banner}
         <ChipGroup label={t('filter.label')} options={options} value={status} onChange={setStatus} />

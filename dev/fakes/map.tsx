@@ -30,8 +30,8 @@ function FakePolyline(props: MapPolylineProps): ReactElement {
  * `fireEvent(screen.getByTestId('map-view'), 'longPress', coordinate)`.
  */
 export function createFakeMap({ hasTiles = true } = {}): MapService {
-  function FakeMapView({ ref, onReady, onLoad, onBoundsChange, children, ...props }: MapViewProps): ReactElement {
-    useImperativeHandle(ref, () => ({ fitBounds: (bounds) => onBoundsChange(bounds) }));
+  function FakeMapView({ ref, onReady, onLoad, children, ...props }: MapViewProps): ReactElement {
+    useImperativeHandle(ref, () => ({ fitBounds: (bounds) => props.onBoundsChange(bounds) }));
 
     const finishLoading = useEffectEvent(() => {
       onReady();
