@@ -1,5 +1,6 @@
 import { offsetCoordinate } from '@/utils/geo';
 
+import { playDeliveryDay } from './scenarios/deliveryDay';
 import { createPlace, planItinerary } from './scenarios/planning';
 import { DEPOT, startShift } from './scenarios/shifts';
 import { expect, getTimestamp, injectFault, test } from './support';
@@ -53,6 +54,20 @@ test('a distant stop is at risk before its due time', async ({ accounts, clock, 
   const { alerts } = await admin.get('/alerts?category=problems');
   expect(alerts).toMatchObject([{ type: 'latePredicted' }]);
   expect(Date.parse(alerts[0].createdAt)).toBeLessThan(Date.parse(getTimestamp('09:15')));
+});
+
+test('the map opens on the workers, close enough to separate their pins', async ({
+  accounts,
+  clock,
+  openPhone,
+  server,
+}) => {
+  const { admin } = await playDeliveryDay({ accounts, clock, server });
+
+  const page = await openPhone({ session: admin });
+
+  await expect(page.getByRole('button', { name: /^Position of/ })).toHaveCount(3);
+  await expect(page.getByRole('button', { name: 'Show everyone' })).toBeHidden();
 });
 
 test('a touch drag on the worker list expands the drawer', async ({ accounts, openPhone }) => {

@@ -25,7 +25,7 @@ function unprojectLat(y: number): number {
 }
 
 function subtractMargins(length: number): number {
-  return length - 2 * Math.min(MAX_MARGIN, length / 6.5);
+  return length - 2 * Math.min(MAX_MARGIN, length / 6);
 }
 
 /** Returns bounds with the aspect ratio of `size` that contain `coordinates` and leave a margin for their markers. */

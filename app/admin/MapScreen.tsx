@@ -16,21 +16,16 @@ import { usePinCoordinates } from '@/hooks/useLiveWorkers';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useWorkerFilter } from '@/hooks/useWorkerFilter';
 import { useWorkers } from '@/hooks/useWorkers';
-import { useGetMapQuery } from '@/store/mapApi';
+import { MAP_POLLING_OPTIONS, useGetMapQuery } from '@/store/mapApi';
 import type { ScreenProps } from '@/types/navigation';
 
 const FIX_AGE_INTERVAL_MS = 5000;
-// Arrival estimates and the date's stops change with time alone, which no event reports.
-const SNAPSHOT_INTERVAL_MS = 60_000;
 
 export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
   const { t } = useTranslation('map');
   const company = useCompany();
   const nowMs = useServerNow(FIX_AGE_INTERVAL_MS);
-  const mapQuery = useGetMapQuery(undefined, {
-    pollingInterval: useIsFocused() ? SNAPSHOT_INTERVAL_MS : 0,
-    skipPollingIfUnfocused: true,
-  });
+  const mapQuery = useGetMapQuery(undefined, useIsFocused() ? MAP_POLLING_OPTIONS : undefined);
   const workers = useWorkers();
   const filter = useWorkerFilter(workers, nowMs);
   const pinCoordinates = usePinCoordinates(filter.matchingWorkers);

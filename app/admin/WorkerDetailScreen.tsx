@@ -10,7 +10,7 @@ import { WorkerDayPanel } from '@/components/workers/WorkerDayPanel';
 import { useWorkerPosition } from '@/hooks/useLiveWorkers';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useWorkerDay } from '@/hooks/useWorkerDay';
-import { useGetMapQuery } from '@/store/mapApi';
+import { MAP_POLLING_OPTIONS, useGetMapQuery } from '@/store/mapApi';
 import type { ScreenProps } from '@/types/navigation';
 import { getDayCoordinates } from '@/utils/track';
 import { applyPosition } from '@/utils/workerStatus';
@@ -21,7 +21,7 @@ export function WorkerDetailScreen({ navigation, route }: ScreenProps<'WorkerDet
   const { membershipId } = route.params;
   const { t } = useTranslation('map');
   const nowMs = useServerNow(FIX_AGE_INTERVAL_MS);
-  const mapQuery = useGetMapQuery(undefined, { refetchOnMountOrArgChange: false });
+  const mapQuery = useGetMapQuery(undefined, { ...MAP_POLLING_OPTIONS, refetchOnMountOrArgChange: false });
   const storedWorker = mapQuery.data?.workers.find((candidate) => candidate.membershipId === membershipId);
   const position = useWorkerPosition(membershipId);
   const worker = storedWorker && applyPosition(storedWorker, position);

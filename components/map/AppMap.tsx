@@ -70,6 +70,8 @@ export function AppMap({
   const theme = useTheme();
   const windowSize = useWindowDimensions();
   const viewRef = useRef<MapViewHandle>(null);
+  /** The arguments of the latest fit, until the user touches the map. */
+  const lastFitRef = useRef<Parameters<AppMapHandle['showCoordinates']>>(undefined);
   const [layoutSize, setLayoutSize] = useState<Size>();
   const [isReady, setIsReady] = useState(false);
   const [isLoaded, setIsLoaded] = useState(false);
@@ -78,7 +80,6 @@ export function AppMap({
   const width = Math.max(MIN_VISIBLE_LENGTH, size.width);
   const height = Math.max(MIN_VISIBLE_LENGTH, size.height - insets.top - insets.bottom);
   const hasFocus = focus.length > 0;
-  const hasLayout = layoutSize !== undefined;
 
   const [initialBounds] = useState(() =>
     calculateFocusBounds(hasFocus ? focus : [mapCenter], { width, height }, hasFocus ? STREET_ZOOM : CITY_ZOOM),
@@ -88,6 +89,7 @@ export function AppMap({
   const showCoordinates = useCallback(
     (coordinates: readonly Coordinate[], maxZoom = STREET_ZOOM) => {
       if (coordinates.length === 0) return;
+      lastFitRef.current = [coordinates, maxZoom];
       const focusBounds = calculateFocusBounds(coordinates, { width, height }, maxZoom);
       viewRef.current?.fitBounds(focusBounds, CAMERA_DURATION_MS);
     },
@@ -95,10 +97,15 @@ export function AppMap({
   );
   useImperativeHandle(ref, () => ({ showCoordinates }), [showCoordinates]);
 
+  // A new size or inset invalidates the latest fit, and cancels its animation.
+  useEffect(() => {
+    if (lastFitRef.current) showCoordinates(...lastFitRef.current);
+  }, [showCoordinates]);
+
   const showFocus = useEffectEvent(() => (hasFocus ? showCoordinates(focus) : showCoordinates([mapCenter], CITY_ZOOM)));
   useEffect(() => {
     if (isReady) showFocus();
-  }, [isReady, hasLayout, hasFocus, focusKey]);
+  }, [isReady, hasFocus, focusKey]);
 
   const isOffFocus = useMemo(
     () => hasFocus && !areBoundsSimilar(bounds, calculateFocusBounds(focus, { width, height }, STREET_ZOOM)),
@@ -115,6 +122,7 @@ export function AppMap({
       role="group"
       aria-label={label}
       style={[styles.container, { backgroundColor: colors.land }, style]}
+      onTouchStart={() => (lastFitRef.current = undefined)}
       onLayout={({ nativeEvent: { layout } }) => {
         // A hidden screen reports a size of 0.
         if (layout.width > 0) setLayoutSize(layout);

@@ -94,8 +94,7 @@ export function MapLayout({
         <AppMap
           label={mapLabel}
           focus={focus}
-          // A change of the insets cancels a running camera animation.
-          focusKey={`${focusKey} ${mapTop}`}
+          focusKey={focusKey}
           fitLabel={fitLabel}
           insets={{ top: mapTop, bottom: mapBottom }}
           style={StyleSheet.absoluteFill}
@@ -113,7 +112,6 @@ export function MapLayout({
             index={drawerIndex}
             snapPoints={[COLLAPSED_DRAWER_HEIGHT, defaultHeight, expandedHeight]}
             enableDynamicSizing={false}
-            animateOnMount={false}
             animationConfigs={DRAWER_ANIMATION}
             // The default makes the drawer one element for VoiceOver, which hides its rows.
             accessible={false}

@@ -1,12 +1,18 @@
 import { playDeliveryDay } from '../scenarios/deliveryDay';
+import { getItinerary } from '../scenarios/planning';
 import { captureScreen, expect, injectFault, test } from '../support';
 
 test('History', async ({ accounts, clock, openPhone, server, t }) => {
-  const { admin } = await playDeliveryDay({ accounts, clock, server });
+  const { admin, mateo } = await playDeliveryDay({ accounts, clock, server });
   const page = await openPhone({ session: admin });
   const getButton = (name: string) => page.getByRole('button', { name });
   await getButton(t('map:menu.open')).click();
   await getButton(t('map:menu.history')).click();
+  const { stops } = await getItinerary(admin, mateo);
+  await page.request.put(`${server.url}/stops/${stops[0].id}/photo`, {
+    headers: { Authorization: `Bearer ${mateo.token}`, 'Content-Type': 'image/jpeg' },
+    data: await page.screenshot({ type: 'jpeg', clip: { x: 0, y: 0, width: 360, height: 270 } }),
+  });
 
   await getButton(t('history:changeWorker')).click();
   await captureScreen(page, 'history-worker-picker');
@@ -16,6 +22,12 @@ test('History', async ({ accounts, clock, openPhone, server, t }) => {
 
   await getButton(t('map:drawerHandle')).click();
   await captureScreen(page, 'history-timeline');
+  await getButton(t('history:viewPhoto')).click();
+  await captureScreen(page, 'history-photo');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('ui:close') })
+    .click();
   await getButton('Panadería del Sol').click();
   await captureScreen(page, 'history-replay');
 
@@ -38,4 +50,21 @@ test('History', async ({ accounts, clock, openPhone, server, t }) => {
   await injectFault(page, '/history', 'hang');
   await getButton(t('history:previousDay')).click();
   await captureScreen(page, 'history-loading');
+});
+
+test('History of a new company', async ({ accounts, clock, openPhone, t }) => {
+  const admin = await accounts.createCompany('free');
+  const page = await openPhone({ session: admin });
+  await page.getByRole('button', { name: t('map:menu.open') }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('map:menu.history') })
+    .click();
+  await captureScreen(page, 'history-no-workers');
+
+  await accounts.addMember(admin, 'Mateo Silva');
+  await page.getByRole('button', { name: t('history:previousDay') }).click();
+  await clock.advanceBy(24 * 3_600_000);
+  await expect(page.getByText(t('history:window.title'))).toBeVisible();
+  await captureScreen(page, 'history-locked');
 });
