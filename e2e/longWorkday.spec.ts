@@ -80,13 +80,14 @@ test('a shift of 8 hours, 100 km and 20 stops uses under 5 MB', async ({ admin, 
   );
   const { stops } = await planItinerary(admin, worker, places, { dueTimes: Array(20).fill('18:00') });
 
+  await recordAtDepot(phone, 30_000);
   for (const [legIndex, { id: stopId }] of stops.entries()) {
     for (let fixCount = 1; fixCount <= fixesPerLeg; fixCount += 1) {
       await phone.advanceClock(6000);
       await phone.emitFix(getPosition(legIndex + fixCount / fixesPerLeg));
     }
     for (let fixCount = 0; fixCount < 28; fixCount += 1) {
-      await phone.advanceClock(30_215);
+      await phone.advanceClock(30_161);
       await phone.emitFix(getPosition(legIndex + 1));
     }
     await phone.tracker.getWorkday().recordStopAction({ type: 'completeStop', stopId });

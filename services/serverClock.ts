@@ -4,7 +4,7 @@ import type { KeyValueStorage } from './storage';
 
 const OFFSET_KEY = 'tracking/v1/clockOffsetMs';
 const DEFAULT_ROUND_TRIP_MS = 2000;
-const MIN_REPORTED_CORRECTION_MS = 2000;
+const TOLERANCE_MS = 1000;
 
 /** The device's clock, corrected by its offset from the server's. */
 export interface ServerClock {
@@ -66,12 +66,12 @@ export function createServerClock(storage: KeyValueStorage): ServerClock {
       const serverTimeMs = Date.parse(serverTime);
       if (Number.isNaN(serverTimeMs)) return;
       isSynchronized = true;
-      // The server read its clock at some moment of the round trip. An offset that agrees with that is kept, so a slow
-      // response does not move the clock.
+      // The server read its clock at some moment of the round trip. An offset that agrees with that is kept, so neither
+      // a slow response nor jitter sets the clock back.
       const leadMs = getNowMs() - serverTimeMs;
-      if (leadMs >= 0 && leadMs <= roundTripMs) return;
+      if (leadMs >= 0 && leadMs <= roundTripMs + TOLERANCE_MS) return;
       setNowMs(serverTimeMs);
-      if (Math.abs(leadMs) >= MIN_REPORTED_CORRECTION_MS) corrections.emit();
+      if (Math.abs(leadMs) > TOLERANCE_MS) corrections.emit();
     },
 
     advanceTo(recordedAtMs) {

@@ -25,6 +25,7 @@ import { useServerNow } from '@/hooks/useServerNow';
 import { useWorkers } from '@/hooks/useWorkers';
 import { useAddShiftMutation, useCorrectShiftMutation } from '@/store/timesheetsApi';
 import type { ScreenProps } from '@/types/navigation';
+import { addDaysToDate } from '@/utils/dates';
 import { type LocalShiftTimes, resolveShiftTimes } from '@/utils/shiftTimes';
 
 const DEFAULT_TIMES = { startTime: '08:00', endTime: '16:00' };
@@ -49,7 +50,7 @@ export function ShiftEditorScreen({ navigation, route }: ScreenProps<'ShiftEdito
 
   const { control, formState, handleSubmit, setError, setValue } = useForm<ShiftForm>({
     defaultValues: {
-      date: getDate(shift?.startedAt ?? nowMs),
+      date: shift ? getDate(shift.startedAt) : addDaysToDate(getDate(nowMs), -1),
       ...(shift
         ? { startTime: formatTime(shift.startedAt), endTime: formatTime(shift.endedAt ?? nowMs) }
         : DEFAULT_TIMES),

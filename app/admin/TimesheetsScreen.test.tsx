@@ -16,7 +16,7 @@ function renderTimesheets(rowOverrides = {}, plan = 'pro') {
 it("shows a worker's hours, breaks, distance, stops and on-time rate", async () => {
   await renderTimesheets({ breakSeconds: 5400, stopCount: 40, doneStopCount: 38, onTimeRate: 0.9 });
 
-  expect(await findButton(/212 km.*1 h 30 on break · 38 of 40 stops · 90% on time.*38 h 30/)).toBeOnTheScreen();
+  expect(await findButton(/38 h 30.*212 km · 1 h 30 on break.*38 of 40 stops · 90% on time/)).toBeOnTheScreen();
 });
 
 it('flags a worker with an auto-ended shift', async () => {

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Row } from '@/components/ui';
+import { Row, Text } from '@/components/ui';
 import { useDayLabel } from '@/hooks/useDayLabel';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Shift, ShiftCorrection } from '@/types/api.gen';
 
+import { FlagBadge, type TimesheetFlag } from './FlagBadge';
 import { useTimesheetLabels } from './useTimesheetLabels';
-import { type TimesheetFlag, WorkedTime } from './WorkedTime';
 
 interface ShiftRowProps {
   shift: Shift;
@@ -21,17 +22,27 @@ function getShiftFlag({ state }: Shift, corrections: ShiftCorrection[]): Timeshe
 }
 
 export function ShiftRow({ shift, corrections, onPress }: ShiftRowProps): ReactElement {
-  const { formatDistance, getDate } = useFormatters();
+  const { formatDistance, formatDuration, getDate } = useFormatters();
   const { formatInterval } = useTimesheetLabels();
   const getDayLabel = useDayLabel();
+  const flag = getShiftFlag(shift, corrections);
 
   return (
     <Row
       showChevron
       title={getDayLabel(getDate(shift.startedAt))}
       caption={`${formatInterval(shift)} · ${formatDistance(shift.distanceM)}`}
-      trailing={<WorkedTime seconds={shift.workedSeconds} flag={getShiftFlag(shift, corrections)} />}
+      trailing={
+        <View style={styles.total}>
+          <Text variant="bodyStrong">{formatDuration(shift.workedSeconds)}</Text>
+          {flag && <FlagBadge flag={flag} />}
+        </View>
+      }
       onPress={onPress}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  total: { alignItems: 'flex-end', gap: 2 },
+});

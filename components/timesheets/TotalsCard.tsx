@@ -22,16 +22,22 @@ export function TotalsCard({ timesheet, period }: { timesheet: MemberTimesheet; 
     { value: formatDistance(distanceM), label: t('distance') },
     { value: formatDuration(breakSeconds), label: t('breaks') },
   ];
-  if (stopCount > 0) statistics.push({ value: `${doneStopCount}/${stopCount}`, label: t('stops') });
-  if (onTimeRate !== undefined) statistics.push({ value: `${Math.round(onTimeRate * 100)}%`, label: t('onTime') });
+  if (stopCount > 0) statistics.push({ value: `${doneStopCount} / ${stopCount}`, label: t('stops') });
 
   return (
     <Card>
       <View accessible style={styles.headline}>
         <Text variant="display">{formatDuration(workedSeconds)}</Text>
-        <Text variant="label" color="textSecondary">
-          {t('shiftCount', { count: shiftCount })}
-        </Text>
+        <View>
+          <Text variant="label" color="textSecondary" align="right">
+            {t('shiftCount', { count: shiftCount })}
+          </Text>
+          {onTimeRate !== undefined && (
+            <Text variant="label" color="textSecondary" align="right">
+              {t('onTimeRate', { percent: Math.round(onTimeRate * 100) })}
+            </Text>
+          )}
+        </View>
       </View>
       {dates.length > 1 && dates.length <= MAX_CHART_DAY_COUNT && (
         <DailyHoursChart dates={dates} shifts={timesheet.shifts} />
@@ -42,5 +48,5 @@ export function TotalsCard({ timesheet, period }: { timesheet: MemberTimesheet; 
 }
 
 const styles = StyleSheet.create({
-  headline: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: spacing.gap },
+  headline: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.gap },
 });

@@ -6,6 +6,7 @@ import { StopStateBadge } from '@/components/stops/StopStateBadge';
 import { useStopCaption } from '@/components/stops/useStopCaption';
 import { Badge, Button, ButtonRow, Card, Row, SectionLabel, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTrackerSelector } from '@/hooks/useTrackerSelector';
 import type { Stop } from '@/types/api.gen';
@@ -15,6 +16,8 @@ import { getStopStatus } from '@/utils/stops';
 
 import { StopMap } from './StopMap';
 import { useStopActions } from './useStopActions';
+
+const DOUBLE_TAP_INTERVAL_MS = 600;
 
 export function NextStopCard({ stop, onOpen }: { stop: Stop; onOpen: () => void }): ReactElement {
   const { t } = useTranslation('workday');
@@ -28,6 +31,8 @@ export function NextStopCard({ stop, onOpen }: { stop: Stop; onOpen: () => void 
   const estimate = stop.estimatedArrivalAt && t('stops.estimate', { time: formatTime(stop.estimatedArrivalAt) });
   // The badge of a stop on schedule already shows the due time.
   const timing = isOnSchedule ? estimate : scheduleCaption;
+  // The card advances as soon as a stop is done, so a double tap would also finish the following one.
+  const hasJustAdvanced = useDebouncedValue(stop.id, DOUBLE_TAP_INTERVAL_MS) !== stop.id;
 
   return (
     <>
@@ -56,7 +61,7 @@ export function NextStopCard({ stop, onOpen }: { stop: Stop; onOpen: () => void 
           </Row>
           <ButtonRow>
             <Button variant="secondary" label={t('stop.openInMaps')} onPress={openDirections} />
-            <Button icon="checkmark" label={t('stop.markDone')} onPress={completeStop} />
+            <Button icon="checkmark" label={t('stop.markDone')} disabled={hasJustAdvanced} onPress={completeStop} />
           </ButtonRow>
         </View>
       </Card>

@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/hooks/useFormatters';
@@ -14,7 +14,11 @@ export function useShiftStatus(shift: LocalShift, nowMs: number): WorkdayStatus 
   const { t } = useTranslation('workday');
   const { formatFixAge, formatTime } = useFormatters();
   const { connectivity } = useServices();
-  const isOnline = useSyncExternalStore(connectivity.subscribe, connectivity.isOnline);
+  const subscribeToConnectivity = useCallback(
+    (listener: () => void) => connectivity.subscribe(listener),
+    [connectivity],
+  );
+  const isOnline = useSyncExternalStore(subscribeToConnectivity, () => connectivity.isOnline());
   const snapshot = useTrackerSelector((value) => value);
   const { hasUploadFailed, lastPointSentAtMs, queuedPointCount } = snapshot;
 

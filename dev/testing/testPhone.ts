@@ -2,8 +2,8 @@ import type { LocationFix } from '@/services/location';
 import type { PointBatch } from '@/types/api.gen';
 import { calculateDistanceM, offsetCoordinate } from '@/utils/geo';
 
-import { buildAccount, SESSION_TOKEN, WORKER_MEMBERSHIP_ID } from '../api/accountFixtures';
 import { createTestAdapters, createTestServices, type TestAdapters, type TestServices } from './testServices';
+import { buildAccount, SESSION_TOKEN, WORKER_MEMBERSHIP_ID } from '../api/accountFixtures';
 
 // Drives the tracker without any screen. These helpers need `jest.useFakeTimers({ now: SHIFT_START_MS })`.
 

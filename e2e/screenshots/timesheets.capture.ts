@@ -27,6 +27,7 @@ async function recordWeek({ accounts, clock, server }) {
   await clock.advanceTo(getTimestamp('10:20', CAPTURE_DATE));
   const admin = await accounts.createCompany('pro');
   const worker = await accounts.addMember(admin, 'Mateo Silva');
+  await worker.patch('/me', { mutedNotificationTypes: ['route', 'shiftCorrected'] });
   const shifts = [];
   for (const [index, endTime] of ['15:40', '14:15', '15:55', '15:10'].entries()) {
     shifts.push(await recordWorkday(worker, WORK_DATES[index], endTime, 38_300 + index * 4700));
@@ -51,7 +52,7 @@ test('My hours', async ({ accounts, clock, openPhone, server, t }) => {
   const page = await openPhone({ session: worker });
   await page.getByRole('tab', { name: t('timesheets:myHours') }).click();
   await captureWithText(page, t('timesheets:flags.active'), 'my-hours');
-  await pressButton(page, t('timesheets:period.month'));
+  await page.getByText(t('timesheets:period.month'), { exact: true }).click();
   await captureWithText(page, t('timesheets:flags.active'), 'my-hours-month');
   await pressButton(page, t('timesheets:period.previous'));
   await captureWithText(page, t('timesheets:noShiftsTitle'), 'my-hours-empty');
@@ -95,7 +96,7 @@ test('Timesheets', async ({ accounts, clock, openPhone, server, t }) => {
   await pressButton(page, t('timesheets:editor.add'));
   await page.getByRole('textbox').fill('Olvidó el teléfono');
   await pressButton(page, t('timesheets:editor.save'));
-  await captureWithText(page, t('errors:shiftIntervalInvalid'), 'shift-editor-error');
+  await captureWithText(page, t('errors:shiftOverlap'), 'shift-editor-error');
 });
 
 test('Timesheets of a new company', async ({ accounts, openPhone, t }) => {

@@ -17,7 +17,6 @@ export const timesheets = {
     breaks: 'Breaks',
     distance: 'Distance',
     stops: 'Stops',
-    onTime: 'On time',
     shiftCount_one: '{{count}} shift',
     shiftCount_other: '{{count}} shifts',
     stopsDone: '{{doneCount}} of {{stopCount}} stops',

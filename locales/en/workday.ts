@@ -21,7 +21,7 @@ export const workday = {
     offlinePoints_one: 'Offline · {{count}} point waiting',
     offlinePoints_other: 'Offline · {{count}} points waiting',
     interrupted: 'Sharing interrupted',
-    interruptedCaption: 'Your hours still count',
+    interruptedCaption: 'Your workday is still on',
     onBreak: 'On break',
     onBreakCaption: 'Not sharing since {{time}}',
   },

@@ -23,7 +23,7 @@ export const workday: typeof english = {
     offlinePoints_one: 'Sin conexión · {{count}} punto en espera',
     offlinePoints_other: 'Sin conexión · {{count}} puntos en espera',
     interrupted: 'Envío interrumpido',
-    interruptedCaption: 'Tus horas siguen contando',
+    interruptedCaption: 'Tu jornada sigue en curso',
     onBreak: 'En pausa',
     onBreakCaption: 'Sin compartir desde las {{time}}',
   },

@@ -211,7 +211,7 @@ describe('a command that repeatedly gets HTTP 500', () => {
     await driveNorth(phone, 10);
 
     expect(getUploadedBatches(phone)).toEqual([]);
-    expect(phone.tracker.getSnapshot().queuedPointCount).toBe(10);
+    expect(phone.tracker.getSnapshot()).toMatchObject({ queuedPointCount: 10, hasUploadFailed: true });
   });
 });
 

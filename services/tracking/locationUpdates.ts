@@ -14,6 +14,7 @@ export class LocationUpdates {
 
   private readonly mutex = new Mutex();
   private isClosed = false;
+  private hasReportedStartFailure = false;
   /** The serialized `access` with which this runtime last started updates. */
   private startedAccess: string | null = null;
 
@@ -62,7 +63,7 @@ export class LocationUpdates {
     });
   }
 
-  /** Stops updates for good. */
+  /** Stops updates permanently. */
   close(): Promise<void> {
     this.isClosed = true;
     return this.mutex.runExclusive(() => this.stopUpdates());
@@ -87,7 +88,8 @@ export class LocationUpdates {
       this.startedAccess = JSON.stringify(this.access);
       this.hasStartFailed = false;
     } catch (error) {
-      if (!this.hasStartFailed) crashReporter.recordError(error, 'startUpdates');
+      if (!this.hasReportedStartFailure) crashReporter.recordError(error, 'startUpdates');
+      this.hasReportedStartFailure = true;
       this.startedAccess = null;
       this.hasStartFailed = true;
     }

@@ -2,16 +2,16 @@ import { Mutex } from 'async-mutex';
 
 import type { DeviceStatus, Shift } from '@/types/api.gen';
 
-import { ApiError } from '../api/apiError';
 import { flushOutbox, type RequestFailure } from './flushOutbox';
 import type { LocationUpdates } from './locationUpdates';
-import type { OutboxEntry, PointEntry } from './outboxEntry';
+import type { OutboxEntry, PointEntry, ShiftCommand } from './outboxEntry';
 import { RetryLoop } from './retryLoop';
 import type { AcknowledgedOutcomes } from './stopOutcomes';
 import type { TrackerDependencies } from './trackerDependencies';
 import type { TrackingApi } from './trackingApi';
 import type { WorkdayLog } from './workdayLog';
 import { applyServerShift, endShift, isRecording } from './workdayState';
+import { ApiError } from '../api/apiError';
 
 const STATUS_REPORT_INTERVAL_MS = 60_000;
 
@@ -35,10 +35,16 @@ export class Uploader {
   /** Requests run one at a time, so an older answer about a shift is never applied after a newer one. */
   private readonly mutex = new Mutex();
   private readonly failures = new Map<number, RequestFailure>();
+  private hasDeferredEntries = false;
   private lastReport = { sentAtMs: 0, signature: '' };
 
   constructor(private readonly dependencies: UploaderDependencies) {
     this.retryLoop = new RetryLoop(() => this.runExclusive(() => this.runPass()), dependencies.connectivity);
+  }
+
+  /** Whether new points are not reaching the server: requests fail, or points wait for a deferred shift command. */
+  get isBlocked(): boolean {
+    return this.hasLastRequestFailed || (this.hasDeferredEntries && this.listShiftCommands().length > 0);
   }
 
   /** Reads the member's latest shift, which also synchronizes the clock. Does nothing while offline. */
@@ -47,14 +53,22 @@ export class Uploader {
     await this.runExclusive(async () => {
       const shift = await api.getLatestShift();
       if (shift) await this.applyShift(shift, []);
+      // A later shift has replaced this phone's. The response to an empty batch says when and why that one ended.
+      const localShiftId = log.state.shift?.id;
+      if (localShiftId && shift && shift.id !== localShiftId && !this.hasBacklog([])) {
+        await this.sendPoints(localShiftId, [], undefined);
+      }
       this.remoteShift = shift?.state === 'active' && !this.isKnownShift(shift.id) && !log.state.shift ? shift : null;
     }).catch(() => undefined);
   }
 
   private isKnownShift(shiftId: string): boolean {
-    const { state, outbox } = this.dependencies.log;
-    const hasCommand = outbox.commands.some((command) => 'shiftId' in command && command.shiftId === shiftId);
-    return hasCommand || state.endedShift?.id === shiftId;
+    const hasCommand = this.listShiftCommands().some((command) => command.shiftId === shiftId);
+    return hasCommand || this.dependencies.log.state.endedShift?.id === shiftId;
+  }
+
+  private listShiftCommands(): ShiftCommand[] {
+    return this.dependencies.log.outbox.commands.filter((command) => 'shiftId' in command);
   }
 
   private async runExclusive<Result>(sendRequests: () => Promise<Result>): Promise<Result> {
@@ -82,6 +96,7 @@ export class Uploader {
       handleRejection: (entry, error) => this.handleRejection(entry, error),
       crashReporter,
     });
+    this.hasDeferredEntries = result.hasDeferredEntries;
     if (!this.hasBacklog([])) await this.reportStatusIfDue();
     return result;
   }
@@ -127,8 +142,7 @@ export class Uploader {
   /** Whether the outbox holds points or shift commands besides `sentEntries`. */
   private hasBacklog(sentEntries: OutboxEntry[]): boolean {
     const { outbox } = this.dependencies.log;
-    const shiftCommandCount = outbox.commands.filter((command) => 'shiftId' in command).length;
-    return outbox.hasUnreadChunks || outbox.pointCount + shiftCommandCount > sentEntries.length;
+    return outbox.hasUnreadChunks || outbox.pointCount + this.listShiftCommands().length > sentEntries.length;
   }
 
   private applyShift(shift: Shift, sentEntries: OutboxEntry[]): Promise<void> {

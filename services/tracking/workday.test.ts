@@ -132,6 +132,18 @@ describe('limits', () => {
   });
 });
 
+it('ends a break at once when another phone has replaced the shift', async () => {
+  const phone = await createPhoneOnShift();
+  await phone.tracker.getWorkday().pauseShift();
+  await waitUntilIdle();
+  endShiftOnServer(phone, 'replaced');
+  phone.api.data.shifts.push(buildShift({ id: 'remote-shift' }));
+
+  await phone.tracker.synchronizeWithServer();
+
+  expect(phone.tracker.getSnapshot()).toMatchObject({ shift: null, remoteShift: { id: 'remote-shift' } });
+});
+
 describe('a restart', () => {
   it('resumes the same shift, with no running task and 15 points queued', async () => {
     const firstRun = await createPhoneOnShift();

@@ -45,7 +45,7 @@ export class Workday {
       queuedPhotos: photoQueue.photos,
       acknowledgedOutcomes: acknowledgedOutcomes.outcomes,
       lastPointSentAtMs: uploader.lastPointSentAtMs,
-      hasUploadFailed: uploader.hasLastRequestFailed,
+      hasUploadFailed: uploader.isBlocked,
       isStorageFull: store.hasUnsavedDocuments,
     };
   }

@@ -1,4 +1,3 @@
-import type { ApiError } from '../api/apiError';
 import { DocumentStore } from './documentStore';
 import { LocationUpdates } from './locationUpdates';
 import { PhotoQueue } from './photoQueue';
@@ -9,6 +8,7 @@ import { Uploader } from './uploader';
 import { WorkdayLog } from './workdayLog';
 import { WorkdayNotifications } from './workdayNotifications';
 import { isRecording } from './workdayState';
+import type { ApiError } from '../api/apiError';
 
 export interface WorkdayOptions extends TrackerDependencies {
   membershipId: string;

@@ -3,10 +3,11 @@ import type { FeatureCollection } from 'geojson';
 import type { LocationAccess, LocationProvider, LocationTaskHandler } from '@/services/location';
 import type { Coordinate } from '@/types/api.gen';
 
-import streets from '../map/montevideo.gen.json';
 import type { DeviceControls } from './deviceSettings';
 import type { SettingsStore } from './settingsStore';
 import { createStreetDriver } from './streetDriver';
+
+const streets = require('../map/montevideo.gen.json') as FeatureCollection;
 
 const FIX_INTERVAL_MS = 2000;
 const DRIVING_SPEED_MPS = 9;
@@ -39,7 +40,7 @@ export function createSimulatedLocation({ getSettings, updateSettings }: Setting
     const { movement, position } = getSettings();
     if (movement === 'parked') void moveTo(position, 0);
     if (movement === 'driving') {
-      driveDistance ??= createStreetDriver(streets as FeatureCollection, position);
+      driveDistance ??= createStreetDriver(streets, position);
       void moveTo(driveDistance((DRIVING_SPEED_MPS * FIX_INTERVAL_MS) / 1000), DRIVING_SPEED_MPS);
     }
   }
