@@ -44,7 +44,7 @@ test('a day with a break, an offline delivery with a photo and a failed stop is 
 
   await test.step('10:30: take a break of 30 minutes, and move 1.5 km in it', async () => {
     await clock.advanceTo(getTimestamp('10:30'));
-    await pressButton(page, 'Back');
+    await pressButton(page, 'Back to today');
     await pressButton(page, 'Break');
     await expect.poll(() => admin.get(`/map/workers/${worker.membershipId}`)).toMatchObject({ status: 'onBreak' });
     await driveTo(page, clock, getPosition(2500), 3);
@@ -65,7 +65,7 @@ test('a day with a break, an offline delivery with a photo and a failed stop is 
 
   await test.step('12:00: end the workday', async () => {
     await clock.advanceTo(getTimestamp('12:00'));
-    await pressButton(page, 'Back');
+    await pressButton(page, 'Back to today');
     await endWorkday(page, t);
   });
 

@@ -42,9 +42,11 @@ export function MyHoursScreen({ navigation }: ScreenProps<'MyHours'>): ReactElem
         empty={<EmptyState icon="time-outline" title={t('noShiftsTitle')} message={t('noShiftsWorker')} />}
         footer={
           <>
-            <Text variant="caption" color="textSecondary" align="center">
-              {t('sameAsCompany', { company: company.name })}
-            </Text>
+            {query.currentData && (
+              <Text variant="caption" color="textSecondary" align="center">
+                {t('sameAsCompany', { company: company.name })}
+              </Text>
+            )}
             <PromotionBanner />
           </>
         }

@@ -45,7 +45,7 @@ export function StopDetailScreen({ navigation, route }: ScreenProps<'StopDetail'
   return (
     <Screen
       header={<Header overline={position} title={stop.place.name} onBack={goBack} />}
-      footer={<StopOutcomeButtons stop={stop} />}
+      footer={<StopOutcomeButtons stop={stop} onLeave={goBack} />}
     >
       <ConnectionBanner query={query} />
       <StopInformation stop={stop} />

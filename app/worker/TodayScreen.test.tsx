@@ -198,6 +198,6 @@ describe('the next stop', () => {
 
     await restartApp(app);
 
-    expect(await findButton(/Av. Uruguay 1120.*arrives about 09:29.*At risk/)).toBeOnTheScreen();
+    expect(await findButton(/At risk.*Av. Uruguay 1120.*arrives about 09:29/)).toBeOnTheScreen();
   });
 });

@@ -7,13 +7,18 @@ import type { Stop } from '@/types/api.gen';
 import { FailureSheet } from './FailureSheet';
 import { useStopActions } from './useStopActions';
 
-export function StopOutcomeButtons({ stop }: { stop: Stop }): ReactElement {
+export function StopOutcomeButtons({ stop, onLeave }: { stop: Stop; onLeave: () => void }): ReactElement {
   const { t } = useTranslation('workday', { keyPrefix: 'stop' });
   const { completeStop, reopenStop } = useStopActions(stop);
   const [isReportingFailure, setIsReportingFailure] = useState(false);
 
   if (stop.state === 'done' || stop.state === 'failed') {
-    return <Button variant="secondary" icon="arrow-undo-outline" label={t('reopen')} onPress={reopenStop} />;
+    return (
+      <ButtonRow>
+        <Button variant="secondary" label={t('reopen')} onPress={reopenStop} />
+        <Button label={t('backToToday')} onPress={onLeave} />
+      </ButtonRow>
+    );
   }
   return (
     <>

@@ -100,8 +100,6 @@ test('Stop detail', async ({ accounts, clock, openPhone, t }) => {
   const { admin, worker, places } = await planDay(accounts);
   const page = await openPhone({ session: worker });
   await pressButton(page, /Farmacia Central/);
-  await captureWithText(page, t('workday:stop.call'), 'stop-detail');
-
   await pressButton(page, t('workday:stop.fail'));
   await pressButton(page, t('workday:failure.submit'));
   await captureWithText(page, t('workday:failure.reasonRequired'), 'stop-failure-form');
@@ -110,6 +108,7 @@ test('Stop detail', async ({ accounts, clock, openPhone, t }) => {
   await captureWithText(page, t('workday:stop.reopen'), 'stop-failed');
   await pressButton(page, t('workday:stop.reopen'));
   await clock.advanceBy(TOAST_DURATION_MS);
+  await captureScreen(page, 'stop-detail');
 
   await pressButton(page, t('workday:proof.addNote'));
   await page.getByRole('textbox').fill('Recibió Marta en el mostrador');
@@ -122,7 +121,7 @@ test('Stop detail', async ({ accounts, clock, openPhone, t }) => {
   await page.getByAltText(t('workday:proof.photoLabel', { name: 'Farmacia Central' })).scrollIntoViewIfNeeded();
   await captureScreen(page, 'stop-done-with-photo');
 
-  await pressButton(page, t('ui:back'));
+  await pressButton(page, t('workday:stop.backToToday'));
   await pressButton(page, /Panadería del Sol/);
   await planItinerary(admin, worker, places.slice(2));
   await captureWithText(page, t('workday:stop.missingTitle'), 'stop-removed');
