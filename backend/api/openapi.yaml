@@ -1006,7 +1006,9 @@ paths:
       tags: [routes]
       x-access: admin
       x-feature: routes
-      description: Repeats the stops on `weekdays` after this date. An empty list ends the recurrence.
+      description: >-
+        Repeats the stops on `weekdays` after this date. An empty list ends the recurrence. A later date that would
+        exceed 50 stops gives 400 `stopLimitExceeded`.
       parameters:
         - $ref: '#/components/parameters/MembershipId'
         - $ref: '#/components/parameters/ItineraryDate'
