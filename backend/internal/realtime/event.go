@@ -23,28 +23,38 @@ type Event struct {
 	message any
 }
 
-// topic names a set of subscribers. The zero topic is every subscriber.
-type topic struct {
-	CompanyID    uuid.UUID `json:"companyId,omitzero"`
-	IsAdminOnly  bool      `json:"isAdminOnly,omitzero"`
-	MembershipID uuid.UUID `json:"membershipId,omitzero"`
-	SessionID    uuid.UUID `json:"sessionId,omitzero"`
-}
+// topic names a set of subscribers. It contains no white space.
+type topic = string
+
+const everyoneTopic topic = "everyone"
 
 func (s Subscriber) listTopics() []topic {
-	topics := []topic{{}, {CompanyID: s.CompanyID}, newMemberTopic(s.CompanyID, s.MembershipID), {SessionID: s.SessionID}}
+	topics := []topic{
+		everyoneTopic,
+		newCompanyTopic(s.CompanyID),
+		newMemberTopic(s.CompanyID, s.MembershipID),
+		newSessionTopic(s.SessionID),
+	}
 	if s.IsAdmin {
 		topics = append(topics, newAdminTopic(s.CompanyID))
 	}
 	return topics
 }
 
+func newCompanyTopic(companyID uuid.UUID) topic {
+	return companyID.String()
+}
+
 func newAdminTopic(companyID uuid.UUID) topic {
-	return topic{CompanyID: companyID, IsAdminOnly: true}
+	return companyID.String() + "/admins"
 }
 
 func newMemberTopic(companyID, membershipID uuid.UUID) topic {
-	return topic{CompanyID: companyID, MembershipID: membershipID}
+	return companyID.String() + "/" + membershipID.String()
+}
+
+func newSessionTopic(sessionID uuid.UUID) topic {
+	return "sessions/" + sessionID.String()
 }
 
 // NewPosition returns position as an event for the company's admins.
@@ -89,17 +99,17 @@ func NewTeamChanged(companyID uuid.UUID) Event {
 
 // NewPlacesChanged returns a placesChanged event for every member, because a worker's stops embed their places.
 func NewPlacesChanged(companyID uuid.UUID) Event {
-	return Event{[]topic{{CompanyID: companyID}}, api.ChangeEvent{Type: api.ChangeTypePlacesChanged}}
+	return Event{[]topic{newCompanyTopic(companyID)}, api.ChangeEvent{Type: api.ChangeTypePlacesChanged}}
 }
 
 // NewCompanyChanged returns a companyChanged event for every member.
 func NewCompanyChanged(companyID uuid.UUID) Event {
-	return Event{[]topic{{CompanyID: companyID}}, api.ChangeEvent{Type: api.ChangeTypeCompanyChanged}}
+	return Event{[]topic{newCompanyTopic(companyID)}, api.ChangeEvent{Type: api.ChangeTypeCompanyChanged}}
 }
 
 // NewSessionEnded returns an event that closes the session's connections.
 func NewSessionEnded(sessionID uuid.UUID) Event {
-	return Event{topics: []topic{{SessionID: sessionID}}}
+	return Event{topics: []topic{newSessionTopic(sessionID)}}
 }
 
 // NewMembershipEnded returns an event that closes the member's connections.
@@ -109,10 +119,10 @@ func NewMembershipEnded(companyID, membershipID uuid.UUID) Event {
 
 // NewCompanyDeleted returns an event that closes the connections of every member.
 func NewCompanyDeleted(companyID uuid.UUID) Event {
-	return Event{topics: []topic{{CompanyID: companyID}}}
+	return Event{topics: []topic{newCompanyTopic(companyID)}}
 }
 
 // newSnapshotRequired returns the event that makes every client of every company load a snapshot.
 func newSnapshotRequired() Event {
-	return Event{[]topic{{}}, api.ChangeEvent{Type: api.ChangeTypeSnapshotRequired}}
+	return Event{[]topic{everyoneTopic}, api.ChangeEvent{Type: api.ChangeTypeSnapshotRequired}}
 }

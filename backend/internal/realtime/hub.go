@@ -81,13 +81,13 @@ func (h *Hub) removeSubscription(removed *subscription) {
 	}
 }
 
-// dispatchMessage queues message for the subscriptions of topics. A nil message revokes them.
+// dispatchMessage queues message for the subscriptions of topics. An empty message revokes them.
 func (h *Hub) dispatchMessage(topics []topic, message []byte) {
 	h.mutex.RLock()
 	defer h.mutex.RUnlock()
 	for _, key := range topics {
 		for recipient := range h.subscriptions[key] {
-			if message == nil {
+			if len(message) == 0 {
 				sendSignal(recipient.revoked)
 				continue
 			}
@@ -103,7 +103,7 @@ func (h *Hub) dispatchMessage(topics []topic, message []byte) {
 func (h *Hub) reportLostEvents() {
 	h.mutex.RLock()
 	defer h.mutex.RUnlock()
-	for recipient := range h.subscriptions[topic{}] {
+	for recipient := range h.subscriptions[everyoneTopic] {
 		sendSignal(recipient.eventsLost)
 	}
 }

@@ -3,6 +3,7 @@ package realtime
 import (
 	"context"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -65,12 +66,8 @@ func (h *Hub) forwardNotification(ctx context.Context, conn *pgx.Conn) error {
 	if err != nil {
 		return fmt.Errorf("wait on channel %s: %w", channelName, err)
 	}
-	envelopes, err := decodePayload(notification.Payload)
-	if err != nil {
-		return err
-	}
-	for _, received := range envelopes {
-		h.dispatchMessage(received.Topics, received.Message)
+	for line := range strings.Lines(notification.Payload) {
+		h.dispatchMessage(decodeLine(line))
 	}
 	return nil
 }

@@ -12,40 +12,36 @@ const (
 	maxPayloadBytes = 7999
 )
 
-// envelope is an Event in a NOTIFY payload, which holds one envelope a line.
-type envelope[Message any] struct {
-	Topics  []topic `json:"topics"`
-	Message Message `json:"message,omitempty"`
-}
-
-// encodePayloads packs events, in order, into as few payloads as possible.
+// encodePayloads packs events, in order and one a line, into as few NOTIFY payloads as possible.
 func encodePayloads(events []Event) ([]string, error) {
 	var payloads []string
-	var payload strings.Builder
+	var payload []byte
 	for _, event := range events {
-		line, err := json.Marshal(envelope[any]{event.topics, event.message})
+		line, err := encodeLine(event)
 		if err != nil {
-			return nil, fmt.Errorf("encode %T: %w", event.message, err)
+			return nil, err
 		}
-		if payload.Len()+len(line)+1 > maxPayloadBytes {
-			payloads = append(payloads, payload.String())
-			payload.Reset()
+		if len(payload)+len(line) > maxPayloadBytes {
+			payloads, payload = append(payloads, string(payload)), payload[:0]
 		}
-		payload.Write(line)
-		payload.WriteByte('\n')
+		payload = append(payload, line...)
 	}
-	return append(payloads, payload.String()), nil
+	return append(payloads, string(payload)), nil
 }
 
-// decodePayload leaves each message encoded, because it is forwarded to clients unchanged.
-func decodePayload(payload string) ([]envelope[json.RawMessage], error) {
-	var envelopes []envelope[json.RawMessage]
-	for line := range strings.Lines(payload) {
-		var decoded envelope[json.RawMessage]
-		if err := json.Unmarshal([]byte(line), &decoded); err != nil {
-			return nil, fmt.Errorf("decode a payload of channel %s: %w", channelName, err)
+// encodeLine returns the topics, a tab and the JSON message, so that a replica can route the line without parsing JSON.
+func encodeLine(event Event) (line string, err error) {
+	var message []byte
+	if event.message != nil {
+		if message, err = json.Marshal(event.message); err != nil {
+			return "", fmt.Errorf("encode %T: %w", event.message, err)
 		}
-		envelopes = append(envelopes, decoded)
 	}
-	return envelopes, nil
+	return strings.Join(event.topics, " ") + "\t" + string(message) + "\n", nil
+}
+
+// decodeLine returns an empty message for an event that has none.
+func decodeLine(line string) (topics []topic, message []byte) {
+	topicList, encodedMessage, _ := strings.Cut(strings.TrimSuffix(line, "\n"), "\t")
+	return strings.Fields(topicList), []byte(encodedMessage)
 }
