@@ -53,18 +53,28 @@ func insertSession(ctx context.Context, tx pgx.Tx, userID uuid.UUID, now time.Ti
 
 // listSessions returns those of sessionIDs that are valid at now.
 func listSessions(ctx context.Context, db postgres.Querier, sessionIDs []uuid.UUID, now time.Time) ([]*session, error) {
-	rows, _ := db.Query(ctx, `
-		SELECT s.id, s.expires_at, u.id, u.language, u.distance_unit,
-			m.id, coalesce(m.role, ''), coalesce(m.display_name, ''), c.id, coalesce(c.time_zone, ''),
-			coalesce(c.plan, ''), c.plan_expires_at, coalesce(c.grace_plan, ''), c.grace_ends_at
-		FROM sessions s
-		JOIN users u ON u.id = s.user_id
-		LEFT JOIN memberships m ON m.user_id = s.user_id AND m.status = 'active'
-		LEFT JOIN companies c ON c.id = m.company_id
-		WHERE s.id = ANY($1) AND s.expires_at > $2`,
-		sessionIDs, now)
-	sessions, err := pgx.CollectRows(rows, func(row pgx.CollectableRow) (*session, error) { return scanSession(row, now) })
-	if err != nil {
+	var sessions []*session
+	batch := postgres.NewLookupBatch()
+	// LIMIT makes each session a lookup by key. With a join the planner scans a table of a few thousand sessions.
+	batch.Queue(`
+		SELECT found.* FROM unnest($1::uuid[]) AS session_id, LATERAL (
+			SELECT s.id, s.expires_at, u.id, u.language, u.distance_unit,
+				m.id, coalesce(m.role, ''), coalesce(m.display_name, ''), c.id, coalesce(c.time_zone, ''),
+				coalesce(c.plan, ''), c.plan_expires_at, coalesce(c.grace_plan, ''), c.grace_ends_at
+			FROM sessions s
+			JOIN users u ON u.id = s.user_id
+			LEFT JOIN memberships m ON m.user_id = s.user_id AND m.status = 'active'
+			LEFT JOIN companies c ON c.id = m.company_id
+			WHERE s.id = session_id
+			LIMIT 1
+		) found
+		WHERE found.expires_at > $2`,
+		sessionIDs, now,
+	).Query(func(rows pgx.Rows) (err error) {
+		sessions, err = pgx.CollectRows(rows, func(row pgx.CollectableRow) (*session, error) { return scanSession(row, now) })
+		return err
+	})
+	if err := db.SendBatch(ctx, batch).Close(); err != nil {
 		return nil, fmt.Errorf("list sessions: %w", err)
 	}
 	return sessions, nil

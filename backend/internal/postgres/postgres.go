@@ -10,7 +10,6 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
 )
 
@@ -21,9 +20,11 @@ const (
 	defaultPingTimeout = 2 * time.Second
 )
 
-// defaultSessionSettings release the row locks of a replica whose host or network failed. With its own defaults
-// PostgreSQL holds them for over 2 hours, and ingest on the other replicas waits for them.
 var defaultSessionSettings = map[string]string{
+	// Compiling any of the server's queries takes longer than running it.
+	"jit": "off",
+	// The timeouts release the row locks of a replica whose host or network failed. With its own defaults PostgreSQL
+	// holds them for over 2 hours, and ingest on the other replicas waits for them.
 	"idle_in_transaction_session_timeout": "30s",
 	// Keepalives cover a failure in the middle of a statement, such as COPY.
 	"tcp_keepalives_idle":     "15s",
@@ -65,11 +66,7 @@ func OpenPool(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 
 // configureConnection uses SET, because connection poolers refuse startup parameters that they do not know.
 func configureConnection(ctx context.Context, conn *pgx.Conn) error {
-	conn.TypeMap().RegisterType(&pgtype.Type{
-		Name:  "timestamptz",
-		OID:   pgtype.TimestamptzOID,
-		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
-	})
+	registerTypes(conn.TypeMap())
 
 	var statements []string
 	urlSettings := conn.Config().RuntimeParams

@@ -9,6 +9,7 @@ import (
 
 	"jornada/api"
 	"jornada/internal/entitlement"
+	"jornada/internal/postgres"
 )
 
 // Lock returns a shift, or a notFound error, and locks it until tx ends.
@@ -22,16 +23,12 @@ func Lock(ctx context.Context, tx pgx.Tx, key Key) (*Shift, error) {
 
 // QueueLock locks the shifts with keys in ID order. The result holds the ones that exist once batch is closed.
 func QueueLock(batch *pgx.Batch, keys []Key) map[Key]*Shift {
-	companyIDs, shiftIDs := make([][16]byte, len(keys)), make([][16]byte, len(keys))
-	for index, key := range keys {
-		companyIDs[index], shiftIDs[index] = key.CompanyID, key.ID
-	}
 	shiftsByKey := make(map[Key]*Shift, len(keys))
 	batch.Queue(`
 		SELECT locked.*
 		FROM (SELECT * FROM unnest($1::uuid[], $2::uuid[]) AS keys (company_id, id) ORDER BY id, company_id) AS keys,
 			LATERAL (`+selectShifts+`WHERE company_id = keys.company_id AND id = keys.id FOR NO KEY UPDATE) AS locked`,
-		companyIDs, shiftIDs,
+		postgres.BuildColumns(keys, func(key Key) []any { return []any{key.CompanyID, key.ID} })...,
 	).Query(func(rows pgx.Rows) error {
 		shifts, err := pgx.CollectRows(rows, scanShift)
 		for _, locked := range shifts {

@@ -7,7 +7,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 
 	"jornada/api"
 	"jornada/internal/postgres"
@@ -22,22 +21,23 @@ type PointGroup struct {
 // InsertPoints stores the points of groups. COPY cannot skip duplicates, so tx must hold the lock of each shift and have
 // removed the points that are stored already.
 func InsertPoints(ctx context.Context, tx pgx.Tx, groups []PointGroup, uploadedAt time.Time) error {
-	var rows [][]any
+	var keys []*Key
+	var points []*api.LocationPoint
 	for _, group := range groups {
-		companyID := &pgtype.UUID{Bytes: group.Key.CompanyID, Valid: true}
-		shiftID := &pgtype.UUID{Bytes: group.Key.ID, Valid: true}
-		for _, point := range group.Points {
-			rows = append(rows, []any{
-				companyID, shiftID, point.RecordedAt, point.Lat, point.Lon, point.AccuracyM, point.SpeedMps, uploadedAt,
-			})
+		for index := range group.Points {
+			keys, points = append(keys, &group.Key), append(points, &group.Points[index])
 		}
 	}
-	if len(rows) == 0 {
+	if len(points) == 0 {
 		return nil
 	}
 	columns := []string{"company_id", "shift_id", "recorded_at", "lat", "lon", "accuracy_m", "speed_mps", "uploaded_at"}
-	if _, err := tx.CopyFrom(ctx, pgx.Identifier{"location_points"}, columns, pgx.CopyFromRows(rows)); err != nil {
-		return fmt.Errorf("insert %d points: %w", len(rows), err)
+	rows := pgx.CopyFromSlice(len(points), func(index int) ([]any, error) {
+		key, p := keys[index], points[index]
+		return []any{key.CompanyID, key.ID, p.RecordedAt, p.Lat, p.Lon, p.AccuracyM, p.SpeedMps, uploadedAt}, nil
+	})
+	if _, err := tx.CopyFrom(ctx, pgx.Identifier{"location_points"}, columns, rows); err != nil {
+		return fmt.Errorf("insert %d points: %w", len(points), err)
 	}
 	return nil
 }

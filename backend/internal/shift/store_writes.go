@@ -4,6 +4,8 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
+
+	"jornada/internal/postgres"
 )
 
 // QueueInsert adds the insertion of a shift without breaks or points to batch.
@@ -17,28 +19,48 @@ func QueueInsert(batch *pgx.Batch, added *Shift) {
 		added.GetLastActivityAt(), workedSeconds, breakSeconds)
 }
 
-// QueueUpdate adds the update of a shift, which the transaction has locked, to batch.
-func QueueUpdate(batch *pgx.Batch, s *Shift) {
+// QueueUpdate adds one statement to batch that updates shifts, in order. They must be distinct and locked.
+func QueueUpdate(batch *pgx.Batch, shifts []*Shift) {
+	if len(shifts) == 0 {
+		return
+	}
+	// Every row conflicts. Unlike UPDATE with a join, ON CONFLICT uses the primary key whatever the statistics say.
+	batch.Queue(`
+		INSERT INTO shifts (company_id, id, membership_id, started_at, ended_at, end_reason, breaks, is_corrected,
+			distance_m, point_count, visits, last_recorded_at, last_lat, last_lon, last_accuracy_m, last_speed_mps,
+			device_status, empty_upload_at, is_interruption_reported,
+			last_activity_at, is_on_break, worked_seconds, break_seconds)
+		SELECT * FROM unnest(
+			$1::uuid[], $2::uuid[], $3::uuid[], $4::timestamptz[], $5::timestamptz[], $6::text[], $7::jsonb[], $8::bool[],
+			$9::float8[], $10::int[], $11::jsonb[], $12::timestamptz[], $13::float8[], $14::float8[], $15::float8[],
+			$16::float8[], $17::jsonb[], $18::timestamptz[], $19::bool[],
+			$20::timestamptz[], $21::bool[], $22::int[], $23::int[])
+		ON CONFLICT (company_id, id) DO UPDATE SET
+			started_at = excluded.started_at, ended_at = excluded.ended_at, end_reason = excluded.end_reason,
+			breaks = excluded.breaks, is_corrected = excluded.is_corrected,
+			distance_m = excluded.distance_m, point_count = excluded.point_count, visits = excluded.visits,
+			last_recorded_at = excluded.last_recorded_at, last_lat = excluded.last_lat, last_lon = excluded.last_lon,
+			last_accuracy_m = excluded.last_accuracy_m, last_speed_mps = excluded.last_speed_mps,
+			device_status = excluded.device_status, empty_upload_at = excluded.empty_upload_at,
+			is_interruption_reported = excluded.is_interruption_reported,
+			last_activity_at = excluded.last_activity_at, is_on_break = excluded.is_on_break,
+			worked_seconds = excluded.worked_seconds, break_seconds = excluded.break_seconds`,
+		postgres.BuildColumns(shifts, (*Shift).listColumnValues)...)
+}
+
+func (s *Shift) listColumnValues() []any {
 	var recordedAt *time.Time
 	var lat, lon, accuracyM, speedMps *float64
 	if last := s.LastPoint; last != nil {
 		recordedAt, lat, lon, accuracyM, speedMps = &last.RecordedAt, &last.Lat, &last.Lon, &last.AccuracyM, last.SpeedMps
 	}
 	workedSeconds, breakSeconds := s.getFinalSeconds()
-	batch.Queue(`
-		UPDATE shifts SET
-			started_at = $3, ended_at = $4, end_reason = $5, breaks = $6, is_corrected = $7,
-			distance_m = $8, point_count = $9, visits = $10,
-			last_recorded_at = $11, last_lat = $12, last_lon = $13, last_accuracy_m = $14, last_speed_mps = $15,
-			device_status = $16, empty_upload_at = $17, is_interruption_reported = $18,
-			last_activity_at = $19, is_on_break = $20, worked_seconds = $21, break_seconds = $22
-		WHERE company_id = $1 AND id = $2`,
-		[16]byte(s.CompanyID), [16]byte(s.ID), // pgx would encode a uuid.UUID through its text form.
-		s.StartedAt, s.EndedAt, s.EndReason, s.Breaks, s.IsCorrected,
-		s.DistanceM, s.PointCount, s.Visits,
-		recordedAt, lat, lon, accuracyM, speedMps,
+	return []any{
+		s.CompanyID, s.ID, s.MembershipID, s.StartedAt, s.EndedAt, s.EndReason, s.Breaks, s.IsCorrected,
+		s.DistanceM, s.PointCount, s.Visits, recordedAt, lat, lon, accuracyM, speedMps,
 		s.DeviceStatus, s.EmptyUploadAt, s.IsInterruptionReported,
-		s.GetLastActivityAt(), s.IsOnBreak(), workedSeconds, breakSeconds)
+		s.GetLastActivityAt(), s.IsOnBreak(), workedSeconds, breakSeconds,
+	}
 }
 
 // getFinalSeconds returns GetTotalSeconds of an ended shift, and nil for an active one.

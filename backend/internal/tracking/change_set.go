@@ -53,9 +53,7 @@ func (c *changeSet) reportWorkerChange(changed *shift.Shift) {
 func (c *changeSet) save(ctx context.Context, tx pgx.Tx) ([]alert.Event, error) {
 	batch := &pgx.Batch{}
 	// The updates come first, because a member's active shift must end before the next one is inserted.
-	for _, updated := range c.updatedShifts {
-		shift.QueueUpdate(batch, updated)
-	}
+	shift.QueueUpdate(batch, c.updatedShifts)
 	for _, added := range c.addedShifts {
 		shift.QueueInsert(batch, added)
 	}

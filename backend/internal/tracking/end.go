@@ -54,11 +54,6 @@ func EndMemberShift(
 	return changes.events, err
 }
 
-// DeleteMemberPoints deletes every position of a member whose account is deleted. Shift times and distances remain.
-func DeleteMemberPoints(ctx context.Context, tx pgx.Tx, companyID, membershipID uuid.UUID) error {
-	return shift.DeleteMemberTracks(ctx, tx, companyID, membershipID)
-}
-
 // saveEnd stores the new end of a locked shift and deletes what was recorded after it.
 func saveEnd(ctx context.Context, tx pgx.Tx, changes *changeSet, ended *shift.Shift, previousEndedAt *time.Time) error {
 	changes.updateShift(ended, previousEndedAt)
