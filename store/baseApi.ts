@@ -17,7 +17,6 @@ export const TAG_TYPES = [
   'Itinerary',
   'Map',
   'Member',
-  'Notification',
   'Place',
   'Plan',
   'Shift',

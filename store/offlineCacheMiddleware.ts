@@ -3,6 +3,7 @@ import { QueryStatus } from '@reduxjs/toolkit/query';
 
 import { isRetryableError } from '@/services/api/apiError';
 import type { CachedQuery, OfflineCache } from '@/services/offlineCache';
+import type { Bounds } from '@/utils/geo';
 
 import { queriesRestored, type QueryEntries } from './baseApi';
 import type { AppThunk, RootState } from './rootReducer';
@@ -50,9 +51,15 @@ function copyStateToCache({ api, session }: RootState, offlineCache: OfflineCach
     const entry = api.queries[cacheKey];
     if (tags.length === 0 || entry?.endpointName === undefined || entry.fulfilledTimeStamp === undefined) continue;
     const { endpointName, originalArgs, data, fulfilledTimeStamp } = entry;
-    queries[cacheKey] = { endpointName, originalArgs, data, fulfilledTimeStamp };
+    if (!isFilterArgument(originalArgs)) queries[cacheKey] = { endpointName, originalArgs, data, fulfilledTimeStamp };
   }
   offlineCache.updateEntries(session.account, queries);
+}
+
+/** Each search text and map viewport is an entry of its own, and together they would evict the screens' data. */
+function isFilterArgument(argument: unknown): boolean {
+  const { query, south } = (argument ?? {}) as Partial<Bounds> & { query?: string };
+  return Boolean(query) || south !== undefined;
 }
 
 function fillFailedQueries({ api }: RootState, offlineCache: OfflineCache): QueryEntries {

@@ -65,6 +65,16 @@ describe('list', () => {
     expect(await screen.findByText('Nobody matches that')).toBeOnTheScreen();
   });
 
+  it('keeps search results out of the offline cache', async () => {
+    const { services, user } = await renderTeam({ company: { workerSeatCount: 12 } });
+
+    await user.paste(screen.getByRole('searchbox'), 'nobody');
+    await screen.findByText('Nobody matches that');
+
+    const cacheKeys = Object.keys(services.offlineCache.getQueries());
+    expect(cacheKeys.filter((key) => key.startsWith('listMembers'))).toEqual(['listMembers({"query":""})']);
+  });
+
   it('loads on a retry after an error', async () => {
     const services = createTestServices();
     const restoreRoute = services.api.failRoute('get', '/members', new ProblemError(400, 'invalidRequest'));
