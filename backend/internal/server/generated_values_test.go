@@ -13,6 +13,7 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/google/uuid"
 
+	"jornada/internal/cursor"
 	"jornada/internal/server/servertest"
 )
 
@@ -66,7 +67,7 @@ func newValueGenerator(random *rand.Rand, own, other populatedCompany) *valueGen
 		"email":        {servertest.GenerateEmail()},
 		"receipt":      {"sandbox-" + uuid.NewString()},
 		"timeZone":     {servertest.TimeZone, "America/Santiago", "Pacific/Kiritimati"},
-		"cursor":       {""},
+		"cursor":       {"", cursor.Encode("0000-01-01T00:00:00Z", uuid.Nil), cursor.EncodeTime(servertest.StartTime, uuid.Max)},
 		"lat":          {40, 40.001, 40.01},
 		"lon":          {-3, -3.001},
 		"version":      {1, 2},
