@@ -175,7 +175,6 @@ export const workday = {
     other: 'Another reason',
   },
   failure: {
-    title: 'Not delivered',
     question: 'What happened?',
     reasonRequired: 'Choose a reason',
     note: 'Details (optional)',

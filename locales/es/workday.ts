@@ -177,7 +177,6 @@ export const workday: typeof english = {
     other: 'Otro motivo',
   },
   failure: {
-    title: 'No entregada',
     question: '¿Qué pasó?',
     reasonRequired: 'Elige un motivo',
     note: 'Detalles (opcional)',
