@@ -10,6 +10,7 @@ const sharedColors = {
   headerAction: 'rgba(255, 255, 255, 0.16)',
   headerCircle: 'rgba(255, 255, 255, 0.08)',
   dangerFill: '#dc2626',
+  warningFill: '#fbbf24',
   proText: '#4338ca',
   track: '#06b6d4',
   pin: '#047857',

@@ -1,4 +1,4 @@
-import { createPlace, createShops } from './scenarios/planning';
+import { createPlace, createShops, SHOPS } from './scenarios/planning';
 import { expect, test } from './support';
 
 async function openPlaces(openPhone, admin) {
@@ -64,4 +64,15 @@ test('a deleted place leaves the list', async ({ accounts, openPhone }) => {
 
   await expect(page.getByText('4 places')).toBeVisible();
   await expect(page.getByRole('button', { name: /Óptica Palermo/ })).toBeHidden();
+});
+
+test('the map shows places beyond the first page of the list', async ({ accounts, openPhone }) => {
+  const admin = await accounts.createCompany('pro');
+  const rows = Array.from({ length: 230 }, (_, index) => ({ ...SHOPS[0], name: `Cliente ${index}` }));
+  await admin.post('/imports', { kind: 'places', rows });
+  const page = await openPlaces(openPhone, admin);
+
+  await page.getByRole('button', { name: 'Show map' }).click();
+
+  await expect(page.getByRole('group', { name: 'Map of places' }).getByText('230')).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { test as base, expect } from './support';
 
 const WEDNESDAY = '2027-01-13';
 const FRIDAY = '2027-01-15';
-const DRAG_STEP_COUNT = 12;
+const DRAG_STEP_COUNT = 16;
 const [PHARMACY, BAKERY, HARDWARE_STORE] = SHOPS.map(({ name }) => name);
 
 const test = base.extend({
@@ -41,15 +41,32 @@ async function saveRoute(page) {
 }
 
 async function dragStop(page, name, targetName) {
-  const getHandle = (placeName) => page.getByRole('img', { name: `Drag to reorder ${placeName}` });
-  await getHandle(name).hover();
-  const target = await getHandle(targetName).boundingBox();
-  await page.mouse.down();
-  // The lifted row is scaled up, which shows that the drag has started.
-  await expect.poll(async () => (await getHandle(name).boundingBox()).height).toBeGreaterThan(target.height);
-  await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: DRAG_STEP_COUNT });
-  await expect.poll(async () => (await getHandle(targetName).boundingBox()).y).not.toBe(target.y);
-  await page.mouse.up();
+  const devTools = await page.context().newCDPSession(page);
+  const sendTouch = (type, ...touchPoints) => devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const getHandleBox = (placeName) => page.getByRole('img', { name: `Drag to reorder ${placeName}` }).boundingBox();
+  const getCenter = ({ x, y, width, height }) => ({ x: x + width / 2, y: y + height / 2 });
+  // The list accepts a drag once it has measured its rows and positioned them absolutely.
+  await expect(
+    page
+      .locator('[style*="position: absolute"]', { has: page.getByLabel(`Drag to reorder ${name}`) })
+      .filter({ hasNotText: targetName }),
+  ).toBeVisible();
+  const source = await getHandleBox(name);
+  const target = await getHandleBox(targetName);
+
+  await sendTouch('touchStart', getCenter(source));
+  await expect.poll(async () => (await getHandleBox(name)).height, 'the row is lifted').toBeGreaterThan(source.height);
+  for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
+    const y = source.y + ((target.y - source.y) * step) / DRAG_STEP_COUNT;
+    await sendTouch('touchMove', getCenter({ ...source, y }));
+  }
+  await expect.poll(async () => (await getHandleBox(targetName)).y, 'the target row moves').not.toBe(target.y);
+  await sendTouch('touchEnd');
+}
+
+async function replaceText(textbox, text) {
+  await textbox.click();
+  await textbox.fill(text);
 }
 
 test('an owner plans a route and the worker sees it without reloading', async ({ company, openPlanner, openPhone }) => {
@@ -80,8 +97,8 @@ test('a due time typed in the picker is saved in the company time zone', async (
 
   await tapButton(page, /^Due time of/);
   await tapButton(page, 'toggle keyboard');
-  await page.getByRole('textbox').first().fill('14');
-  await page.getByRole('textbox').last().fill('05');
+  await replaceText(page.getByRole('textbox').first(), '14');
+  await replaceText(page.getByRole('textbox').last(), '05');
   await tapButton(page, 'Done');
   await saveRoute(page);
 

@@ -1,4 +1,3 @@
-import { skipToken } from '@reduxjs/toolkit/query/react';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,11 +7,11 @@ import { PlaceMarkers } from '@/components/map/PlaceMarkers';
 import { Card, useBottomInset } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { useListPlacesInfiniteQuery } from '@/store/placesApi';
 import type { Coordinate, Place } from '@/types/api.gen';
 import type { Bounds } from '@/utils/geo';
 
 import { MapHint } from './MapHint';
+import { usePlacesInBounds } from './usePlacesInBounds';
 
 interface PlacesMapProps {
   query: string;
@@ -34,11 +33,8 @@ export function PlacesMap({
   const bottomInset = useBottomInset();
   const [bounds, setBounds] = useState<Bounds>();
   const settledBounds = useDebouncedValue(bounds);
-  const needsBoundsQuery = !isListComplete && settledBounds !== undefined;
-  const { data } = useListPlacesInfiniteQuery(
-    needsBoundsQuery ? { ...settledBounds, query: query || undefined } : skipToken,
-  );
-  const visiblePage = needsBoundsQuery ? data?.pages[0] : undefined;
+  const visible = usePlacesInBounds(query, isListComplete ? undefined : settledBounds);
+  const { places, isComplete } = visible ?? { places: listedPlaces, isComplete: isListComplete };
 
   return (
     <Card padded={false} style={[styles.card, { marginBottom: bottomInset + spacing.xs }]}>
@@ -50,9 +46,9 @@ export function PlacesMap({
         onLongPress={onLongPress}
         style={styles.map}
       >
-        <PlaceMarkers places={visiblePage?.places ?? listedPlaces} onPress={onPlacePress} />
+        <PlaceMarkers places={places} onPress={onPlacePress} />
       </AppMap>
-      <MapHint text={t(visiblePage?.nextCursor ? 'mapPartial' : 'mapHint')} />
+      <MapHint text={t(isComplete ? 'mapHint' : 'mapPartial')} />
     </Card>
   );
 }

@@ -26,12 +26,11 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  // The light theme's warning colour is brown, whose tint would not read as amber.
+  const fillColor = tone === 'warning' ? colors.warningFill : colors[tone];
   return (
     <View
-      style={[
-        styles.banner,
-        { backgroundColor: getTextTint(colors[tone]), borderColor: applyOpacity(colors[tone], 0.3) },
-      ]}
+      style={[styles.banner, { backgroundColor: getTextTint(fillColor), borderColor: applyOpacity(fillColor, 0.4) }]}
     >
       <Icon name={icon} color={tone} />
       <View style={styles.content}>

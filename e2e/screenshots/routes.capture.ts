@@ -71,6 +71,10 @@ test('route planner', async ({ accounts, openPhone, t }) => {
   await expect(page.getByText(t('routes:bestOrder.applied'))).toBeVisible();
   await captureScreen(page, 'planner-best-order');
 
+  await tapButton(t('routes:planner.expandMap'));
+  await captureScreen(page, 'planner-map');
+  await tapButton(t('ui:close'));
+
   await tapButton(SHOPS[0].address);
   await captureScreen(page, 'planner-stop');
 

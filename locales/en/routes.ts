@@ -52,6 +52,7 @@ export const routes = {
     pastTitle: 'Route',
     pastEmpty: 'No route was planned for this day',
     map: 'Route map',
+    expandMap: 'Enlarge the map',
     duration: 'About {{duration}} with stops',
     remainingDuration: 'About {{duration}} to go',
     straightLine: 'Straight-line distance',

@@ -54,6 +54,7 @@ export const routes: typeof english = {
     pastTitle: 'Ruta',
     pastEmpty: 'No se planificó una ruta para este día',
     map: 'Mapa de la ruta',
+    expandMap: 'Ampliar el mapa',
     duration: 'Dura aprox. {{duration}}',
     remainingDuration: 'Faltan aprox. {{duration}}',
     straightLine: 'Distancia en línea recta',
