@@ -7,6 +7,10 @@ import { PROJECT_ROOT, runExpo, runGo } from './toolchain';
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'output', 'bundles');
 const PLATFORMS = ['android', 'ios'];
 
+interface IndexedSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 interface Artifact {
   name: string;
   modules: string[];
@@ -19,8 +23,8 @@ function readBundle(platform: string): Artifact {
   const directory = path.join(OUTPUT_DIRECTORY, '_expo', 'static', 'js', platform);
   const modules = readdirSync(directory)
     .filter((fileName) => fileName.endsWith('.map'))
-    .map((fileName) => JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')) as { sources: string[] })
-    .flatMap((sourceMap) => sourceMap.sources);
+    .map((fileName) => JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')) as IndexedSourceMap)
+    .flatMap((sourceMap) => sourceMap.sections.flatMap((section) => section.map.sources));
   return { name: `${platform} bundle`, modules, expectedModule: '/app/createApp.tsx', devPrefix: '/dev/' };
 }
 

@@ -1,6 +1,6 @@
 export { expect } from '@playwright/test';
 
-export type { Accounts, Member, Session } from './accounts';
+export type { Member, Session } from './accounts';
 export { captureScreen } from './captureScreen';
 export { getTimestamp, type SharedClock, TEST_DATE } from './clock';
 export { clearFaults, injectFault } from './faults';
