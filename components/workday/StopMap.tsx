@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppMap } from '@/components/map/AppMap';
 import { IconMarker } from '@/components/map/IconMarker';
@@ -14,7 +15,13 @@ import { getCircleCorners } from '@/utils/geo';
 export function StopMap({ stop, height }: { stop: Stop; height: number }): ReactElement {
   const { t } = useTranslation('workday');
   const position = useTrackerSelector(({ shift }) => shift?.lastPoint);
+  const [hasSize, setHasSize] = useState(false);
   const { place } = stop;
+
+  // The first shift starts while the disclosure covers Today, and a map cannot fit its camera before it has a size.
+  if (!hasSize) {
+    return <View style={{ height }} onLayout={({ nativeEvent }) => setHasSize(nativeEvent.layout.width > 0)} />;
+  }
 
   return (
     <AppMap

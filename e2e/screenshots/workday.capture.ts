@@ -61,6 +61,8 @@ test('Today through a workday', async ({ accounts, clock, openPhone, t }) => {
   await pressButton(page, t('workday:endConfirmation.cancel'));
   await updateDevice(page, { isOnline: false });
   await endWorkday(page, t);
+  await page.getByRole('button', { name: t('workday:start') }).hover();
+  await page.mouse.wheel(0, -1000);
   await captureWithText(page, t('workday:unsent.title'), 'today-ended-offline');
 });
 
