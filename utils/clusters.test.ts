@@ -1,4 +1,4 @@
-import { clusterItems } from './clusters';
+import { clusterItems, selectTagSides } from './clusters';
 import { offsetCoordinate } from './geo';
 
 const bounds = { south: 39, west: -4, north: 41, east: -2 };
@@ -32,4 +32,10 @@ it('omits the items outside the bounds', () => {
 
 it('accepts an empty list', () => {
   expect(getClusterIds([], 13)).toEqual([]);
+});
+
+it('moves a tag above its marker when another marker is just below', () => {
+  const markers = [0, 400, 5000].map((northM) => offsetCoordinate({ lat: 40, lon: -3 }, northM));
+
+  expect(selectTagSides(markers, 14, 75)).toEqual(['below', 'above', 'below']);
 });

@@ -3,7 +3,7 @@ import Supercluster from 'supercluster';
 import type { Coordinate } from '@/types/api.gen';
 
 import { calculateBounds, getBoundsCenter, isInsideBounds, type Bounds } from './geo';
-import { TILE_SIZE } from './viewport';
+import { projectCoordinate, TILE_SIZE } from './viewport';
 
 export interface ClusterItem extends Coordinate {
   id: string;
@@ -44,5 +44,14 @@ export function clusterItems<Item extends ClusterItem>(
         ? index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties.item)
         : [properties.item];
     return { id: members[0].id, ...getBoundsCenter(calculateBounds(members)), items: members };
+  });
+}
+
+/** Returns the side for each marker's tag: below, unless only that side has another marker within `reach` points. */
+export function selectTagSides(markers: readonly Coordinate[], zoom: number, reach: number): ('above' | 'below')[] {
+  const points = markers.map((marker) => projectCoordinate(marker, zoom));
+  return points.map((point) => {
+    const neighbors = points.filter(({ x, y }) => Math.abs(x - point.x) < reach && Math.abs(y - point.y) < reach);
+    return neighbors.some(({ y }) => y > point.y) && !neighbors.some(({ y }) => y < point.y) ? 'above' : 'below';
   });
 }

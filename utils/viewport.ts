@@ -72,3 +72,9 @@ export function areBoundsSimilar(actual: Bounds, expected: Bounds): boolean {
     lonDeviation <= (expected.east - expected.west) * MAX_EDGE_DEVIATION
   );
 }
+
+/** Returns the position of `coordinate` on the world map, in points. `y` grows southward. */
+export function projectCoordinate({ lat, lon }: Coordinate, zoom: number): { x: number; y: number } {
+  const pointsPerDegree = (TILE_SIZE * 2 ** zoom) / 360;
+  return { x: lon * pointsPerDegree, y: -projectLat(lat) * pointsPerDegree };
+}

@@ -19,15 +19,16 @@ interface PinProps {
   coordinate: Coordinate;
   name: string;
   isStale: boolean;
-  /** The bold text of the tag below the disc. Without it there is no tag. */
+  /** The bold text of the tag beside the disc. Without it there is no tag. */
   title?: string;
   caption?: string;
+  isTagAbove?: boolean;
   label: string;
   onPress?: () => void;
 }
 
 /** A worker's position. */
-export function Pin({ coordinate, name, isStale, title, caption, label, onPress }: PinProps): ReactElement {
+export function Pin({ coordinate, name, isStale, title, caption, isTagAbove, label, onPress }: PinProps): ReactElement {
   const { map } = useServices();
   const { colors, isDark } = useTheme();
   return (
@@ -35,36 +36,39 @@ export function Pin({ coordinate, name, isStale, title, caption, label, onPress 
       coordinate={coordinate}
       width={title ? TAG_WIDTH : DISC_BOX_SIZE}
       height={title ? DISC_BOX_SIZE + TAG_HEIGHT : DISC_BOX_SIZE}
-      anchorY={DISC_BOX_SIZE / 2}
-      contentKey={[name, isStale, title, caption, isDark].join()}
+      anchorY={DISC_BOX_SIZE / 2 + (isTagAbove ? TAG_HEIGHT : 0)}
+      contentKey={[name, isStale, title, caption, isTagAbove, isDark].join()}
       zIndex={MARKER_Z_INDEXES.pin}
       label={label}
       onPress={onPress}
     >
-      <View style={styles.discBox}>
-        <MarkerDisc size={sizes.pin} ringWidth={3} color={isStale ? 'stalePin' : 'pin'}>
-          <Text variant="bodyStrong" color="onBrand" allowFontScaling={false}>
-            {getInitials(name)}
-          </Text>
-        </MarkerDisc>
-      </View>
-      {title !== undefined && (
-        <View style={[styles.tag, { backgroundColor: colors.floating, borderColor: colors.border }]}>
-          <Text variant="captionStrong" numberOfLines={1} allowFontScaling={false} style={styles.title}>
-            {title}
-          </Text>
-          {caption !== undefined && (
-            <Text variant="caption" color="textSecondary" allowFontScaling={false} style={styles.caption}>
-              {caption}
+      <View style={isTagAbove && styles.reversed}>
+        <View style={styles.discBox}>
+          <MarkerDisc size={sizes.pin} ringWidth={3} color={isStale ? 'stalePin' : 'pin'}>
+            <Text variant="bodyStrong" color="onBrand" allowFontScaling={false}>
+              {getInitials(name)}
             </Text>
-          )}
+          </MarkerDisc>
         </View>
-      )}
+        {title !== undefined && (
+          <View style={[styles.tag, { backgroundColor: colors.floating, borderColor: colors.border }]}>
+            <Text variant="captionStrong" numberOfLines={1} allowFontScaling={false} style={styles.title}>
+              {title}
+            </Text>
+            {caption !== undefined && (
+              <Text variant="caption" color="textSecondary" allowFontScaling={false} style={styles.caption}>
+                {caption}
+              </Text>
+            )}
+          </View>
+        )}
+      </View>
     </map.Marker>
   );
 }
 
 const styles = StyleSheet.create({
+  reversed: { flexDirection: 'column-reverse' },
   discBox: { height: DISC_BOX_SIZE },
   tag: {
     alignSelf: 'center',

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectPositions } from '@/store/positionsSlice';
 import type { MapWorker, WorkerStatus } from '@/types/api.gen';
-import { clusterItems, type Cluster, type ClusterItem } from '@/utils/clusters';
+import { clusterItems, selectTagSides, type Cluster, type ClusterItem } from '@/utils/clusters';
 import { formatFixAge } from '@/utils/format';
 import { calculateDistanceM } from '@/utils/geo';
 import { getFirstName } from '@/utils/names';
@@ -15,6 +15,8 @@ import { useMapViewport } from './MapViewportContext';
 import { Pin } from './Pin';
 
 const CLUSTER_RADIUS = 48;
+/** The distance between two pins, in points, below which the tag of one can cover the other. */
+const TAG_REACH = 72;
 /** Pins this close to their cluster's centre can still overlap at CLUSTER_MAX_ZOOM. */
 const INSEPARABLE_RADIUS_M = 35;
 
@@ -24,6 +26,11 @@ interface PinItem extends ClusterItem {
   age: string;
 }
 
+interface WorkerPinProps extends PinItem {
+  isTagAbove: boolean;
+  onPress: (membershipId: string) => void;
+}
+
 const WorkerPin = memo(function WorkerPin({
   id,
   lat,
@@ -31,8 +38,9 @@ const WorkerPin = memo(function WorkerPin({
   name,
   status,
   age,
+  isTagAbove,
   onPress,
-}: PinItem & { onPress: (membershipId: string) => void }): ReactElement {
+}: WorkerPinProps): ReactElement {
   const { t } = useTranslation('map');
   return (
     <Pin
@@ -41,6 +49,7 @@ const WorkerPin = memo(function WorkerPin({
       isStale={status === 'stale'}
       title={getFirstName(name)}
       caption={age}
+      isTagAbove={isTagAbove}
       label={t('pin', { name, status: t(`status.${status}`), age })}
       onPress={() => onPress(id)}
     />
@@ -80,9 +89,16 @@ export function WorkerPins({ workers, nowMs, onPressWorker, onPressGroup }: Work
     [onPressGroup, showCoordinates],
   );
 
-  return clusterItems(items, viewport, CLUSTER_RADIUS).map((cluster) =>
+  const clusters = clusterItems(items, viewport, CLUSTER_RADIUS);
+  const tagSides = selectTagSides(clusters, viewport.zoom, TAG_REACH);
+  return clusters.map((cluster, index) =>
     cluster.items.length === 1 ? (
-      <WorkerPin key={cluster.id} {...cluster.items[0]} onPress={onPressWorker} />
+      <WorkerPin
+        key={cluster.id}
+        {...cluster.items[0]}
+        isTagAbove={tagSides[index] === 'above'}
+        onPress={onPressWorker}
+      />
     ) : (
       <ClusterMarker
         key={cluster.id}

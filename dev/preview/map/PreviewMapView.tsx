@@ -6,10 +6,10 @@ import { fontFamilies } from '@/constants/theme';
 import type { MapViewProps } from '@/services/map';
 import type { Bounds } from '@/utils/geo';
 
+import { inland } from './inland';
 import { MapLibreContext } from './MapLibreContext';
-import { createStreetLayers, STREET_SOURCE_ID } from './streetStyle';
+import { createStreetLayers, INLAND_SOURCE_ID, STREET_SOURCE_ID } from './streetStyle';
 
- 
 const streets = require('./montevideo.gen.json') as FeatureCollection;
 
 /** `?map=unavailable` simulates tiles that fail to load. */
@@ -56,6 +56,7 @@ export function PreviewMapView({ ref, insets, colors, children, ...props }: MapV
     newMap.touchZoomRotate.disableRotation();
     newMap.on('load', () => {
       newMap.addSource(STREET_SOURCE_ID, { type: 'geojson', data: streets, maxzoom: 14, tolerance: 0.1 });
+      newMap.addSource(INLAND_SOURCE_ID, { type: 'geojson', data: inland });
       setMap(newMap);
       getProps().onReady();
       if (hasTiles) getProps().onLoad();

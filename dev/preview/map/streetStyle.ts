@@ -4,8 +4,9 @@ import { fontFamilies } from '@/constants/theme';
 import type { MapColors } from '@/services/map';
 
 export const STREET_SOURCE_ID = 'streets';
+export const INLAND_SOURCE_ID = 'inland';
 
-// The extract has no coastline, so land is every road drawn this wide over a water background.
+// The extract has no coastline, so the shore is every road drawn this wide over a water background.
 const LAND_WIDTH_M = 190;
 const METERS_PER_PIXEL_AT_ZOOM_0 = 64_200;
 
@@ -27,6 +28,7 @@ export function createStreetLayers(colors: MapColors): LayerSpecification[] {
   const allRoads = matchKinds('road', 'mainRoad');
   return [
     { id: 'sea', type: 'background', paint: { 'background-color': colors.water } },
+    { id: 'inland', type: 'fill', source: INLAND_SOURCE_ID, paint: { 'fill-color': colors.land } },
     {
       ...line,
       id: 'land',
