@@ -70,6 +70,20 @@ test('the map opens on the workers, close enough to separate their pins', async 
   await expect(page.getByRole('button', { name: 'Show everyone' })).toBeHidden();
 });
 
+test('the search field opens in the upper part of the screen, clear of the keyboard', async ({
+  accounts,
+  openPhone,
+}) => {
+  const admin = await accounts.createCompany('free');
+  await accounts.addMember(admin, 'Mateo Silva');
+  const page = await openPhone({ session: admin });
+  await expect(page.getByRole('button', { name: /^Mateo Silva/ })).toBeInViewport();
+
+  await page.getByRole('button', { name: 'Search workers' }).click();
+
+  await expect.poll(async () => (await page.getByRole('searchbox').boundingBox())?.y).toBeLessThan(250);
+});
+
 test('a touch drag on the worker list expands the drawer', async ({ accounts, openPhone }) => {
   const admin = await accounts.createCompany('free');
   await accounts.addMember(admin, 'Mateo Silva');

@@ -11,7 +11,8 @@ export interface Size {
 export const TILE_SIZE = 256;
 
 const MAX_MERCATOR_LAT = 85;
-const MAX_MARGIN = 56;
+/** Enough for a pin with its tag. */
+const MARGIN = 56;
 const MAX_EDGE_DEVIATION = 0.12;
 
 /** Returns the Web Mercator ordinate, in the same unit as a degree of longitude. */
@@ -25,7 +26,7 @@ function unprojectLat(y: number): number {
 }
 
 function subtractMargins(length: number): number {
-  return length - 2 * Math.min(MAX_MARGIN, length / 6);
+  return length >= 4 * MARGIN ? length - 2 * MARGIN : (length * 2) / 3;
 }
 
 /** Returns bounds with the aspect ratio of `size` that contain `coordinates` and leave a margin for their markers. */

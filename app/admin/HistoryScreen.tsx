@@ -9,7 +9,8 @@ import { HistoryTopBar } from '@/components/history/HistoryTopBar';
 import { ReplayControls } from '@/components/history/ReplayControls';
 import { Timeline } from '@/components/history/Timeline';
 import { DrawerMessage, DrawerPlaceholder } from '@/components/map/DrawerMessage';
-import { drawerStyles, MapLayout, type MapLayoutHandle } from '@/components/map/MapLayout';
+import { drawerStyles, type MapDrawerHandle } from '@/components/map/MapDrawer';
+import { MapLayout } from '@/components/map/MapLayout';
 import { useCompany, useMembership } from '@/hooks/useAccount';
 import { useReplay } from '@/hooks/useReplay';
 import { useToday } from '@/hooks/useToday';
@@ -27,7 +28,7 @@ export function HistoryScreen({ navigation, route: { params } }: ScreenProps<'Hi
   const membership = useMembership();
   const isAdmin = membership.role === 'admin';
   const today = useToday();
-  const layoutRef = useRef<MapLayoutHandle>(null);
+  const drawerRef = useRef<MapDrawerHandle>(null);
 
   const mapQuery = useGetMapQuery(isAdmin ? undefined : skipToken, { refetchOnMountOrArgChange: false });
   const workers = mapQuery.data?.workers;
@@ -44,7 +45,7 @@ export function HistoryScreen({ navigation, route: { params } }: ScreenProps<'Hi
   const showTime = useCallback(
     (timeMs: number) => {
       seekTo(timeMs);
-      layoutRef.current?.moveDrawer('default');
+      drawerRef.current?.moveDrawer('default');
     },
     [seekTo],
   );
@@ -97,7 +98,7 @@ export function HistoryScreen({ navigation, route: { params } }: ScreenProps<'Hi
 
   return (
     <MapLayout
-      ref={layoutRef}
+      drawerRef={drawerRef}
       mapLabel={t('mapLabel')}
       mapFraction={0.45}
       focus={focus}

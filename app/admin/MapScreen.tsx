@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
 import { DrawerMessage, DrawerPlaceholder } from '@/components/map/DrawerMessage';
-import { MapLayout, type MapLayoutHandle } from '@/components/map/MapLayout';
+import type { MapDrawerHandle } from '@/components/map/MapDrawer';
+import { MapLayout } from '@/components/map/MapLayout';
 import { MapTopBar } from '@/components/map/MapTopBar';
 import { WorkerPins } from '@/components/map/WorkerPins';
 import { Zones } from '@/components/map/Zones';
@@ -29,7 +30,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
   const workers = useWorkers();
   const filter = useWorkerFilter(workers, nowMs);
   const pinCoordinates = usePinCoordinates(filter.matchingWorkers);
-  const layoutRef = useRef<MapLayoutHandle>(null);
+  const drawerRef = useRef<MapDrawerHandle>(null);
   const [groupIds, setGroupIds] = useState<string[]>();
   const snapshot = mapQuery.data;
   const isSearching = filter.query !== undefined;
@@ -44,7 +45,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
 
   function toggleSearch(): void {
     filter.setQuery(isSearching ? undefined : '');
-    layoutRef.current?.moveDrawer(isSearching ? 'default' : 'expanded');
+    drawerRef.current?.moveDrawer(isSearching ? 'default' : 'expanded');
   }
 
   function renderDrawer(): ReactElement {
@@ -75,7 +76,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
   return (
     <>
       <MapLayout
-        ref={layoutRef}
+        drawerRef={drawerRef}
         mapLabel={t('label')}
         mapFraction={0.52}
         focus={pinCoordinates.length > 0 ? pinCoordinates : (snapshot?.places ?? [])}

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { drawerStyles } from '@/components/map/MapLayout';
+import { drawerStyles } from '@/components/map/MapDrawer';
 import { SectionLabel, Statistics } from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServerNow } from '@/hooks/useServerNow';

@@ -72,6 +72,7 @@ export function AppMap({
   const viewRef = useRef<MapViewHandle>(null);
   /** The arguments of the latest fit, until the user touches the map. */
   const lastFitRef = useRef<Parameters<AppMapHandle['showCoordinates']>>(undefined);
+  const hasFittedRef = useRef(false);
   const [layoutSize, setLayoutSize] = useState<Size>();
   const [isReady, setIsReady] = useState(false);
   const [isLoaded, setIsLoaded] = useState(false);
@@ -81,8 +82,13 @@ export function AppMap({
   const height = Math.max(MIN_VISIBLE_LENGTH, size.height - insets.top - insets.bottom);
   const hasFocus = focus.length > 0;
 
+  // The view is not measured yet. Wide bounds give nearly the final zoom in a card and on a full screen.
   const [initialBounds] = useState(() =>
-    calculateFocusBounds(hasFocus ? focus : [mapCenter], { width, height }, hasFocus ? STREET_ZOOM : CITY_ZOOM),
+    calculateFocusBounds(
+      hasFocus ? focus : [mapCenter],
+      { width, height: width / 2 },
+      hasFocus ? STREET_ZOOM : CITY_ZOOM,
+    ),
   );
   const [bounds, setBounds] = useState(initialBounds);
 
@@ -91,7 +97,8 @@ export function AppMap({
       if (coordinates.length === 0) return;
       lastFitRef.current = [coordinates, maxZoom];
       const focusBounds = calculateFocusBounds(coordinates, { width, height }, maxZoom);
-      viewRef.current?.fitBounds(focusBounds, CAMERA_DURATION_MS);
+      viewRef.current?.fitBounds(focusBounds, hasFittedRef.current ? CAMERA_DURATION_MS : 0);
+      hasFittedRef.current = true;
     },
     [width, height],
   );

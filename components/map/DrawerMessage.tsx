@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button, IconTile, Row, SkeletonRows, type EmptyState } from '@/components/ui';
 import { useErrorText } from '@/hooks/useErrorText';
 
-import { drawerStyles } from './MapLayout';
+import { drawerStyles } from './MapDrawer';
 
 type DrawerMessageProps = ComponentProps<typeof EmptyState> & { children?: ReactNode };
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { StopReport } from '@/components/history/StopReport';
-import { drawerStyles } from '@/components/map/MapLayout';
+import { drawerStyles } from '@/components/map/MapDrawer';
 import { StopRow } from '@/components/stops/StopRow';
 import { Banner, IconTile, Row, SectionLabel, SkeletonRows } from '@/components/ui';
 import { useFeature } from '@/hooks/useAccount';

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { drawerStyles } from '@/components/map/MapLayout';
+import { drawerStyles } from '@/components/map/MapDrawer';
 import { PromotionBanner } from '@/components/plan/PromotionBanner';
 import { ChipGroup, EmptyState, SearchField } from '@/components/ui';
 import type { StatusFilter, WorkerFilter } from '@/hooks/useWorkerFilter';

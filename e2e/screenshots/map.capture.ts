@@ -21,6 +21,7 @@ test('Admin map and Worker detail', async ({ accounts, clock, openPhone, server,
   await captureScreen(page, 'worker-detail-expanded');
   await getButton(t('map:back')).click();
 
+  await getButton(t('map:drawerHandle')).hover();
   await getButton(t('map:search.open')).click();
   await captureScreen(page, 'map-search');
   for (const [name, state] of [

@@ -63,7 +63,7 @@ export const map: typeof english = {
     atPlace: 'En {{place}} · {{duration}}',
     seen: 'Visto hace {{age}}',
     started: 'Empezó {{time}}',
-    updated: 'hace {{age}}',
+    updated: 'visto hace {{age}}',
     breakStarted: 'pausa desde {{time}}',
     noPosition: 'aún sin posición',
     noPositionSince: 'Sin posición desde las {{time}}',

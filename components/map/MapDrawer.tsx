@@ -1,0 +1,93 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useCallback, useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Touchable } from '@/components/ui';
+import { motion, radii, spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+const POSITIONS = ['collapsed', 'default', 'expanded'] as const;
+const ANIMATION_CONFIG = { duration: motion.durationMs };
+
+export type DrawerPosition = (typeof POSITIONS)[number];
+
+export interface MapDrawerHandle {
+  moveDrawer: (position: DrawerPosition) => void;
+}
+
+interface MapDrawerProps {
+  ref?: Ref<MapDrawerHandle>;
+  heights: Record<DrawerPosition, number>;
+  /** The last value of `onPositionChange`. Changing it does not move the drawer; `moveDrawer` does. */
+  position: DrawerPosition;
+  onPositionChange: (position: DrawerPosition) => void;
+  children: ReactNode;
+}
+
+export function MapDrawer({ ref, heights, position, onPositionChange, children }: MapDrawerProps): ReactElement {
+  const { t } = useTranslation('map');
+  const { colors, shadows } = useTheme();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [initialIndex] = useState(POSITIONS.indexOf(position));
+
+  const moveDrawer = useCallback(
+    (target: DrawerPosition) => sheetRef.current?.snapToIndex(POSITIONS.indexOf(target)),
+    [],
+  );
+  useImperativeHandle(ref, () => ({ moveDrawer }), [moveDrawer]);
+
+  const renderHandle = useCallback(
+    () => (
+      <Touchable
+        aria-label={t('drawerHandle')}
+        hitSlop={spacing.gap}
+        style={styles.handle}
+        onPress={() => moveDrawer(position === 'default' ? 'expanded' : 'default')}
+      >
+        <View style={[styles.handleBar, { backgroundColor: colors.border }]} />
+      </Touchable>
+    ),
+    [t, colors, position, moveDrawer],
+  );
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      index={initialIndex}
+      snapPoints={POSITIONS.map((name) => heights[name])}
+      enableDynamicSizing={false}
+      animationConfigs={ANIMATION_CONFIG}
+      // The default makes the drawer one element for VoiceOver, which hides its rows.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      // Leaves horizontal drags to the chips and the slider.
+      activeOffsetY={[-8, 8]}
+      failOffsetX={[-12, 12]}
+      handleComponent={renderHandle}
+      backgroundComponent={null}
+      style={[
+        styles.drawer,
+        { backgroundColor: colors.background, borderColor: colors.border, boxShadow: shadows.floating },
+      ]}
+      onChange={(index) => index >= 0 && onPositionChange(POSITIONS[index])}
+    >
+      {children}
+    </BottomSheet>
+  );
+}
+
+/** The styles of a drawer's content. */
+export const drawerStyles = StyleSheet.create({
+  /** The part that stays visible while the drawer is collapsed. */
+  header: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm, gap: spacing.gap },
+  list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+  stack: { gap: spacing.gap },
+});
+
+const styles = StyleSheet.create({
+  drawer: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, borderTopWidth: 1 },
+  handle: { height: spacing.xl, alignItems: 'center', justifyContent: 'center' },
+  handleBar: { width: 40, height: 4, borderRadius: 2 },
+});
