@@ -1,8 +1,4 @@
-import '@/services/native/intlPolyfills';
-
-import { registerRootComponent } from 'expo';
-
-import { createApp } from '@/app/createApp';
+import { registerPhoneApp } from '@/app/registerPhoneApp';
 import { createNativeServices } from '@/services/native/nativeServices';
 
-registerRootComponent(createApp(createNativeServices()));
+registerPhoneApp(createNativeServices());

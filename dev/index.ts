@@ -1,10 +1,7 @@
-import '@/services/native/intlPolyfills';
-
-import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { registerDevMenuItems } from 'expo-dev-client';
 
-import { createApp } from '@/app/createApp';
+import { registerPhoneApp } from '@/app/registerPhoneApp';
 import { createNativeConfig } from '@/services/native/config';
 import { createNativeKeyValueStorage } from '@/services/native/keyValueStorage';
 import { createNativeServices } from '@/services/native/nativeServices';
@@ -35,4 +32,4 @@ const services = createNativeServices({
   WelcomeAccessory: TestLogins,
 });
 
-registerRootComponent(createApp(services));
+registerPhoneApp(services);

@@ -1,5 +1,5 @@
-// Hermes lacks the `longOffset` time zone name that @date-fns/tz reads, and the Intl.PluralRules that i18next needs.
-// Each polyfill depends on the ones before it.
+// Hermes has no Intl.PluralRules. Its Intl.DateTimeFormat reads the phone's time zone database, which on an old phone
+// has outdated daylight saving rules and lacks recent zones. Each polyfill depends on the ones before it.
 import '@formatjs/intl-getcanonicallocales/polyfill.js';
 import '@formatjs/intl-locale/polyfill.js';
 import '@formatjs/intl-pluralrules/polyfill.js';
