@@ -64,6 +64,10 @@ describe('Android manifest', () => {
     expect(getMetaData('com.google.android.geo.API_KEY')).toBe('android-map-key');
   });
 
+  it('does not mirror the layout for a right-to-left phone language', () => {
+    expect(getManifest().application[0].$['android:supportsRtl']).toBe('false');
+  });
+
   it('disables backup', () => {
     expect(getManifest().application[0].$['android:allowBackup']).toBe('false');
   });
@@ -78,8 +82,8 @@ describe('Android manifest', () => {
 describe('Info.plist', () => {
   const getInfoPlist = () => config._internal.modResults.ios.infoPlist;
 
-  it('enables background location', () => {
-    expect(getInfoPlist().UIBackgroundModes).toContain('location');
+  it('has location as its only background mode', () => {
+    expect(getInfoPlist().UIBackgroundModes).toEqual(['location']);
   });
 
   it.each(['NSLocationWhenInUseUsageDescription', 'NSLocationAlwaysAndWhenInUseUsageDescription'])(
@@ -118,6 +122,18 @@ describe('build settings', () => {
     expect(() => evaluateConfig('public', { ...RELEASE_ENVIRONMENT, API_URL: apiUrl })).toThrow(
       'API_URL must be an https:// URL',
     );
+  });
+
+  it('refuses an Android release without a map key', () => {
+    const environment = { ...RELEASE_ENVIRONMENT, EAS_BUILD_PLATFORM: 'android', GOOGLE_MAPS_ANDROID_API_KEY: '' };
+
+    expect(() => evaluateConfig('public', environment)).toThrow('GOOGLE_MAPS_ANDROID_API_KEY must be set');
+  });
+
+  it('gives a development build without a map key a placeholder', () => {
+    const { plugins } = evaluateConfig('public', {});
+
+    expect(plugins).toContainEqual(['react-native-maps', { androidGoogleMapsApiKey: 'unset' }]);
   });
 
   it('omits Crashlytics without Firebase files', () => {

@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, type ConfigPlugin, withAndroidManifest, withPodfile } from 'expo/config-plugins';
+import { AndroidConfig, type ConfigPlugin, withAndroidManifest, withInfoPlist, withPodfile } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -11,6 +11,7 @@ type Plugins = NonNullable<ExpoConfig['plugins']>;
 interface BuildSettings {
   API_URL?: string;
   APPLICATION_ID?: string;
+  EAS_BUILD_PLATFORM?: string;
   EAS_BUILD_PROFILE?: string;
   EAS_PROJECT_ID?: string;
   GOOGLE_MAPS_ANDROID_API_KEY?: string;
@@ -47,6 +48,13 @@ const withMonitoringDeclaration: ConfigPlugin = (config) =>
     return manifestConfig;
   });
 
+/** App Review rejects a background mode that the app does not use, and expo-task-manager's plugin adds `fetch`. */
+const withLocationBackgroundModeOnly: ConfigPlugin = (config) =>
+  withInfoPlist(config, (plistConfig) => {
+    plistConfig.modResults.UIBackgroundModes = ['location'];
+    return plistConfig;
+  });
+
 /**
  * With static frameworks, `pod install` fails unless Firebase avoids Swift Package Manager. Its pods are linked into
  * every build, so this cannot be left to its plugin's `disableSPM` option.
@@ -63,6 +71,16 @@ function readApiUrl({ API_URL, EAS_BUILD_PROFILE = 'development' }: BuildSetting
   if (!API_URL && EAS_BUILD_PROFILE === 'development') return undefined;
   if (!API_URL?.startsWith('https://')) throw new Error(`API_URL must be an https:// URL, got "${API_URL ?? ''}"`);
   return API_URL;
+}
+
+/** The Maps SDK crashes the app when the manifest has no key. With an invalid key it only draws no tiles. */
+function readAndroidMapKey(settings: BuildSettings): string {
+  const { GOOGLE_MAPS_ANDROID_API_KEY, EAS_BUILD_PLATFORM, EAS_BUILD_PROFILE = 'development' } = settings;
+  if (GOOGLE_MAPS_ANDROID_API_KEY) return GOOGLE_MAPS_ANDROID_API_KEY;
+  if (EAS_BUILD_PLATFORM === 'android' && EAS_BUILD_PROFILE !== 'development') {
+    throw new Error(`GOOGLE_MAPS_ANDROID_API_KEY must be set for an Android ${EAS_BUILD_PROFILE} build`);
+  }
+  return 'unset';
 }
 
 function createPermissionPlugins(notificationIcon: string): Plugins {
@@ -147,7 +165,8 @@ export function createAppConfig(rootDirectory: string, settings: BuildSettings):
       ...createPermissionPlugins(resolveImage('notification-icon.png')),
       ...createCrashlyticsPlugins(settings),
       ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
-      ['expo-localization', { supportedLocales: ['en', 'es'] }],
+      // Both languages run left to right, so a phone set to Arabic or Hebrew must not mirror the layout.
+      ['expo-localization', { supportedLocales: ['en', 'es'], supportsRTL: false }],
       [
         'expo-splash-screen',
         {
@@ -160,7 +179,7 @@ export function createAppConfig(rootDirectory: string, settings: BuildSettings):
       [
         'react-native-maps',
         {
-          androidGoogleMapsApiKey: settings.GOOGLE_MAPS_ANDROID_API_KEY,
+          androidGoogleMapsApiKey: readAndroidMapKey(settings),
           iosGoogleMapsApiKey: settings.GOOGLE_MAPS_IOS_API_KEY,
         },
       ],
@@ -171,7 +190,7 @@ export function createAppConfig(rootDirectory: string, settings: BuildSettings):
       eas: { projectId: settings.EAS_PROJECT_ID },
     },
   };
-  return withFirebaseFromCocoaPods(withMonitoringDeclaration(config));
+  return withFirebaseFromCocoaPods(withLocationBackgroundModeOnly(withMonitoringDeclaration(config)));
 }
 
 export default function getAppConfig(): ExpoConfig {
