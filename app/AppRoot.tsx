@@ -1,6 +1,7 @@
 import { type InitialState, NavigationContainer, type NavigationContainerRef } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
+import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactElement, type Ref, useEffect, useMemo } from 'react';
 
 import { ErrorBoundary } from '@/components/session/ErrorBoundary';
@@ -37,6 +38,11 @@ export function AppRoot({ initialNavigationState, navigationRef }: AppRootProps)
   useInviteLinks();
 
   useEffect(() => startQueryListeners(store, connectivity), [store, connectivity]);
+
+  // The native root view is white in both themes, and shows behind the keyboard's corners and between two screens.
+  useEffect(() => {
+    void setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
 
   useEffect(() => {
     if (isReady) void hideAsync();

@@ -35,6 +35,9 @@ import { WorkerTabs } from './WorkerTabs';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
+// From iOS 26 a drag to the right anywhere goes back by default, which competes with maps, sliders and chip rows.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function selectAccess({ session }: RootState): 'signedOut' | 'accountMissing' | 'noCompany' | Role {
   if (session.status !== 'signedIn') return 'signedOut';
   if (!session.account) return 'accountMissing';
@@ -48,7 +51,7 @@ export function RootNavigator(): ReactElement {
   if (access === 'accountMissing') return <AccountLoadingScreen />;
 
   return (
-    <Stack.Navigator initialRouteName={isSessionExpired ? 'SignIn' : undefined} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator initialRouteName={isSessionExpired ? 'SignIn' : undefined} screenOptions={SCREEN_OPTIONS}>
       {access === 'signedOut' && (
         <>
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
