@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, ButtonRow, Header, playHaptic, Screen, Text, useToast } from '@/components/ui';
 import { SharingFacts } from '@/components/workday/SharingFacts';
+import { useAlwaysOptionLabel } from '@/components/workday/useAlwaysOptionLabel';
 import { useCompany } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
 import type { ScreenProps } from '@/types/navigation';
@@ -12,6 +13,7 @@ export function LocationDisclosureScreen({ navigation }: ScreenProps<'LocationDi
   const { t } = useTranslation('workday', { keyPrefix: 'disclosure' });
   const { crashReporter, location, notifier, tracker } = useServices();
   const company = useCompany();
+  const option = useAlwaysOptionLabel();
   const showToast = useToast();
   const [isRequesting, setIsRequesting] = useState(false);
 
@@ -36,20 +38,22 @@ export function LocationDisclosureScreen({ navigation }: ScreenProps<'LocationDi
     <Screen
       header={<Header overline={t('overline')} title={t('title')} onBack={() => navigation.goBack()} />}
       footer={
-        <ButtonRow>
-          <Button
-            variant="secondary"
-            label={t('decline')}
-            disabled={isRequesting}
-            onPress={() => navigation.goBack()}
-          />
-          <Button label={t('accept')} loading={isRequesting} onPress={() => void acceptAndStart()} />
-        </ButtonRow>
+        <>
+          <Banner tone="accent" icon="phone-portrait-outline" message={t('hint', { option })} />
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              label={t('decline')}
+              disabled={isRequesting}
+              onPress={() => navigation.goBack()}
+            />
+            <Button label={t('accept')} loading={isRequesting} onPress={() => void acceptAndStart()} />
+          </ButtonRow>
+        </>
       }
     >
       <Text>{t('summary', { company: company.name })}</Text>
       <SharingFacts />
-      <Banner tone="accent" icon="phone-portrait-outline" message={t('hint')} />
     </Screen>
   );
 }

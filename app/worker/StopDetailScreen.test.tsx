@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildAccount } from '@/dev/api/accountFixtures';
 import { buildPlace, buildStop } from '@/dev/api/planningFixtures';
 import { findButton } from '@/dev/testing/queries';
-import { getCompanyToday, renderWorkerApp } from '@/dev/testing/workerApp';
+import { getCompanyToday, renderWorkerApp, startFirstWorkday } from '@/dev/testing/workerApp';
 
 async function renderStop({ stopId = 'stop-1', data = {} } = {}) {
   const place = buildPlace({ contactPhone: '+598 2900 1234', accessNotes: 'Side door' });
@@ -28,6 +28,25 @@ it.each([
   await user.press(await findButton(name));
 
   expect(services.linking.openedUrls).toEqual([expectedUrl]);
+});
+
+it('starts the workday of a worker who is off shift', async () => {
+  const app = await renderStop();
+  await startFirstWorkday(app);
+
+  expect(await screen.findByText('Sharing location')).toBeOnTheScreen();
+});
+
+it('resumes the workday of a worker who is on a break', async () => {
+  const app = await renderWorkerApp([buildStop()]);
+  await startFirstWorkday(app);
+  await app.user.press(await findButton('Break'));
+  await app.user.press(await findButton(/Pending/));
+  await screen.findByText(/You're on a break/);
+
+  await app.user.press(await findButton('Resume'));
+
+  expect(app.services.location.isUpdating).toBe(true);
 });
 
 it('shows the stop as done while offline', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
 import { EmptyState, ErrorState, Header, Screen, Skeleton, SkeletonRows } from '@/components/ui';
+import { NotSharingBanner } from '@/components/workday/NotSharingBanner';
 import { ProofOfDelivery } from '@/components/workday/ProofOfDelivery';
 import { StopInformation } from '@/components/workday/StopInformation';
 import { StopOutcomeButtons } from '@/components/workday/StopOutcomeButtons';
@@ -11,6 +12,7 @@ import { useErrorText } from '@/hooks/useErrorText';
 import { useTrackerSelector } from '@/hooks/useTrackerSelector';
 import { useWorkerStops } from '@/hooks/useWorkerStops';
 import type { ScreenProps } from '@/types/navigation';
+import { isStopOpen } from '@/utils/stops';
 
 export function StopDetailScreen({ navigation, route }: ScreenProps<'StopDetail'>): ReactElement {
   const { t } = useTranslation('workday', { keyPrefix: 'stop' });
@@ -47,9 +49,10 @@ export function StopDetailScreen({ navigation, route }: ScreenProps<'StopDetail'
       header={<Header overline={position} title={stop.place.name} onBack={goBack} />}
       footer={<StopOutcomeButtons stop={stop} onLeave={goBack} />}
     >
-      <ConnectionBanner query={query} />
+      {isStopOpen(stop) && <NotSharingBanner />}
       <StopInformation stop={stop} />
       <ProofOfDelivery stop={stop} />
+      <ConnectionBanner query={query} />
     </Screen>
   );
 }

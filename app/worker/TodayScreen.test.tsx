@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildPlace, buildStop } from '@/dev/api/planningFixtures';
+import { buildItinerary, buildPlace, buildStop } from '@/dev/api/planningFixtures';
 import { ProblemError } from '@/dev/api/route';
 import { buildShift } from '@/dev/api/trackingFixtures';
 import { setAppState } from '@/dev/testing/appState';
@@ -8,7 +8,8 @@ import { findButton } from '@/dev/testing/queries';
 import { restartApp } from '@/dev/testing/renderApp';
 import { buildFix } from '@/dev/testing/testPhone';
 import { createTestServices } from '@/dev/testing/testServices';
-import { renderWorkerApp, startFirstWorkday } from '@/dev/testing/workerApp';
+import { getCompanyToday, renderWorkerApp, startFirstWorkday } from '@/dev/testing/workerApp';
+import { addDaysToDate } from '@/utils/dates';
 
 function buildStops() {
   const bakery = buildPlace({ id: 'place-2', name: 'Panadería del Sol', address: 'Maldonado 1345' });
@@ -35,6 +36,14 @@ describe('off shift', () => {
     expect(await screen.findByText('No stops today')).toBeOnTheScreen();
   });
 
+  it("lists tomorrow's stops below an empty day", async () => {
+    const itineraries = [buildItinerary({ date: addDaysToDate(getCompanyToday(), 1), stops: buildStops() })];
+    await renderWorkerApp([], { data: { itineraries } });
+
+    expect(await screen.findByText('2 stops tomorrow')).toBeOnTheScreen();
+    expect(screen.getByText('No stops today')).toBeOnTheScreen();
+  });
+
   it('offers Start workday when the stops fail to load', async () => {
     const services = createTestServices();
     services.api.failRoute('get', '/itineraries/{membershipId}/{date}', new ProblemError(500, 'internalError'));
@@ -55,6 +64,17 @@ describe('starting', () => {
     expect(services.location.access.canAskAgain).toBe(true);
   });
 
+  it.each([
+    ['ios', /choose "Always"/],
+    ['android', /choose "Allow all the time"/],
+  ])('names the background permission as %s does', async (platform, expected) => {
+    const { services, user } = await renderWorkerApp([]);
+    jest.replaceProperty(services.config, 'platform', platform);
+    await user.press(await findButton('Start workday'));
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
   it('shares location after the permission is granted', async () => {
     const { api } = await renderOnShift();
 
@@ -73,7 +93,7 @@ describe('starting', () => {
   it('starts with a banner when only "While using" is granted', async () => {
     await renderOnShift({ promptAnswer: 'whileInUse' });
 
-    expect(await screen.findByText('Sharing may stop with the screen off')).toBeOnTheScreen();
+    expect(await screen.findByText(/Sharing may stop with the screen off/)).toBeOnTheScreen();
     expect(screen.getByText('Sharing location')).toBeOnTheScreen();
   });
 
@@ -111,12 +131,18 @@ describe('on shift', () => {
     expect(await screen.findByText(remedy)).toBeOnTheScreen();
   });
 
-  it('stops sharing during a break and shares again after it', async () => {
+  it('stops sharing during a break', async () => {
     const { services, user } = await renderOnShift();
     await user.press(await findButton('Break'));
-    expect(services.location.isUpdating).toBe(false);
 
+    expect(services.location.isUpdating).toBe(false);
+  });
+
+  it('shares again after a break', async () => {
+    const { services, user } = await renderOnShift();
+    await user.press(await findButton('Break'));
     await user.press(await findButton('Resume'));
+
     expect(services.location.isUpdating).toBe(true);
   });
 
@@ -154,6 +180,18 @@ describe('the next stop', () => {
 
     expect(stops.map(({ state }) => state)).toEqual(['done', 'pending']);
     expect(screen.getByText('1 / 2')).toBeOnTheScreen();
+  });
+
+  it('shows its instructions', async () => {
+    await renderOnShift({ stops: [buildStop({ instructions: '3 boxes' })] });
+    expect(await screen.findByText('3 boxes')).toBeOnTheScreen();
+  });
+
+  it('is replaced by a notice after the last one', async () => {
+    const { user } = await renderOnShift({ stops: [buildStop()] });
+    await user.press(await findButton('Mark done'));
+
+    expect(await screen.findByText('All stops finished')).toBeOnTheScreen();
   });
 
   it('is open again after Undo', async () => {

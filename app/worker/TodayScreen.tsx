@@ -8,6 +8,7 @@ import { NextStopCard } from '@/components/workday/NextStopCard';
 import { selectNextStop } from '@/components/workday/selectNextStop';
 import { SharingFacts } from '@/components/workday/SharingFacts';
 import { TodayHeader } from '@/components/workday/TodayHeader';
+import { useTomorrowStops } from '@/components/workday/useTomorrowStops';
 import { WorkdayPanel } from '@/components/workday/WorkdayPanel';
 import { useFeature } from '@/hooks/useAccount';
 import { useErrorText } from '@/hooks/useErrorText';
@@ -29,16 +30,25 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement 
   const { stops: loadedStops, query } = useWorkerStops(date);
   const refreshProps = usePullToRefresh(() => Promise.all([query.refetch(), tracker.synchronizeWithServer()]));
   const stops = loadedStops ?? [];
-  const nextStop = selectNextStop(stops);
+  const nextStop = hasShift ? selectNextStop(stops) : undefined;
+  const tomorrowStops = useTomorrowStops({ skip: nextStop !== undefined });
 
   function openStop(stop: Stop): void {
     navigation.navigate('StopDetail', { stopId: stop.id, date });
   }
 
+  function renderStop(stop: Stop): ReactElement {
+    if (tomorrowStops.includes(stop)) return <StopRow stop={stop} number={stop.seq} variant="address" />;
+    return (
+      <StopRow stop={stop} number={stop.seq} variant={hasShift ? 'status' : 'address'} onPress={() => openStop(stop)} />
+    );
+  }
+
   function renderWithoutStops(): ReactElement {
     if (!hasRoutes) return <SharingFacts />;
-    if (loadedStops)
+    if (loadedStops) {
       return <EmptyState icon="flag-outline" title={t('stops.emptyTitle')} message={t('stops.emptyMessage')} />;
+    }
     if (!query.error) return <SkeletonRows count={4} />;
     return (
       <Banner
@@ -54,24 +64,21 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement 
     <Screen header={<TodayHeader />} scroll={false}>
       <GroupedList
         {...refreshProps}
-        sections={[{ key: date, title: t('stops.count', { count: stops.length }), data: stops }]}
+        sections={[
+          { key: 'today', title: t('stops.count', { count: stops.length }), data: stops },
+          { key: 'tomorrow', title: t('stops.tomorrowCount', { count: tomorrowStops.length }), data: tomorrowStops },
+        ]}
         getKey={({ id }) => id}
-        renderRow={(stop) => (
-          <StopRow
-            stop={stop}
-            number={stop.seq}
-            variant={hasShift ? 'status' : 'address'}
-            onPress={() => openStop(stop)}
-          />
-        )}
+        renderRow={renderStop}
         header={
           <>
             <WorkdayPanel stops={stops} />
-            <ConnectionBanner query={query} />
-            {hasShift && nextStop && <NextStopCard stop={nextStop} onOpen={() => openStop(nextStop)} />}
+            {nextStop && <NextStopCard stop={nextStop} onOpen={() => openStop(nextStop)} />}
             {hasShift && !nextStop && stops.length > 0 && (
               <Banner tone="success" title={t('stops.allFinishedTitle')} message={t('stops.allFinishedMessage')} />
             )}
+            <ConnectionBanner query={query} />
+            {stops.length === 0 && tomorrowStops.length > 0 && renderWithoutStops()}
           </>
         }
         empty={renderWithoutStops()}

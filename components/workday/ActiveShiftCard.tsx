@@ -52,7 +52,7 @@ export function ActiveShiftCard({ shift, stops }: { shift: LocalShift; stops: St
         <Button
           variant="danger"
           icon="stop-circle"
-          label={t('endCompact')}
+          label={t(isOnBreak || canTakeBreak ? 'endCompact' : 'end')}
           aria-label={t('end')}
           onPress={endWorkday}
         />

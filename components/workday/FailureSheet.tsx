@@ -15,7 +15,7 @@ interface FailureForm {
   note: string;
 }
 
-export function FailureSheet({ stop, onClose }: { stop: Stop; onClose: () => void }): ReactElement {
+export function FailureSheet({ stop, onDismiss }: { stop: Stop; onDismiss: () => void }): ReactElement {
   const { t } = useTranslation('workday');
   const { failStop } = useStopActions(stop);
   const { control, formState, handleSubmit } = useForm<FailureForm>({
@@ -26,7 +26,7 @@ export function FailureSheet({ stop, onClose }: { stop: Stop; onClose: () => voi
 
   const submitForm = handleSubmit(({ reason, note }) => {
     failStop(reason, note.trim());
-    onClose();
+    onDismiss();
   });
 
   return (
@@ -34,7 +34,7 @@ export function FailureSheet({ stop, onClose }: { stop: Stop; onClose: () => voi
       visible
       title={t('failure.question')}
       subtitle={stop.place.name}
-      onDismiss={() => confirmDiscard(onClose)}
+      onDismiss={() => confirmDiscard(onDismiss)}
       footer={<Button variant="danger" label={t('failure.submit')} onPress={() => void submitForm()} />}
     >
       <RowGroup>

@@ -6,12 +6,15 @@ import { useServices } from '@/hooks/useServices';
 import { useTrackerSelector } from '@/hooks/useTrackerSelector';
 import { getInterruptionCause, type LocalInterruptionCause } from '@/services/tracking/interruption';
 
+import { useAlwaysOptionLabel } from './useAlwaysOptionLabel';
+
 /** Names what interrupts sharing, or may interrupt it, with the remedy. */
 export function InterruptionBanner({ nowMs }: { nowMs: number }): ReactElement | null {
   const { t } = useTranslation('workday');
   const { linking, location, tracker } = useServices();
   const cause = useTrackerSelector((snapshot) => getInterruptionCause(snapshot, nowMs));
   const permission = useTrackerSelector(({ access }) => access?.permission);
+  const option = useAlwaysOptionLabel();
 
   const settingsAction = { label: t('openSettings'), onPress: () => void linking.openSettings() };
   const remedyActions: Partial<Record<LocalInterruptionCause, Action>> = {
@@ -27,11 +30,11 @@ export function InterruptionBanner({ nowMs }: { nowMs: number }): ReactElement |
       <Banner
         icon="location-outline"
         title={t(`interruptions.${cause}.title`)}
-        message={t(`interruptions.${cause}.remedy`)}
+        message={t(`interruptions.${cause}.remedy`, { option })}
         action={remedyActions[cause]}
       />
     );
   }
   if (permission !== 'whileInUse') return null;
-  return <Banner title={t('whileInUse.title')} message={t('whileInUse.message')} action={settingsAction} />;
+  return <Banner title={t('whileInUse.title')} message={t('whileInUse.message', { option })} action={settingsAction} />;
 }

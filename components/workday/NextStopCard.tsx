@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { StopStateBadge } from '@/components/stops/StopStateBadge';
 import { useStopCaption } from '@/components/stops/useStopCaption';
-import { Badge, Button, ButtonRow, Card, Row, SectionLabel, Text } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { Badge, Button, ButtonRow, Icon, Row, SectionLabel, Text } from '@/components/ui';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTrackerSelector } from '@/hooks/useTrackerSelector';
@@ -14,7 +12,7 @@ import { joinCaption } from '@/utils/format';
 import { calculateDistanceM } from '@/utils/geo';
 import { getStopStatus } from '@/utils/stops';
 
-import { StopMap } from './StopMap';
+import { StopCard } from './StopCard';
 import { useStopActions } from './useStopActions';
 
 const DOUBLE_TAP_INTERVAL_MS = 600;
@@ -29,46 +27,46 @@ export function NextStopCard({ stop, onOpen }: { stop: Stop; onOpen: () => void 
   const status = getStopStatus(stop);
   const isOnSchedule = status === 'pending';
   const estimate = stop.estimatedArrivalAt && t('stops.estimate', { time: formatTime(stop.estimatedArrivalAt) });
-  // The badge of a stop on schedule already shows the due time.
-  const timing = isOnSchedule ? estimate : scheduleCaption;
+  const instructions = stop.instructions || stop.place.accessNotes;
   // The card advances as soon as a stop is done, so a double tap would also finish the following one.
   const hasJustAdvanced = useDebouncedValue(stop.id, DOUBLE_TAP_INTERVAL_MS) !== stop.id;
 
   return (
     <>
       <SectionLabel>{t(status === 'arrived' ? 'stops.current' : 'stops.next')}</SectionLabel>
-      <Card padded={false}>
-        <StopMap stop={stop} height={132} />
-        <View style={styles.body}>
-          <Row
-            title={stop.place.name}
-            caption={joinCaption(stop.place.address, distance)}
-            onPress={onOpen}
-            showChevron={false}
-            titleAccessory={
-              isOnSchedule ? (
+      <StopCard stop={stop}>
+        <Row
+          title={stop.place.name}
+          caption={joinCaption(stop.place.address, distance, isOnSchedule && estimate)}
+          onPress={onOpen}
+          showChevron={false}
+          titleAccessory={
+            <>
+              {isOnSchedule ? (
                 <Badge tone="warning" label={t('stops.due', { time: formatTime(stop.dueAt) })} />
               ) : (
                 <StopStateBadge stop={stop} />
-              )
-            }
-          >
-            {timing ? (
-              <Text variant="caption" color="textSecondary">
-                {timing}
-              </Text>
-            ) : null}
-          </Row>
-          <ButtonRow>
-            <Button variant="secondary" label={t('stop.openInMaps')} onPress={openDirections} />
-            <Button icon="checkmark" label={t('stop.markDone')} disabled={hasJustAdvanced} onPress={completeStop} />
-          </ButtonRow>
-        </View>
-      </Card>
+              )}
+              <Icon name="chevron-forward" size={18} color="textSecondary" />
+            </>
+          }
+        >
+          {!isOnSchedule && (
+            <Text variant="caption" color="textSecondary">
+              {scheduleCaption}
+            </Text>
+          )}
+          {instructions ? (
+            <Text variant="label" color="accent" numberOfLines={2}>
+              {instructions}
+            </Text>
+          ) : null}
+        </Row>
+        <ButtonRow>
+          <Button variant="secondary" label={t('stop.openInMaps')} onPress={openDirections} />
+          <Button icon="checkmark" label={t('stop.markDone')} disabled={hasJustAdvanced} onPress={completeStop} />
+        </ButtonRow>
+      </StopCard>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  body: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.lg },
-});

@@ -8,7 +8,7 @@ import type { Stop, StopNoteUpdate } from '@/types/api.gen';
 
 import { useStopActions } from './useStopActions';
 
-export function NoteSheet({ stop, onClose }: { stop: Stop; onClose: () => void }): ReactElement {
+export function NoteSheet({ stop, onDismiss }: { stop: Stop; onDismiss: () => void }): ReactElement {
   const { t } = useTranslation('workday', { keyPrefix: 'proof' });
   const { saveNote } = useStopActions(stop);
   const { control, formState, handleSubmit } = useForm<StopNoteUpdate>({ defaultValues: { note: stop.note } });
@@ -16,14 +16,14 @@ export function NoteSheet({ stop, onClose }: { stop: Stop; onClose: () => void }
 
   const submitForm = handleSubmit(({ note }) => {
     if (note.trim() !== stop.note) saveNote(note.trim());
-    onClose();
+    onDismiss();
   });
 
   return (
     <Sheet
       visible
       title={stop.place.name}
-      onDismiss={() => confirmDiscard(onClose)}
+      onDismiss={() => confirmDiscard(onDismiss)}
       footer={<Button label={t('saveNote')} onPress={() => void submitForm()} />}
     >
       <FormTextField

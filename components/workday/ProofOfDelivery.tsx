@@ -43,12 +43,6 @@ export function ProofOfDelivery({ stop }: { stop: Stop }): ReactElement {
     <>
       <SectionLabel>{t('proof.title')}</SectionLabel>
       <RowGroup>
-        <Row
-          leading={<IconTile icon="create-outline" />}
-          title={t(stop.note ? 'proof.note' : 'proof.addNote')}
-          caption={stop.note || t('proof.addNoteCaption')}
-          onPress={() => setIsEditingNote(true)}
-        />
         {hasPhotoStorage && (
           <Row
             leading={<IconTile icon="camera-outline" />}
@@ -58,6 +52,12 @@ export function ProofOfDelivery({ stop }: { stop: Stop }): ReactElement {
             onPress={() => void takePhoto()}
           />
         )}
+        <Row
+          leading={<IconTile icon="create-outline" />}
+          title={t(stop.note ? 'proof.note' : 'proof.addNote')}
+          caption={stop.note || t('proof.addNoteCaption')}
+          onPress={() => setIsEditingNote(true)}
+        />
       </RowGroup>
       {hasPhoto && (
         <StopPhoto
@@ -66,7 +66,7 @@ export function ProofOfDelivery({ stop }: { stop: Stop }): ReactElement {
           localUri={queuedPhoto && camera.getPhotoUri(queuedPhoto.fileName)}
         />
       )}
-      {isEditingNote && <NoteSheet stop={stop} onClose={() => setIsEditingNote(false)} />}
+      {isEditingNote && <NoteSheet stop={stop} onDismiss={() => setIsEditingNote(false)} />}
     </>
   );
 }

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { StopStateBadge } from '@/components/stops/StopStateBadge';
 import { useStopCaption } from '@/components/stops/useStopCaption';
-import { Button, ButtonRow, Card, type IconName, IconTile, Row, RowGroup, Text } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { Button, ButtonRow, type IconName, IconTile, Row, RowGroup, Text } from '@/components/ui';
 import type { Stop } from '@/types/api.gen';
 
-import { StopMap } from './StopMap';
+import { StopCard } from './StopCard';
 import { useStopActions } from './useStopActions';
 
 /** Where and when `stop` is, and what the admin wrote about it. */
@@ -20,34 +18,35 @@ export function StopInformation({ stop }: { stop: Stop }): ReactElement {
   const allDetails: { icon: IconName; title: string; text: string }[] = [
     { icon: 'clipboard-outline', title: t('stop.instructions'), text: stop.instructions },
     { icon: 'key-outline', title: t('stop.accessNotes'), text: accessNotes },
-    { icon: 'person-outline', title: t('stop.contact'), text: contactPhone },
   ];
   const details = allDetails.filter(({ text }) => text !== '');
 
   return (
     <>
-      <Card padded={false}>
-        <StopMap stop={stop} height={148} />
-        <View style={styles.body}>
-          <Row
-            title={address || t('stop.noAddress')}
-            caption={scheduleCaption}
-            titleAccessory={<StopStateBadge stop={stop} />}
-          >
-            {stop.failureReason && (
-              <Text variant="caption" color="danger">
-                {t(`failureReasons.${stop.failureReason}`)}
-              </Text>
-            )}
-          </Row>
-          <ButtonRow>
-            <Button variant="secondary" icon="navigate-outline" label={t('stop.openInMaps')} onPress={openDirections} />
-            {contactPhone ? (
-              <Button variant="secondary" icon="call-outline" label={t('stop.call')} onPress={callContact} />
-            ) : null}
-          </ButtonRow>
-        </View>
-      </Card>
+      <StopCard stop={stop}>
+        <Row
+          title={address || t('stop.noAddress')}
+          caption={scheduleCaption}
+          titleAccessory={<StopStateBadge stop={stop} />}
+        >
+          {contactPhone ? (
+            <Text selectable variant="caption" color="textSecondary">
+              {t('stop.contact', { phone: contactPhone })}
+            </Text>
+          ) : null}
+          {stop.failureReason && (
+            <Text variant="caption" color="danger">
+              {t(`failureReasons.${stop.failureReason}`)}
+            </Text>
+          )}
+        </Row>
+        <ButtonRow>
+          <Button variant="secondary" icon="navigate-outline" label={t('stop.openInMaps')} onPress={openDirections} />
+          {contactPhone ? (
+            <Button variant="secondary" icon="call-outline" label={t('stop.call')} onPress={callContact} />
+          ) : null}
+        </ButtonRow>
+      </StopCard>
       {details.length > 0 && (
         <RowGroup>
           {details.map(({ icon, title, text }) => (
@@ -58,7 +57,3 @@ export function StopInformation({ stop }: { stop: Stop }): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  body: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.lg },
-});

@@ -26,7 +26,7 @@ export function StopOutcomeButtons({ stop, onLeave }: { stop: Stop; onLeave: () 
         <Button variant="secondary" label={t('fail')} onPress={() => setIsReportingFailure(true)} />
         <Button icon="checkmark" label={t('markDone')} onPress={completeStop} />
       </ButtonRow>
-      {isReportingFailure && <FailureSheet stop={stop} onClose={() => setIsReportingFailure(false)} />}
+      {isReportingFailure && <FailureSheet stop={stop} onDismiss={() => setIsReportingFailure(false)} />}
     </>
   );
 }

@@ -6,7 +6,7 @@ import type { StopAction } from '@/services/tracking/outboxEntry';
 import type { Stop, StopFailureReason } from '@/types/api.gen';
 import { getCallUrl, getDirectionsUrl } from '@/utils/placeLinks';
 
-export interface StopActions {
+interface StopActions {
   completeStop: () => void;
   failStop: (reason: StopFailureReason, note: string) => void;
   reopenStop: () => void;
