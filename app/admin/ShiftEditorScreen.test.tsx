@@ -54,7 +54,7 @@ it('requires a reason', async () => {
   await user.press(await findButton('Add shift'));
   await saveShift(user, '  ');
 
-  expect(await screen.findByText('Enter a reason.')).toBeOnTheScreen();
+  expect(await screen.findByText('Enter a reason')).toBeOnTheScreen();
 });
 
 it('keeps the form when the server refuses the times', async () => {

@@ -22,6 +22,7 @@ import { spacing } from '@/constants/theme';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServerNow } from '@/hooks/useServerNow';
+import { useTextRules } from '@/hooks/useTextRules';
 import { useWorkers } from '@/hooks/useWorkers';
 import { useAddShiftMutation, useCorrectShiftMutation } from '@/store/timesheetsApi';
 import type { ScreenProps } from '@/types/navigation';
@@ -41,6 +42,7 @@ export function ShiftEditorScreen({ navigation, route }: ScreenProps<'ShiftEdito
   const { formatDate, formatDuration, formatTime, getDate, timeZone } = useFormatters();
   const { formatInterval } = useTimesheetLabels();
   const getErrorText = useErrorText();
+  const buildTextRules = useTextRules();
   const showToast = useToast();
   const nowMs = useServerNow(60_000);
   const worker = useWorkers().find((candidate) => candidate.membershipId === membershipId);
@@ -110,17 +112,20 @@ export function ShiftEditorScreen({ navigation, route }: ScreenProps<'ShiftEdito
       <FieldError message={formState.errors.root?.message} />
       <Statistics
         items={[
-          ...(shift ? [{ value: formatInterval(shift), label: t('editor.recorded') }] : []),
-          { value: formatDuration(durationSeconds), label: t('editor.duration') },
+          ...(shift ? [{ value: formatInterval(shift), label: t('editor.previous') }] : []),
+          {
+            value: formatDuration(durationSeconds),
+            label: t(shift?.breaks.length ? 'editor.durationWithBreaks' : 'editor.duration'),
+          },
         ]}
       />
       <FormTextField
         control={control}
         name="reason"
         label={t('editor.reason')}
+        placeholder={t('editor.reasonPlaceholder')}
         hint={t('editor.reasonHint')}
-        maxLength={inputLimits.CorrectionReason.maxLength}
-        rules={{ validate: (reason) => reason.trim() !== '' || t('editor.reasonRequired') }}
+        rules={buildTextRules(inputLimits.CorrectionReason, t('editor.reasonRequired'))}
       />
       <DatePicker
         visible={isPickingDate}

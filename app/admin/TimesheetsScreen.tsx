@@ -86,7 +86,7 @@ export function TimesheetsScreen({ navigation }: ScreenProps<'Timesheets'>): Rea
         }
         empty={renderWithoutRows()}
       />
-      {isExporting && <ExportSheet period={period} onClose={() => setIsExporting(false)} />}
+      {isExporting && <ExportSheet period={period} onDismiss={() => setIsExporting(false)} />}
     </Screen>
   );
 }

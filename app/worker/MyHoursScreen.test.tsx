@@ -41,7 +41,7 @@ it("shows an admin's correction with the original times and the reason", async (
 it("opens the worker's own track", async () => {
   const { navigation, user } = await renderHours({ shifts: [buildShift()] });
   await user.press(await findButton(/On shift/));
-  await user.press(await findButton('View route'));
+  await user.press(await findButton('View trip'));
 
   expect(navigation.getCurrentRoute().name).toBe('History');
 });
@@ -59,5 +59,5 @@ it.each(['07:00', '08:00', '16:00', '17:00'])('refuses the end time %s beside it
   const { user } = await renderHours();
   await submitEarlierEnd(user, time);
 
-  expect(await screen.findByText('Choose a time between 08:00 and 16:00.')).toBeOnTheScreen();
+  expect(await screen.findByText('Choose a time after 08:00 and before 16:00')).toBeOnTheScreen();
 });

@@ -29,6 +29,7 @@ export function MyHoursScreen({ navigation }: ScreenProps<'MyHours'>): ReactElem
     { membershipId, ...period },
     { pollingInterval: useIsFocused() ? REFRESH_INTERVAL_MS : 0, skipPollingIfUnfocused: true },
   );
+  const hasShifts = Boolean(query.currentData?.shifts.length);
   const { refetch } = query;
   useEffect(() => navigation.addListener('focus', () => void refetch()), [navigation, refetch]);
 
@@ -42,7 +43,7 @@ export function MyHoursScreen({ navigation }: ScreenProps<'MyHours'>): ReactElem
         empty={<EmptyState icon="time-outline" title={t('noShiftsTitle')} message={t('noShiftsWorker')} />}
         footer={
           <>
-            {query.currentData && (
+            {hasShifts && (
               <Text variant="caption" color="textSecondary" align="center">
                 {t('sameAsCompany', { company: company.name })}
               </Text>
@@ -51,7 +52,7 @@ export function MyHoursScreen({ navigation }: ScreenProps<'MyHours'>): ReactElem
           </>
         }
       />
-      {editedShift && <EarlierEndSheet shift={editedShift} onClose={() => setEditedShift(undefined)} />}
+      {editedShift && <EarlierEndSheet shift={editedShift} onDismiss={() => setEditedShift(undefined)} />}
     </Screen>
   );
 }

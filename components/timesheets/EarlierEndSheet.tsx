@@ -3,23 +3,26 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Sheet, useConfirm, useToast } from '@/components/ui';
+import { useDayLabel } from '@/hooks/useDayLabel';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import { useCorrectShiftMutation } from '@/store/timesheetsApi';
 import type { Shift } from '@/types/api.gen';
 import { toEpochMs } from '@/utils/dates';
+import { joinCaption } from '@/utils/format';
 import { resolveEndTime } from '@/utils/shiftTimes';
 
 import { FormTimeField } from './FormTimeField';
 import { useTimesheetLabels } from './useTimesheetLabels';
 
 /** Lets a worker who forgot to end `shift` move its end earlier, which deletes the points after it. */
-export function EarlierEndSheet({ shift, onClose }: { shift: Shift; onClose: () => void }): ReactElement {
+export function EarlierEndSheet({ shift, onDismiss }: { shift: Shift; onDismiss: () => void }): ReactElement {
   const { t } = useTranslation('timesheets', { keyPrefix: 'earlierEnd' });
-  const { formatDate, formatTime, getDate, timeZone } = useFormatters();
+  const { formatTime, getDate, timeZone } = useFormatters();
   const { formatInterval } = useTimesheetLabels();
   const { serverClock, tracker } = useServices();
+  const getDayLabel = useDayLabel();
   const getErrorText = useErrorText();
   const confirmAction = useConfirm();
   const showToast = useToast();
@@ -55,18 +58,24 @@ export function EarlierEndSheet({ shift, onClose }: { shift: Shift; onClose: () 
       return;
     }
     showToast({ message: t('saved', { time }) });
-    onClose();
+    onDismiss();
   });
 
   return (
     <Sheet
       visible
       title={t('title')}
-      subtitle={`${formatDate(getDate(shift.startedAt))} · ${formatInterval(shift)}`}
-      onDismiss={onClose}
+      subtitle={joinCaption(getDayLabel(getDate(shift.startedAt)), formatInterval(shift))}
+      onDismiss={onDismiss}
       footer={<Button label={t('submit')} loading={formState.isSubmitting} onPress={() => void submitForm()} />}
     >
-      <FormTimeField control={control} name="endTime" label={t('time')} rules={{ validate: validateEndTime }} />
+      <FormTimeField
+        control={control}
+        name="endTime"
+        label={t('time')}
+        hint={t('hint')}
+        rules={{ validate: validateEndTime }}
+      />
     </Sheet>
   );
 }

@@ -27,7 +27,7 @@ const EXPORT_OPTIONS: ExportOption[] = [
   { format: 'csv', icon: 'document-text-outline', mimeType: 'text/csv' },
 ];
 
-export function ExportSheet({ period, onClose }: { period: Period; onClose: () => void }): ReactElement {
+export function ExportSheet({ period, onDismiss }: { period: Period; onDismiss: () => void }): ReactElement {
   const { t } = useTranslation('timesheets', { keyPrefix: 'export' });
   const { formatPeriod } = useTimesheetLabels();
   const { apiClient, sharing } = useServices();
@@ -48,7 +48,7 @@ export function ExportSheet({ period, onClose }: { period: Period; onClose: () =
       });
       const fileName = `${t('fileName')}_${period.from}_${period.to}.${format}`;
       await sharing.shareFile({ fileName, mimeType, bytes: new Uint8Array(file) });
-      onClose();
+      onDismiss();
     } catch (error) {
       setErrorText(getErrorText(error));
       setPendingFormat(undefined);
@@ -56,7 +56,7 @@ export function ExportSheet({ period, onClose }: { period: Period; onClose: () =
   }
 
   return (
-    <Sheet visible title={t('title')} subtitle={formatPeriod(period)} onDismiss={onClose}>
+    <Sheet visible title={t('title')} subtitle={formatPeriod(period)} onDismiss={onDismiss}>
       <RowGroup>
         {EXPORT_OPTIONS.map((option) => (
           <Row

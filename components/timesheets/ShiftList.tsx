@@ -58,7 +58,7 @@ export function ShiftList({
         shift={shift}
         corrections={getCorrections(shift)}
         editAction={{ label, onPress: editShift }}
-        onClose={closeSheet}
+        onDismiss={closeSheet}
       />
     );
   }

@@ -5,6 +5,7 @@ import { Row, Text } from '@/components/ui';
 import { useDayLabel } from '@/hooks/useDayLabel';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Shift, ShiftCorrection } from '@/types/api.gen';
+import { joinCaption } from '@/utils/format';
 
 import { FlagBadge, type TimesheetFlag } from './FlagBadge';
 import { useTimesheetLabels } from './useTimesheetLabels';
@@ -31,7 +32,7 @@ export function ShiftRow({ shift, corrections, onPress }: ShiftRowProps): ReactE
     <Row
       showChevron
       title={getDayLabel(getDate(shift.startedAt))}
-      caption={`${formatInterval(shift)} · ${formatDistance(shift.distanceM)}`}
+      caption={joinCaption(formatInterval(shift), formatDistance(shift.distanceM))}
       trailing={
         <View style={styles.total}>
           <Text variant="bodyStrong">{formatDuration(shift.workedSeconds)}</Text>

@@ -15,6 +15,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useCompany } from '@/hooks/useAccount';
+import { useDayLabel } from '@/hooks/useDayLabel';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useToday';
 import type { Shift, ShiftCorrection } from '@/types/api.gen';
@@ -26,7 +27,7 @@ interface ShiftSheetProps {
   shift: Shift;
   corrections: ShiftCorrection[];
   editAction: Action;
-  onClose: () => void;
+  onDismiss: () => void;
 }
 
 function CorrectionRow({ correction }: { correction: ShiftCorrection }): ReactElement {
@@ -53,29 +54,30 @@ function CorrectionRow({ correction }: { correction: ShiftCorrection }): ReactEl
 }
 
 /** One shift with its breaks and the record of its corrections, which both roles see alike. */
-export function ShiftSheet({ shift, corrections, editAction, onClose }: ShiftSheetProps): ReactElement {
+export function ShiftSheet({ shift, corrections, editAction, onDismiss }: ShiftSheetProps): ReactElement {
   const { t } = useTranslation('timesheets');
   const navigation = useNavigation();
-  const { formatDate, formatDistance, formatDuration, getDate } = useFormatters();
+  const { formatDistance, formatDuration, getDate } = useFormatters();
   const { formatInterval } = useTimesheetLabels();
+  const getDayLabel = useDayLabel('long');
   const date = getDate(shift.startedAt);
   const hasTrack = countDaysBetween(date, useToday()) <= useCompany().limits.historyDays;
 
   function openHistory(): void {
-    onClose();
+    onDismiss();
     navigation.navigate('History', { membershipId: shift.membershipId, date });
   }
 
   return (
     <Sheet
       visible
-      title={formatDate(date, 'long')}
+      title={getDayLabel(date)}
       subtitle={formatInterval(shift)}
-      onDismiss={onClose}
+      onDismiss={onDismiss}
       footer={
         <ButtonRow>
           <Button variant="secondary" {...editAction} />
-          {hasTrack && <Button label={t('shift.viewRoute')} onPress={openHistory} />}
+          {hasTrack && <Button label={t('shift.viewTrip')} onPress={openHistory} />}
         </ButtonRow>
       }
     >
