@@ -25,8 +25,9 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>): ReactElement {
   }
 
   function renderOffers(): ReactElement {
-    if (plansQuery.data && offersQuery.data)
+    if (plansQuery.data && offersQuery.data) {
       return <PlanOffers plans={plansQuery.data.plans} offers={offersQuery.data} />;
+    }
     const error = plansQuery.error ?? offersQuery.error;
     if (error) return <ErrorState message={getErrorText(error)} onRetry={refetchPlans} />;
     return <Skeleton height={320} radius={radii.card} />;

@@ -8,6 +8,7 @@ import {
   WORKER_MEMBERSHIP_ID,
 } from '@/dev/api/accountFixtures';
 import { ProblemError } from '@/dev/api/route';
+import { findButton } from '@/dev/testing/queries';
 import { renderApp } from '@/dev/testing/renderApp';
 import { createTestServices } from '@/dev/testing/testServices';
 
@@ -32,7 +33,7 @@ function buildInvite(inviteExpiresAt = '2100-01-01T12:00:00Z') {
 }
 
 async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
+  await user.press(await findButton(name));
 }
 
 async function createInvite(user, buttonName = 'Invite worker') {
@@ -55,6 +56,18 @@ describe('list', () => {
     await renderTeam({ invites: [buildInvite('2020-01-01T12:00:00Z')] });
 
     expect(screen.getByText('Expired')).toBeOnTheScreen();
+  });
+
+  it("opens a worker's timesheet", async () => {
+    const { navigation, user } = await renderTeam();
+    await pressButton(user, /Mateo Silva/);
+
+    await pressButton(user, 'Timesheet');
+
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'MemberTimesheet',
+      params: { membershipId: WORKER_MEMBERSHIP_ID },
+    });
   });
 
   it('searches a large team', async () => {
@@ -115,6 +128,20 @@ describe('invites', () => {
     await pressButton(user, 'Revoke');
 
     await waitFor(() => expect(screen.queryByText('Lucía Pereira')).not.toBeOnTheScreen());
+  });
+
+  it('replaces an expired invite with a new one', async () => {
+    const expiredInvite = buildInvite('2020-01-01T12:00:00Z');
+    const { api, user } = await renderTeam({ invites: [expiredInvite] });
+    await pressButton(user, /Lucía Pereira/);
+
+    await pressButton(user, 'Create new code');
+    await pressButton(user, 'Create invite');
+
+    await findButton('Share invite');
+    expect(api.data.members.filter(({ status }) => status === 'invited')).toMatchObject([
+      { displayName: 'Lucía Pereira', id: expect.not.stringMatching(expiredInvite.id) },
+    ]);
   });
 
   it('keeps the name when the server is unreachable', async () => {

@@ -33,6 +33,11 @@ import { getMemberGroup, MEMBER_GROUPS } from '@/utils/members';
 
 const MIN_SEARCHABLE_WORKER_COUNT = 8;
 
+interface InviteDraft {
+  role: Role;
+  expiredInvite?: Membership;
+}
+
 export function TeamScreen({ navigation, route }: ScreenProps<'Team'>): ReactElement {
   const { t } = useTranslation('team');
   const company = useCompany();
@@ -41,8 +46,8 @@ export function TeamScreen({ navigation, route }: ScreenProps<'Team'>): ReactEle
   const nowMs = useServerNow(60_000);
   const [searchText, setSearchText] = useState('');
   const [selectedMember, setSelectedMember] = useState<Membership>();
-  const [chosenInviteRole, setChosenInviteRole] = useState<Role>();
-  const inviteRole = route.params?.isInviting ? 'worker' : chosenInviteRole;
+  const [inviteDraft, setInviteDraft] = useState<InviteDraft>();
+  const inviteRole = route.params?.isInviting ? 'worker' : inviteDraft?.role;
 
   const query = useDebouncedValue(searchText.trim());
   const membersQuery = useListMembersInfiniteQuery({ query });
@@ -60,8 +65,13 @@ export function TeamScreen({ navigation, route }: ScreenProps<'Team'>): ReactEle
 
   function closeInviteForm(createdInvite?: Membership): void {
     navigation.setParams({ isInviting: false });
-    setChosenInviteRole(undefined);
+    setInviteDraft(undefined);
     setSelectedMember(createdInvite);
+  }
+
+  function renewInvite(expiredInvite: Membership): void {
+    setSelectedMember(undefined);
+    setInviteDraft({ role: expiredInvite.role, expiredInvite });
   }
 
   function renderMember(member: Membership): ReactElement {
@@ -97,7 +107,7 @@ export function TeamScreen({ navigation, route }: ScreenProps<'Team'>): ReactEle
         empty={renderPlaceholder()}
         header={
           <>
-            <TeamSummary onInvite={() => setChosenInviteRole('worker')} />
+            <TeamSummary onInvite={() => setInviteDraft({ role: 'worker' })} />
             {(company.workerSeatCount >= MIN_SEARCHABLE_WORKER_COUNT || searchText !== '') && (
               <SearchField
                 value={searchText}
@@ -116,7 +126,7 @@ export function TeamScreen({ navigation, route }: ScreenProps<'Team'>): ReactEle
                   leading={<IconTile isRound icon="key" size={44} />}
                   title={t('invite.admin')}
                   titleColor="accent"
-                  onPress={() => setChosenInviteRole('admin')}
+                  onPress={() => setInviteDraft({ role: 'admin' })}
                 />
               </RowGroup>
               <PromotionBanner />
@@ -124,9 +134,21 @@ export function TeamScreen({ navigation, route }: ScreenProps<'Team'>): ReactEle
           )
         }
       />
-      {inviteRole && <InviteForm role={inviteRole} onCreate={closeInviteForm} onDismiss={() => closeInviteForm()} />}
+      {inviteRole && (
+        <InviteForm
+          role={inviteRole}
+          expiredInvite={inviteDraft?.expiredInvite}
+          onCreate={closeInviteForm}
+          onDismiss={() => closeInviteForm()}
+        />
+      )}
       {selectedMember?.status === 'invited' && (
-        <InviteSheet invite={selectedMember} nowMs={nowMs} onDismiss={() => setSelectedMember(undefined)} />
+        <InviteSheet
+          invite={selectedMember}
+          nowMs={nowMs}
+          onRenew={() => renewInvite(selectedMember)}
+          onDismiss={() => setSelectedMember(undefined)}
+        />
       )}
       {selectedMember?.status === 'active' && (
         <MemberSheet member={selectedMember} onDismiss={() => setSelectedMember(undefined)} />

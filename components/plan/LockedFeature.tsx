@@ -4,22 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BulletList } from '@/components/account/BulletList';
-import { Button, EmptyState, Icon, type IconName, Text } from '@/components/ui';
+import { Button, EmptyState, Icon, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { useMembership } from '@/hooks/useAccount';
 
 import { PlanGradientCard } from './PlanGradientCard';
 
-const FEATURE_ICONS = { places: 'location', routes: 'git-branch', timesheets: 'time' } satisfies Record<
-  string,
-  IconName
->;
+const FEATURE_ICONS = { places: 'location', routes: 'git-branch', timesheets: 'time' } as const;
 
-/** The body of a screen whose feature the company's plan lacks. */
+/** The body of an admin screen whose feature the company's plan lacks. */
 export function LockedFeature({ feature }: { feature: keyof typeof FEATURE_ICONS }): ReactElement {
   const { t } = useTranslation('plan');
   const navigation = useNavigation();
-  const { role } = useMembership();
   const benefits = (['first', 'second', 'third'] as const).map((key) => t(`locked.${feature}.${key}`));
 
   return (
@@ -39,13 +34,7 @@ export function LockedFeature({ feature }: { feature: keyof typeof FEATURE_ICONS
           </Text>
         </View>
         <BulletList variant="checkOnBrand" items={benefits} />
-        {role === 'admin' ? (
-          <Button variant="inverse" label={t('seePlans')} onPress={() => navigation.navigate('Plan')} />
-        ) : (
-          <Text variant="bodyStrong" color="onBrand">
-            {t('askAdmin')}
-          </Text>
-        )}
+        <Button variant="inverse" label={t('seePlans')} onPress={() => navigation.navigate('Plan')} />
       </PlanGradientCard>
     </View>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BulletList } from '@/components/account/BulletList';
 import { Button, Text } from '@/components/ui';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount, useCompany } from '@/hooks/useAccount';
 import type { PaidPlan } from '@/services/billing';
 import type { PlanLimits } from '@/types/api.gen';
 
@@ -23,7 +23,10 @@ interface PlanOfferCardProps {
 export function PlanOfferCard({ plan, limits, price, actions }: PlanOfferCardProps): ReactElement {
   const { t } = useTranslation('plan');
   const { user } = useAccount();
-  const benefits = usePlanBenefits(limits);
+  const company = useCompany();
+  const currentBenefits = usePlanBenefits(company.limits);
+  const benefits = usePlanBenefits(limits).filter((benefit) => !currentBenefits.includes(benefit));
+  if (company.plan === 'pro') benefits.unshift(t('benefits.everythingInPro'));
   const planName = t(`names.${plan}`);
 
   return (

@@ -18,10 +18,11 @@ import { RemoveMemberButton } from './RemoveMemberButton';
 interface InviteSheetProps {
   invite: Membership;
   nowMs: number;
+  onRenew: () => void;
   onDismiss: () => void;
 }
 
-export function InviteSheet({ invite, nowMs, onDismiss }: InviteSheetProps): ReactElement {
+export function InviteSheet({ invite, nowMs, onRenew, onDismiss }: InviteSheetProps): ReactElement {
   const { t } = useTranslation('team');
   const { displayName, inviteCode, inviteExpiresAt } = invite;
   return (
@@ -29,7 +30,10 @@ export function InviteSheet({ invite, nowMs, onDismiss }: InviteSheetProps): Rea
       {inviteCode && inviteExpiresAt && !isInviteExpired(invite, nowMs) ? (
         <InviteCode displayName={displayName} code={inviteCode} expiresAt={inviteExpiresAt} />
       ) : (
-        <Banner message={t('invite.expiredMessage')} />
+        <>
+          <Banner message={t('invite.expiredMessage')} />
+          <Button icon="refresh" label={t('invite.renew')} onPress={onRenew} />
+        </>
       )}
       <RemoveMemberButton member={invite} onRemove={onDismiss} />
     </Sheet>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Badge, IconTile, Row } from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Membership } from '@/types/api.gen';
+import { joinCaption } from '@/utils/format';
 import { isInviteExpired } from '@/utils/members';
 
 interface MemberRowProps {
@@ -33,16 +34,16 @@ export function MemberRow({ member, isCurrentUser, nowMs, onPress }: MemberRowPr
   }
 
   const isExpired = isInviteExpired(member, nowMs);
-  const captions = [
+  const caption = joinCaption(
     (role === 'admin' || isExpired) && t(`common:roles.${role}`),
     !isExpired && t('invite.expires', { date: formatDate(getDate(inviteExpiresAt), 'dayMonth') }),
-  ];
+  );
   return (
     <Row
       showChevron
       leading={<IconTile isRound icon="mail-outline" tone="warning" size={44} />}
       title={displayName}
-      caption={captions.filter(Boolean).join(' · ')}
+      caption={caption}
       trailing={
         isExpired ? <Badge tone="danger" label={t('invite.expired')} /> : <Badge tone="warning" label={inviteCode} />
       }

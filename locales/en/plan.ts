@@ -9,6 +9,7 @@ export const plan = {
   workerCount_one: '{{count}} worker',
   workerCount_other: '{{count}} workers',
   benefits: {
+    everythingInPro: 'Everything in Pro',
     workerLimit: 'Up to {{limit}} workers',
     noWorkerLimit: 'No worker limit',
     history_one: '{{count}} day of history',
@@ -35,7 +36,6 @@ export const plan = {
   },
   seePlans: 'See plans',
   notNow: 'Not now',
-  askAdmin: 'Ask your administrator about upgrading.',
   proBadge: 'Included in Pro',
   locked: {
     places: {
@@ -60,18 +60,9 @@ export const plan = {
       third: 'Share as XLSX or CSV',
     },
   },
-  prompt: {
-    workerLimit: {
-      title: 'Upgrade to add more workers',
-      message: '{{plan}} allows {{limit}} workers, pending invites included. Upgrade, or remove someone to make room.',
-    },
-    history: {
-      title: 'Upgrade to look further back',
-      message: 'That date is outside the history that {{plan}} keeps.',
-    },
-    places: { title: 'Upgrade to save places', message: 'Places, zones and arrival alerts need Pro or Enterprise.' },
-    routes: { title: 'Upgrade to plan routes', message: 'Routes and late alerts need Pro or Enterprise.' },
-    timesheets: { title: 'Upgrade to get timesheets', message: 'Timesheets and corrections need Pro or Enterprise.' },
+  workerLimit: {
+    title: 'Upgrade to add more workers',
+    message: '{{plan}} allows {{limit}} workers, pending invites included. Upgrade, or remove someone to make room.',
   },
   promotion: {
     label: 'Ad',

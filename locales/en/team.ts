@@ -18,7 +18,8 @@ export const team = {
     instructions: 'They install Jornada, sign in and enter this code. It works once.',
     expires: 'Expires {{date}}',
     expired: 'Expired',
-    expiredMessage: 'This code has expired. Revoke it and create a new invite.',
+    expiredMessage: 'This code expired before it was used.',
+    renew: 'Create new code',
     share: 'Share invite',
     copy: 'Copy code',
     copied: 'Code copied',
@@ -27,6 +28,7 @@ export const team = {
   },
   viewOnMap: 'View on map',
   viewHistory: 'Trip history',
+  viewTimesheet: 'Timesheet',
   removal: {
     invited: {
       action: 'Revoke invite',

@@ -11,13 +11,14 @@ export const plan: typeof english = {
   workerCount_one: '{{count}} trabajador',
   workerCount_other: '{{count}} trabajadores',
   benefits: {
+    everythingInPro: 'Todo lo de Pro',
     workerLimit: 'Hasta {{limit}} trabajadores',
     noWorkerLimit: 'Trabajadores sin límite',
     history_one: '{{count}} día de historial',
     history_other: '{{count}} días de historial',
     routes: 'Rutas, lugares y zonas',
     notifications: 'Avisos de llegada y de retraso',
-    timesheets: 'Planillas de horas y descansos',
+    timesheets: 'Planillas de horas y pausas',
     adFree: 'Sin anuncios',
     prioritySupport: 'Soporte prioritario',
   },
@@ -37,7 +38,6 @@ export const plan: typeof english = {
   },
   seePlans: 'Ver planes',
   notNow: 'Ahora no',
-  askAdmin: 'Consulta a tu administrador para cambiar de plan.',
   proBadge: 'Incluido en Pro',
   locked: {
     places: {
@@ -57,33 +57,15 @@ export const plan: typeof english = {
     timesheets: {
       title: 'Horas listas para la nómina',
       message: 'Las planillas de horas requieren Pro o Enterprise.',
-      first: 'Horas, descansos y distancia por trabajador',
+      first: 'Horas, pausas y distancia por trabajador',
       second: 'Corrige un inicio o un fin olvidado',
       third: 'Comparte en XLSX o CSV',
     },
   },
-  prompt: {
-    workerLimit: {
-      title: 'Cambia de plan para sumar trabajadores',
-      message:
-        'El plan {{plan}} admite {{limit}} trabajadores, contando las invitaciones pendientes. Cambia de plan o quita a alguien.',
-    },
-    history: {
-      title: 'Cambia de plan para ver más historial',
-      message: 'Esa fecha queda fuera del historial que guarda el plan {{plan}}.',
-    },
-    places: {
-      title: 'Cambia de plan para guardar lugares',
-      message: 'Los lugares, las zonas y las alertas de llegada requieren Pro o Enterprise.',
-    },
-    routes: {
-      title: 'Cambia de plan para crear rutas',
-      message: 'Las rutas y las alertas de retraso requieren Pro o Enterprise.',
-    },
-    timesheets: {
-      title: 'Cambia de plan para tener planillas',
-      message: 'Las planillas de horas y las correcciones requieren Pro o Enterprise.',
-    },
+  workerLimit: {
+    title: 'Cambia de plan para sumar trabajadores',
+    message:
+      'El plan {{plan}} admite {{limit}} trabajadores, contando las invitaciones pendientes. Cambia de plan o quita a alguien.',
   },
   promotion: {
     label: 'Anuncio',
@@ -91,12 +73,12 @@ export const plan: typeof english = {
     routes: 'Planifica las paradas de cada uno y mira quién va con retraso.',
     arrivals: 'Recibe un aviso en cuanto llega un trabajador.',
     timesheets: 'Exporta las horas de tu equipo con un toque.',
-    worker: 'Tus paradas, descansos y fotos de entrega en una sola app.',
+    worker: 'Tus paradas, pausas y fotos de entrega en una sola app.',
   },
   support: {
     title: 'Soporte prioritario',
     caption: 'Escribe al equipo de Jornada',
-    introduction: 'Tu mensaje pasa al frente de la fila. Te responderemos a {{email}}.',
+    introduction: 'Atendemos tu mensaje con prioridad. Te responderemos a {{email}}.',
     subject: 'Asunto',
     subjectRequired: 'Escribe un asunto',
     message: 'Mensaje',

@@ -20,7 +20,8 @@ export const team: typeof english = {
     instructions: 'Debe instalar Jornada, iniciar sesión y escribir este código. Sirve una sola vez.',
     expires: 'Vence el {{date}}',
     expired: 'Vencida',
-    expiredMessage: 'Este código venció. Anúlalo y crea otra invitación.',
+    expiredMessage: 'Este código venció sin usarse.',
+    renew: 'Crear otro código',
     share: 'Compartir invitación',
     copy: 'Copiar código',
     copied: 'Código copiado',
@@ -29,6 +30,7 @@ export const team: typeof english = {
   },
   viewOnMap: 'Ver en el mapa',
   viewHistory: 'Historial de recorridos',
+  viewTimesheet: 'Planilla de horas',
   removal: {
     invited: {
       action: 'Anular invitación',
