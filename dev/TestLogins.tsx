@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, SectionLabel, useToast } from '@/components/ui';
+import { useErrorToast } from '@/components/connection/useErrorToast';
+import { Button, SectionLabel } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { useErrorText } from '@/hooks/useErrorText';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { AppThunk } from '@/store/rootReducer';
 import { signInWithCode } from '@/store/sessionThunks';
@@ -31,8 +31,7 @@ function signInThroughMailbox(email: string): AppThunk<Promise<void>> {
 
 export function TestLogins(): ReactElement {
   const dispatch = useAppDispatch();
-  const showToast = useToast();
-  const getErrorText = useErrorText();
+  const showErrorToast = useErrorToast();
   const [pendingEmail, setPendingEmail] = useState<string>();
 
   async function signIn(email: string): Promise<void> {
@@ -40,7 +39,7 @@ export function TestLogins(): ReactElement {
     try {
       await dispatch(signInThroughMailbox(email));
     } catch (error) {
-      showToast({ message: getErrorText(error), tone: 'danger' });
+      showErrorToast(error);
       setPendingEmail(undefined);
     }
   }

@@ -28,7 +28,9 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
   const linkIcon = <Icon name="open-outline" size={18} color="textSecondary" />;
 
   return (
-    <Screen header={<Header title={t('about.title')} onBack={() => navigation.goBack()} />}>
+    <Screen
+      header={<Header overline={t('common:appName')} title={t('about.title')} onBack={() => navigation.goBack()} />}
+    >
       <View style={styles.identity}>
         <Logo size={76} />
         <Text variant="title">{t('common:appName')}</Text>
@@ -37,6 +39,19 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
         </Text>
         <Badge tone="neutral" label={t('about.version', { version: config.appVersion })} />
       </View>
+      <SectionLabel>{t('about.legal')}</SectionLabel>
+      <RowGroup>
+        {LEGAL_PAGES.map(({ page, icon }) => (
+          <Row
+            key={page}
+            role="link"
+            leading={<IconTile icon={icon} />}
+            title={t(`about.${page}`)}
+            trailing={linkIcon}
+            onPress={() => openPublicPage(page)}
+          />
+        ))}
+      </RowGroup>
       <SectionLabel>{t('about.creditsTitle')}</SectionLabel>
       <RowGroup>
         {CREDITS.map(({ source, icon, url }) => (
@@ -48,19 +63,6 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
             caption={t(`about.credits.${source}`)}
             trailing={linkIcon}
             onPress={() => void linking.openUrl(url)}
-          />
-        ))}
-      </RowGroup>
-      <SectionLabel>{t('about.legal')}</SectionLabel>
-      <RowGroup>
-        {LEGAL_PAGES.map(({ page, icon }) => (
-          <Row
-            key={page}
-            role="link"
-            leading={<IconTile icon={icon} />}
-            title={t(`about.${page}`)}
-            trailing={linkIcon}
-            onPress={() => openPublicPage(page)}
           />
         ))}
       </RowGroup>

@@ -18,7 +18,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
 
   return (
     <Screen
-      header={<Header title={t('title')} onBack={() => navigation.goBack()} />}
+      header={<Header overline={user.displayName} title={t('title')} onBack={() => navigation.goBack()} />}
       footer={
         <Button
           variant="danger"

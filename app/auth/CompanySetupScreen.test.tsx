@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildAccount } from '@/dev/api/accountFixtures';
 import { renderApp } from '@/dev/testing/renderApp';
 
 async function renderWithName(name) {
@@ -21,6 +22,15 @@ it("creates the company in the phone's time zone and opens the map", async () =>
     adminName: 'Ana Torres',
     timeZone: 'America/Montevideo',
   });
+});
+
+it("does not offer the email's local part as the user's name", async () => {
+  const account = buildAccount();
+  Object.assign(account.user, { email: 'info@example.com', displayName: 'info' });
+
+  await renderApp({ role: 'noCompany', screen: 'CompanySetup', data: { account } });
+
+  expect(screen.getByLabelText('Your name')).toHaveDisplayValue('');
 });
 
 it('uses the chosen time zone', async () => {

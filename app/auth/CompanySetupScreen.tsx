@@ -21,8 +21,10 @@ export function CompanySetupScreen({ navigation }: ScreenProps<'CompanySetup'>):
   const buildTextRules = useTextRules();
   const [createCompany, { error, isLoading }] = useCreateCompanyMutation();
   const [isChoosingTimeZone, setIsChoosingTimeZone] = useState(false);
+  // The server names a new user after the local part of their email, which is rarely their name.
+  const hasDefaultName = user.email.startsWith(`${user.displayName}@`);
   const { control, formState, handleSubmit } = useForm({
-    defaultValues: { name: '', adminName: user.displayName, timeZone: config.deviceTimeZone },
+    defaultValues: { name: '', adminName: hasDefaultName ? '' : user.displayName, timeZone: config.deviceTimeZone },
   });
   const { value: timeZone, onChange: setTimeZone } = useController({ control, name: 'timeZone' }).field;
   useDiscardGuard(formState.isDirty);

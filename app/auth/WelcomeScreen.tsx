@@ -4,16 +4,22 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SessionNoticeBanner } from '@/components/auth/SessionNoticeBanner';
 import { WelcomeHeader } from '@/components/auth/WelcomeHeader';
-import { Banner, Button, IconTile, Text, useBottomInset } from '@/components/ui';
+import { Button, IconTile, Text, useBottomInset } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/types/navigation';
 
-const HIGHLIGHTS = [
+const PRIVACY_HIGHLIGHT = { key: 'privacy', icon: 'shield-checkmark', tone: 'success' } as const;
+const DEFAULT_HIGHLIGHTS = [
   { key: 'liveMap', icon: 'navigate', tone: 'accent' },
   { key: 'alerts', icon: 'notifications', tone: 'warning' },
-  { key: 'privacy', icon: 'shield-checkmark', tone: 'success' },
+  PRIVACY_HIGHLIGHT,
+] as const;
+const INVITE_HIGHLIGHTS = [
+  { key: 'workday', icon: 'play-circle', tone: 'accent' },
+  { key: 'ownHours', icon: 'time', tone: 'warning' },
+  PRIVACY_HIGHLIGHT,
 ] as const;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
@@ -28,11 +34,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         <WelcomeHeader />
         <View style={styles.content}>
           <SessionNoticeBanner />
-          {hasInvite && <Banner tone="success" icon="mail-open" message={t('welcome.invited')} />}
           <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
-            {t('welcome.headline')}
+            {t(hasInvite ? 'welcome.invited' : 'welcome.headline')}
           </Text>
-          {HIGHLIGHTS.map(({ key, icon, tone }) => (
+          {(hasInvite ? INVITE_HIGHLIGHTS : DEFAULT_HIGHLIGHTS).map(({ key, icon, tone }) => (
             <View key={key} style={styles.highlight}>
               <IconTile icon={icon} tone={tone} size={34} />
               <Text style={styles.highlightText}>{t(`welcome.${key}`)}</Text>

@@ -48,7 +48,7 @@ export function CompanySettings(): ReactElement {
           onPress={() => setIsChoosingTimeZone(true)}
         />
         <Row
-          leading={<IconTile icon="rocket" />}
+          leading={<IconTile icon="diamond" />}
           title={t('plan:title')}
           caption={t(`plan:names.${company.plan}`)}
           onPress={() => navigation.navigate('Plan')}

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { useErrorToast } from '@/components/connection/useErrorToast';
 import { IconTile, Row, useConfirm } from '@/components/ui';
@@ -38,7 +38,7 @@ export function LeaveCompanyRow(): ReactElement {
       leading={<IconTile icon="person-remove" tone="danger" />}
       title={t('action')}
       titleColor="danger"
-      trailing={isSubmitting && <ActivityIndicator aria-hidden />}
+      trailing={isSubmitting && <ActivityIndicator aria-hidden size={20} />}
       disabled={isSubmitting}
       onPress={() => void confirmLeave()}
     />

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { IconTile, Row, useConfirm } from '@/components/ui';
 import { useServices } from '@/hooks/useServices';
@@ -35,7 +35,7 @@ export function SignOutRow(): ReactElement {
     <Row
       leading={<IconTile icon="log-out" tone="neutral" />}
       title={t('common:signOut')}
-      trailing={isSubmitting && <ActivityIndicator aria-hidden />}
+      trailing={isSubmitting && <ActivityIndicator aria-hidden size={20} />}
       disabled={isSubmitting}
       onPress={() => void confirmSignOut()}
     />

@@ -6,6 +6,7 @@ import { EmptyState, OptionRow, SearchField, Sheet } from '@/components/ui';
 import { useServerNow } from '@/hooks/useServerNow';
 import { selectLanguage } from '@/locales/i18n';
 import { getLocalTime } from '@/utils/dates';
+import { joinCaption } from '@/utils/format';
 import { searchTimeZones } from '@/utils/timeZones';
 
 interface TimeZoneSheetProps {
@@ -29,7 +30,7 @@ export function TimeZoneSheet({ value, onSelect, onDismiss }: TimeZoneSheetProps
         renderItem={({ item: { name, city, country } }) => (
           <OptionRow
             title={city}
-            caption={[country, getLocalTime(nowMs, name)].filter(Boolean).join(' · ')}
+            caption={joinCaption(country, getLocalTime(nowMs, name))}
             isSelected={name === value}
             onPress={() => {
               onDismiss();

@@ -2,7 +2,7 @@ export const account = {
   profile: {
     title: 'Profile',
     roleAt: '{{role}} at {{company}}',
-    settingsCaption: 'Name, language, units and notifications',
+    settingsCaption: 'Name, language, notifications',
   },
   settings: {
     title: 'Settings',
@@ -51,7 +51,7 @@ export const account = {
     action: 'Leave company',
     title: 'Leave {{company}}?',
     workerMessage:
-      "Your workday ends and you lose access to your routes and hours. You'll need a new invite to come back.",
+      "Your workday ends and you lose access to your stops and hours. You'll need a new invite to come back.",
     adminMessage: "You lose access to its map, team and plan. You'll need a new invite to come back.",
     confirm: 'Leave',
     unsentMessage: 'If you leave now, your company never receives it. Connect to the internet first to keep it.',

@@ -5,7 +5,9 @@ export const auth = {
     alerts: 'Know who arrived and who is running late',
     privacy: 'Location is shared only during the workday',
     start: 'Get started',
-    invited: 'You have an invite. Sign in to join your team.',
+    invited: "You're invited to join your team",
+    workday: 'Start your workday with one tap',
+    ownHours: 'Keep track of your hours and distance',
   },
   notice: {
     sessionExpired: 'Your session has ended. Sign in again to continue where you left off.',
@@ -28,7 +30,7 @@ export const auth = {
   code: {
     title: 'Enter your code',
     heading: 'Check your email',
-    message: 'We sent a code to {{email}}. It works for 10 minutes.',
+    message: 'We sent a code to {{email}}. It works for 10 minutes. Not there? Look in your spam folder.',
     label: 'Sign-in code',
     submit: 'Sign in',
     resend: 'Send a new code',

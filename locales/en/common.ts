@@ -27,7 +27,7 @@ export const common = {
   },
   timeZone: {
     label: 'Time zone',
-    hint: 'Dates and due times follow it on every phone.',
+    hint: 'Everyone sees dates and times in this zone.',
     search: 'Search by city or country',
     noMatchTitle: 'No time zone found',
     noMatchMessage: 'Try the name of your country.',

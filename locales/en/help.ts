@@ -1,6 +1,6 @@
 export const help = {
   title: 'Help',
-  caption: 'Battery, permissions and common questions',
+  caption: 'Battery, permissions, questions',
   questions: 'Common questions',
   background: {
     title: 'Keep sharing with the screen off',
@@ -32,6 +32,19 @@ export const help = {
       answer:
         'It ends by itself after 14 hours, or after 3 hours with no location. The worker gets a reminder after 10 hours.',
     },
+    failedDelivery: {
+      question: "What if I can't deliver?",
+      answer: "Open the stop, tap Couldn't deliver and choose a reason. Your administrator gets an alert.",
+    },
+    wrongStop: {
+      question: 'What if I mark the wrong stop?',
+      answer: 'Tap Undo, or open the stop later and tap Reopen stop.',
+    },
+    wrongHours: {
+      question: 'What if I forget to start or end?',
+      answer:
+        'If you forgot to end, open that day in My hours and tap I finished earlier. Your locations after that time are deleted. To add time, ask your administrator.',
+    },
     battery: {
       question: 'Does it drain the battery?',
       answer: 'GPS runs only during the workday. For long days, keep a charger in the vehicle.',
@@ -62,7 +75,7 @@ export const help = {
     message: 'Sharing starts when a worker taps Start workday and stops when it ends. Nobody else can turn it on.',
     sections: { shared: 'Shared while working', neverShared: 'Never shared', access: 'Who sees it' },
     location: {
-      title: 'Location and route',
+      title: 'Location and trips',
       caption: 'About every 30 seconds, also with the screen off or the app closed',
     },
     hours: { title: 'Hours and distance', caption: 'When the workday and each break start and end' },

@@ -4,7 +4,7 @@ export const account: typeof english = {
   profile: {
     title: 'Perfil',
     roleAt: '{{role}} en {{company}}',
-    settingsCaption: 'Nombre, idioma, unidades y notificaciones',
+    settingsCaption: 'Nombre, idioma, notificaciones',
   },
   settings: {
     title: 'Ajustes',
@@ -45,18 +45,18 @@ export const account: typeof english = {
     message: 'Tendrás que iniciar sesión de nuevo para usar Jornada en este teléfono.',
     workdayMessage: 'Esto termina tu jornada y deja de compartir tu ubicación.',
     unsentMessage: 'Queda en este teléfono y se enviará la próxima vez que inicies sesión aquí con conexión.',
-    unsentConfirm: 'Cerrar sesión igual',
+    unsentConfirm: 'Cerrar sesión de todos modos',
   },
   unsentTitle: 'Parte de tu jornada aún no se envió',
   leave: {
     action: 'Salir de la empresa',
     title: '¿Salir de {{company}}?',
     workerMessage:
-      'Tu jornada termina y pierdes el acceso a tus rutas y horas. Para volver necesitarás otra invitación.',
+      'Tu jornada termina y pierdes el acceso a tus paradas y horas. Para volver necesitarás otra invitación.',
     adminMessage: 'Pierdes el acceso a su mapa, equipo y plan. Para volver necesitarás otra invitación.',
     confirm: 'Salir',
     unsentMessage: 'Si sales ahora, tu empresa nunca la recibirá. Conéctate a internet primero para conservarla.',
-    unsentConfirm: 'Salir igual',
+    unsentConfirm: 'Salir de todos modos',
   },
   deletion: {
     title: 'Eliminar cuenta',

@@ -4,10 +4,12 @@ export const auth: typeof english = {
   welcome: {
     headline: 'Tu equipo en la calle, en vivo',
     liveMap: 'Mira todos los repartos en un mapa',
-    alerts: 'Entérate de quién llegó y quién va tarde',
+    alerts: 'Descubre quién llegó y quién va tarde',
     privacy: 'La ubicación se comparte solo en la jornada',
     start: 'Comenzar',
-    invited: 'Tienes una invitación. Inicia sesión para unirte a tu equipo.',
+    invited: 'Te invitaron a unirte a tu equipo',
+    workday: 'Inicia tu jornada con un toque',
+    ownHours: 'Lleva la cuenta de tus horas',
   },
   notice: {
     sessionExpired: 'Tu sesión terminó. Vuelve a iniciarla para continuar donde estabas.',
@@ -30,7 +32,7 @@ export const auth: typeof english = {
   code: {
     title: 'Escribe tu código',
     heading: 'Revisa tu correo',
-    message: 'Enviamos un código a {{email}}. Sirve por 10 minutos.',
+    message: 'Enviamos un código a {{email}}. Sirve por 10 minutos. Si no lo ves, busca en el correo no deseado.',
     label: 'Código de acceso',
     submit: 'Iniciar sesión',
     resend: 'Enviar otro código',

@@ -29,7 +29,7 @@ export const common: typeof english = {
   },
   timeZone: {
     label: 'Zona horaria',
-    hint: 'Las fechas y horas la siguen en todos los teléfonos.',
+    hint: 'Todos ven las fechas y horas en esta zona.',
     search: 'Busca por ciudad o país',
     noMatchTitle: 'No encontramos esa zona',
     noMatchMessage: 'Prueba con el nombre de tu país.',

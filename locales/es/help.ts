@@ -2,7 +2,7 @@ import type { help as english } from '../en/help';
 
 export const help: typeof english = {
   title: 'Ayuda',
-  caption: 'Batería, permisos y preguntas frecuentes',
+  caption: 'Batería, permisos, preguntas',
   questions: 'Preguntas frecuentes',
   background: {
     title: 'Compartir con la pantalla apagada',
@@ -36,6 +36,19 @@ export const help: typeof english = {
       answer:
         'Termina sola a las 14 horas, o tras 3 horas sin ubicación. El trabajador recibe un recordatorio a las 10 horas.',
     },
+    failedDelivery: {
+      question: '¿Y si no puedo entregar?',
+      answer: 'Abre la parada, toca No pude entregar y elige un motivo. Tu administrador recibe una alerta.',
+    },
+    wrongStop: {
+      question: '¿Y si marco otra parada por error?',
+      answer: 'Toca Deshacer, o abre la parada más tarde y toca Reabrir parada.',
+    },
+    wrongHours: {
+      question: '¿Y si olvido iniciar o terminar?',
+      answer:
+        'Si olvidaste terminar, abre ese día en Mis horas y toca Terminé antes. Tus ubicaciones posteriores se borran. Para sumar tiempo, habla con tu administrador.',
+    },
     battery: {
       question: '¿Gasta mucha batería?',
       answer: 'El GPS funciona solo durante la jornada. Para días largos, lleva un cargador en el vehículo.',
@@ -67,10 +80,10 @@ export const help: typeof english = {
       'Se empieza a compartir cuando el trabajador inicia su jornada y se detiene al terminarla. Nadie más puede activarlo.',
     sections: { shared: 'Se comparte al trabajar', neverShared: 'Nunca se comparte', access: 'Quién lo ve' },
     location: {
-      title: 'Ubicación y recorrido',
-      caption: 'Cada unos 30 segundos, también con la pantalla apagada o la app cerrada',
+      title: 'Ubicación y recorridos',
+      caption: 'Cada 30 segundos aprox., también con la pantalla apagada o la app cerrada',
     },
-    hours: { title: 'Horas y distancia', caption: 'Cuándo empiezan y terminan la jornada y cada descanso' },
+    hours: { title: 'Horas y distancia', caption: 'Cuándo empiezan y terminan la jornada y cada pausa' },
     stops: { title: 'Paradas', caption: 'Llegadas, resultados y las notas o fotos que agregue el trabajador' },
     phone: {
       title: 'Estado del teléfono',
@@ -78,7 +91,7 @@ export const help: typeof english = {
     },
     offShift: {
       title: 'Ubicación fuera del trabajo',
-      caption: 'No se registra nada antes ni después de la jornada, ni en un descanso',
+      caption: 'No se registra nada antes ni después de la jornada, ni en una pausa',
     },
     personal: { title: 'El resto del teléfono', caption: 'Ni contactos, mensajes, llamadas, galería ni otras apps' },
     admins: {
