@@ -1,3 +1,4 @@
+import { captureWithText, pressButton } from '../scenarios/pageActions';
 import { captureScreen, clearFaults, expect, injectFault, test } from '../support';
 
 async function openPlan(page, t) {
@@ -9,25 +10,27 @@ test('purchases and support', async ({ accounts, clock, openPhone, t }) => {
   const admin = await accounts.createCompany('free');
   for (const displayName of ['Mateo', 'Lucía', 'Diego']) await admin.post('/invites', { displayName });
   const page = await openPhone({ session: admin, path: '/?billing=slow' });
-  const pressButton = (key, values?) => page.getByRole('button', { name: t(key, values) }).click();
 
   await openPlan(page, t);
-  await expect(page.getByText(t('plan:restore'))).toBeVisible();
-  await captureScreen(page, 'plan-free');
-  await pressButton('plan:upgrade', { plan: 'Pro' });
+  await captureWithText(page, t('plan:restore'), 'plan-free');
+  await pressButton(page, t('plan:upgrade', { plan: 'Pro' }));
   await captureScreen(page, 'plan-purchasing');
   await expect(page.getByRole('group', { name: t('plan:current') })).toContainText(/^Pro/);
   await captureScreen(page, 'plan-pro');
 
   await admin.post('/billing/purchases', { plan: 'enterprise', receipt: 'sandbox-enterprise' });
   await clock.advanceBy(10_000);
-  await expect(page.getByText(t('plan:support.caption'))).toBeVisible();
-  await captureScreen(page, 'plan-enterprise');
+  await captureWithText(page, t('plan:support.caption'), 'plan-enterprise');
 
-  await pressButton('plan:support.title');
+  await pressButton(page, t('plan:support.title'));
   await captureScreen(page, 'support');
-  await pressButton('plan:support.send');
+  await pressButton(page, t('plan:support.send'));
   await captureScreen(page, 'support-field-errors');
+  await page.getByRole('textbox', { name: t('plan:support.subject') }).fill('Factura de enero');
+  await page.getByRole('textbox', { name: t('plan:support.message') }).fill('Necesitamos la factura con nuestro RUT.');
+  await injectFault(page, '/support', 'unreachable');
+  await pressButton(page, t('plan:support.send'));
+  await captureWithText(page, t('errors:serverUnreachable'), 'support-error');
 });
 
 test('plan without store billing', async ({ accounts, openPhone, t }) => {
@@ -38,8 +41,23 @@ test('plan without store billing', async ({ accounts, openPhone, t }) => {
   await captureScreen(page, 'plan-error');
   await clearFaults(page);
 
-  await expect(page.getByText(t('plan:request.explanation'))).toBeVisible();
-  await captureScreen(page, 'plan-request-upgrade');
+  await captureWithText(page, t('plan:request.explanation'), 'plan-request-upgrade');
   await page.getByRole('button', { name: t('plan:request.action') }).click();
   await captureScreen(page, 'plan-request-sent');
+});
+
+test('expired plan', async ({ accounts, clock, openPhone, t }) => {
+  const admin = await accounts.createCompany('pro');
+  await clock.advanceTo((await admin.get('/me')).company.planExpiresAt);
+  const page = await openPhone({ session: await accounts.signIn(admin.email), path: '/?billing=failure' });
+
+  await injectFault(page, '/plans', 'hang');
+  await openPlan(page, t);
+  await captureScreen(page, 'plan-loading');
+  await clearFaults(page);
+  await clock.advanceBy(60_000);
+
+  await captureWithText(page, t('plan:restore'), 'plan-expired');
+  await pressButton(page, t('plan:upgrade', { plan: 'Pro' }));
+  await captureWithText(page, t('plan:storeFailed'), 'plan-purchase-failed');
 });

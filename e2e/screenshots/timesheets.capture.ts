@@ -1,6 +1,6 @@
 import { offsetCoordinate } from '@/utils/geo';
 
-import { captureWithText, pressButton } from '../scenarios/pageActions';
+import { captureWithText, pressButton, pressDialogButton } from '../scenarios/pageActions';
 import { createShops, planItinerary } from '../scenarios/planning';
 import { DEPOT, startShift } from '../scenarios/shifts';
 import { captureScreen, clearFaults, getTimestamp, injectFault, test } from '../support';
@@ -71,6 +71,11 @@ test('My hours', async ({ accounts, clock, openPhone, server, t }) => {
   await pressButton(page, t('timesheets:shift.endEarlier'));
   await pressButton(page, t('timesheets:earlierEnd.submit'));
   await captureScreen(page, 'my-hours-earlier-end');
+  await pressDialogButton(page, t('ui:close'));
+
+  await pressButton(page, t('timesheets:flags.corrected'));
+  await pressButton(page, t('timesheets:shift.viewTrip'));
+  await captureWithText(page, t('history:break'), 'my-hours-trip');
 });
 
 test('Timesheets', async ({ accounts, clock, openPhone, server, t }) => {
@@ -83,7 +88,10 @@ test('Timesheets', async ({ accounts, clock, openPhone, server, t }) => {
   await captureScreen(page, 'timesheets-rows');
   await pressButton(page, t('timesheets:export.title'));
   await captureScreen(page, 'timesheets-export');
+  await injectFault(page, '/timesheets/export', 'unreachable');
   await pressButton(page, /CSV/);
+  await captureWithText(page, t('errors:serverUnreachable'), 'timesheets-export-error');
+  await pressDialogButton(page, t('ui:close'));
 
   await pressButton(page, /Mateo Silva/);
   await captureWithText(page, t('timesheets:totals.breaks'), 'member-timesheet');
@@ -91,7 +99,7 @@ test('Timesheets', async ({ accounts, clock, openPhone, server, t }) => {
   await captureScreen(page, 'member-timesheet-shifts');
   await pressButton(page, t('timesheets:flags.corrected'));
   await pressButton(page, t('timesheets:shift.correct'));
-  await captureWithText(page, t('timesheets:editor.recorded'), 'shift-editor');
+  await captureWithText(page, t('timesheets:editor.previous'), 'shift-editor');
   await pressButton(page, t('ui:back'));
   await pressButton(page, t('timesheets:editor.add'));
   await page.getByRole('textbox').fill('Olvidó el teléfono');
@@ -107,4 +115,12 @@ test('Timesheets of a new company', async ({ accounts, openPhone, t }) => {
   await captureWithText(page, t('plan:locked.timesheets.title'), 'timesheets-locked');
   await admin.post('/billing/purchases', { plan: 'pro', receipt: 'sandbox-timesheets' });
   await captureWithText(page, t('timesheets:noWorkersTitle'), 'timesheets-empty');
+  await injectFault(page, '/timesheets', 'hang');
+  await pressButton(page, t('timesheets:period.previous'));
+  await captureScreen(page, 'timesheets-loading');
+  await injectFault(page, '/timesheets', 'serverError');
+  await pressButton(page, t('timesheets:period.previous'));
+  await captureWithText(page, t('ui:loadFailed'), 'timesheets-error');
+  await page.getByText(t('timesheets:period.custom')).click();
+  await captureScreen(page, 'timesheets-date-range');
 });

@@ -1,3 +1,4 @@
+import { addDaysToDate } from '@/utils/dates';
 import { offsetCoordinate } from '@/utils/geo';
 
 import { captureWithText, pressButton } from '../scenarios/pageActions';
@@ -11,9 +12,21 @@ import {
   startFirstWorkday,
   updateDevice,
 } from '../scenarios/workerPhone';
-import { captureScreen, clearFaults, expect, injectFault, test } from '../support';
+import { captureScreen, clearFaults, expect, injectFault, test, TEST_DATE } from '../support';
 
 const TOAST_DURATION_MS = 10_000;
+const LONG_PLACE_NAME = 'Farmacia y Perfumería Central de la Asociación Española Sur';
+
+/** Makes every write to storage fail, and drops the crash reports that the app then logs. */
+function simulateFullStorage(page) {
+  return page.evaluate(() => {
+    const logError = console.error;
+    console.error = (...values) => values.at(-1)?.name === 'QuotaExceededError' || logError(...values);
+    Storage.prototype.setItem = () => {
+      throw new DOMException('The storage is full', 'QuotaExceededError');
+    };
+  });
+}
 
 async function planDay(accounts) {
   const admin = await accounts.createCompany('pro');
@@ -66,6 +79,41 @@ test('Today through a workday', async ({ accounts, clock, openPhone, t }) => {
   await captureWithText(page, t('workday:unsent.title'), 'today-ended-offline');
 });
 
+test('Today at the last stop', async ({ accounts, clock, openPhone, server, t }) => {
+  const { admin, worker, places } = await planDay(accounts);
+  await admin.patch(`/places/${places[0].id}`, { name: LONG_PLACE_NAME });
+  await planItinerary(admin, worker, places.slice(0, 1), { dueTimes: ['08:30'] });
+  await planItinerary(admin, worker, places.slice(1), { date: addDaysToDate(TEST_DATE, 1) });
+  await server.runJobs();
+  const page = await openPhone({ session: worker });
+  await startFirstWorkday(page, t);
+  await moveDevice(page, DEPOT);
+  await captureWithText(page, t('routes:stopStatus.late'), 'today-late');
+
+  await driveTo(page, clock, places[0], 6);
+  await captureWithText(page, t('workday:stops.current'), 'today-arrived');
+  await pressButton(page, t('workday:stop.markDone'));
+  await clock.advanceBy(TOAST_DURATION_MS);
+  await captureWithText(page, t('workday:stops.allFinishedTitle'), 'today-all-finished');
+  await endWorkday(page, t);
+  await page.getByText(places[2].name).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'today-tomorrow');
+});
+
+test('Full storage', async ({ accounts, openPhone, t }) => {
+  const { worker } = await planDay(accounts);
+  const page = await openPhone({ session: worker });
+  await startFirstWorkday(page, t);
+  await simulateFullStorage(page);
+
+  await pressButton(page, t('workday:takeBreak'));
+  await captureWithText(page, t('workday:storageFull.title'), 'today-storage-full');
+  await pressButton(page, /Farmacia Central/);
+  await captureWithText(page, t('workday:stop.onBreak'), 'stop-on-break');
+  await pressButton(page, t('workday:proof.addPhoto'));
+  await captureWithText(page, t('workday:proof.photoFailed'), 'stop-photo-not-saved');
+});
+
 test('Today without stops', async ({ accounts, clock, openPhone, t }) => {
   const admin = await accounts.createCompany('pro');
   const worker = await accounts.addMember(admin, 'Mateo Silva');
@@ -102,6 +150,9 @@ test('Stop detail', async ({ accounts, clock, openPhone, t }) => {
   const { admin, worker, places } = await planDay(accounts);
   const page = await openPhone({ session: worker });
   await pressButton(page, /Farmacia Central/);
+  await captureWithText(page, t('workday:stop.offShift'), 'stop-off-shift');
+  await startFirstWorkday(page, t);
+  await pressButton(page, /Farmacia Central/);
   await pressButton(page, t('workday:stop.fail'));
   await pressButton(page, t('workday:failure.submit'));
   await captureWithText(page, t('workday:failure.reasonRequired'), 'stop-failure-form');
@@ -116,12 +167,24 @@ test('Stop detail', async ({ accounts, clock, openPhone, t }) => {
   await page.getByRole('textbox').fill('Recibió Marta en el mostrador');
   await captureScreen(page, 'stop-note');
   await pressButton(page, t('workday:proof.saveNote'));
+  await updateDevice(page, { isCameraAllowed: false });
+  await pressButton(page, t('workday:proof.addPhoto'));
+  await captureWithText(page, t('workday:proof.cameraDenied'), 'stop-camera-denied');
+  await updateDevice(page, { isCameraAllowed: true, isOnline: false });
   await pressButton(page, t('workday:proof.addPhoto'));
   await pressButton(page, t('workday:stop.markDone'));
+  await captureWithText(page, t('workday:proof.photoWaiting'), 'stop-photo-waiting');
+  await updateDevice(page, { isOnline: true });
   await expect(page.getByText(t('workday:proof.photoSent'))).toBeVisible();
   await clock.advanceBy(TOAST_DURATION_MS);
   await page.getByAltText(t('workday:proof.photoLabel', { name: 'Farmacia Central' })).scrollIntoViewIfNeeded();
   await captureScreen(page, 'stop-done-with-photo');
+
+  await pressButton(page, t('workday:stop.backToToday'));
+  await injectFault(page, '/stops', 'unreachable');
+  await pressButton(page, /Farmacia Central/);
+  await page.getByRole('button', { name: t('workday:tryAgain') }).scrollIntoViewIfNeeded();
+  await captureWithText(page, t('workday:proof.photoUnavailable'), 'stop-photo-error');
 
   await pressButton(page, t('workday:stop.backToToday'));
   await pressButton(page, /Panadería del Sol/);

@@ -16,6 +16,7 @@ const CHECKBOXES = [
   { name: 'isOnline', label: 'Online' },
   { name: 'isLocationEnabled', label: 'Location on' },
   { name: 'isPrecise', label: 'Precise' },
+  { name: 'isCameraAllowed', label: 'Camera' },
 ] as const;
 
 const styles = {

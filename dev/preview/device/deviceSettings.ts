@@ -10,6 +10,7 @@ export interface DeviceSettings {
   isPrecise: boolean;
   isLocationEnabled: boolean;
   isOnline: boolean;
+  isCameraAllowed: boolean;
   /** With `manual` the device emits fixes only through `moveTo`. */
   movement: 'driving' | 'parked' | 'manual';
   position: Coordinate;
@@ -23,6 +24,7 @@ export const defaultDeviceSettings: DeviceSettings = {
   isPrecise: true,
   isLocationEnabled: true,
   isOnline: true,
+  isCameraAllowed: true,
   movement: 'driving',
   position: { lat: -34.9058, lon: -56.1913 },
   batteryPercent: 82,

@@ -1,5 +1,7 @@
 import type { Camera } from '@/services/camera';
 
+import type { SettingsStore } from './settingsStore';
+
 const PHOTO_KEY_PREFIX = 'simulatedPhoto/';
 
 type Rectangle = [color: string, x: number, y: number, width: number, height: number];
@@ -30,12 +32,13 @@ function drawPhoto(): string {
 }
 
 /** Draws each photo and stores it in sessionStorage as a data URL. */
-export function createSimulatedCamera(): Camera {
+export function createSimulatedCamera({ getSettings }: SettingsStore): Camera {
   const getPhotoUri = (fileName: string): string => sessionStorage.getItem(PHOTO_KEY_PREFIX + fileName) ?? '';
 
   return {
     getPhotoUri,
     async takePhoto() {
+      if (!getSettings().isCameraAllowed) return { status: 'denied' };
       const fileName = `${Date.now()}.jpg`;
       sessionStorage.setItem(PHOTO_KEY_PREFIX + fileName, drawPhoto());
       return { status: 'taken', fileName };

@@ -43,7 +43,7 @@ export function createSimulatedDevice(): SimulatedDevice {
   return {
     location,
     connectivity,
-    camera: createSimulatedCamera(),
+    camera: createSimulatedCamera(store),
     battery: { getLevelPercent: async () => store.getSettings().batteryPercent },
     async httpAdapter(config) {
       if (!connectivity.isOnline()) throw new AxiosError('The simulated phone is offline', AxiosError.ERR_NETWORK);
