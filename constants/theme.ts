@@ -160,6 +160,11 @@ export function applyOpacity(hexColor: string, opacity: number): string {
   return hexColor + alpha.toString(16).padStart(2, '0');
 }
 
+/** Returns the colour of `tone` as a fill. The light theme's warning text is brown, which does not read as amber. */
+export function getToneFill(colors: Theme['colors'], tone: Tone): string {
+  return tone === 'warning' ? colors.warningFill : colors[tone];
+}
+
 /** Returns the background for an icon in `hexColor` (#rrggbb). */
 export function getTint(hexColor: string): string {
   return applyOpacity(hexColor, 0.13);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, getTextTint, radii, sizes, spacing, type Tone } from '@/constants/theme';
+import { applyOpacity, getTextTint, getToneFill, radii, sizes, spacing, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 import type { Action } from './action';
@@ -9,6 +9,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { toneIcons } from './toneIcons';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   message: string;
@@ -26,8 +27,8 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
-  // The light theme's warning colour is brown, whose tint would not read as amber.
-  const fillColor = tone === 'warning' ? colors.warningFill : colors[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
+  const fillColor = getToneFill(colors, tone);
   return (
     <View
       style={[styles.banner, { backgroundColor: getTextTint(fillColor), borderColor: applyOpacity(fillColor, 0.4) }]}

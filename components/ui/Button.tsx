@@ -9,10 +9,10 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'start' | 'danger' | 'text' | 'dangerText' | 'inverse';
+type ButtonVariant = 'primary' | 'secondary' | 'start' | 'danger' | 'text' | 'dangerText' | 'inverse';
 type ButtonSize = 'small' | 'regular' | 'large';
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;

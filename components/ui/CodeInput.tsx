@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { type ColorName, radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -26,7 +26,12 @@ const ignoredCharacters: Record<CodeKind, RegExp> = { numeric: /\D/g, alphanumer
 
 const keyboardProps: Record<CodeKind, TextInputProps> = {
   numeric: { inputMode: 'numeric', autoComplete: 'one-time-code' },
-  alphanumeric: { autoCapitalize: 'characters', autoComplete: 'off' },
+  alphanumeric: {
+    autoCapitalize: 'characters',
+    autoComplete: 'off',
+    // Android's other keyboard types compose words, and repeat the composed letters when the input changes their case.
+    keyboardType: Platform.OS === 'android' ? 'visible-password' : 'ascii-capable',
+  },
 };
 
 /** Six cells drawn under one transparent input, so that paste and one-time-code autofill work. */

@@ -5,7 +5,7 @@ import { Button } from './Button';
 import { Dialog } from './Dialog';
 import type { IconName } from './Icon';
 
-export interface ConfirmOptions {
+interface ConfirmOptions {
   title: string;
   /** Names the consequence of confirming. */
   message: string;

@@ -1,14 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing, type Tone } from '@/constants/theme';
 
 import { Card } from './Card';
+import { CenteredMessage } from './CenteredMessage';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { Overlay } from './Overlay';
-import { Text } from './Text';
 
 interface DialogProps {
   visible: boolean;
@@ -34,20 +35,13 @@ export function Dialog({ visible, onDismiss, title, message, icon, tone, childre
         padded={false}
         style={[styles.card, { marginBottom: bottom + spacing.gap }]}
       >
-        <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <KeyboardAwareScrollView bounces={false} contentContainerStyle={styles.content}>
           <View style={styles.summary}>
             {icon && <IconTile isRound icon={icon} tone={tone} size={56} />}
-            <Text role="heading" variant="cardTitle" align="center">
-              {title}
-            </Text>
-            {message ? (
-              <Text color="textSecondary" align="center">
-                {message}
-              </Text>
-            ) : null}
+            <CenteredMessage title={title} message={message} />
           </View>
           {children}
-        </ScrollView>
+        </KeyboardAwareScrollView>
       </Card>
     </Overlay>
   );

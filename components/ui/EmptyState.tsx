@@ -6,9 +6,9 @@ import { spacing, type Tone } from '@/constants/theme';
 
 import type { Action } from './action';
 import { Button } from './Button';
+import { CenteredMessage } from './CenteredMessage';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Text } from './Text';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -22,16 +22,7 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
   return (
     <View style={styles.container}>
       <IconTile isRound icon={icon} tone={tone} size={76} />
-      <View style={styles.texts}>
-        <Text variant="cardTitle" align="center">
-          {title}
-        </Text>
-        {message ? (
-          <Text color="textSecondary" align="center">
-            {message}
-          </Text>
-        ) : null}
-      </View>
+      <CenteredMessage title={title} message={message} />
       {action && <Button {...action} style={styles.action} />}
     </View>
   );
@@ -58,6 +49,5 @@ export function ErrorState({ message, onRetry }: ErrorStateProps): ReactElement 
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.lg },
-  texts: { gap: spacing.xs, maxWidth: 310 },
   action: { paddingHorizontal: spacing.xl },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -30,13 +31,14 @@ export function Field({ label, error, hint, children }: FieldProps & { children:
 }
 
 export function FieldError({ message }: { message?: string }): ReactElement | null {
+  useAnnouncement(message);
   if (!message) {
     return null;
   }
   return (
     <View style={styles.error}>
       <Icon name="alert-circle" size={17} color="danger" />
-      <Text role="alert" aria-live="polite" variant="caption" color="danger" style={styles.errorText}>
+      <Text role="alert" variant="caption" color="danger" style={styles.errorText}>
         {message}
       </Text>
     </View>

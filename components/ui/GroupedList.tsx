@@ -78,6 +78,8 @@ export function GroupedList<Item>(props: GroupedListProps<Item>): ReactElement {
       ListFooterComponent={footer ? <View style={styles.block}>{footer}</View> : undefined}
       ListEmptyComponent={empty ? <View style={styles.empty}>{empty}</View> : undefined}
       initialNumToRender={14}
+      // Android's default detaches what scrolls out of view, which reloads a map and blurs an input in `header`.
+      removeClippedSubviews={false}
       onEndReached={onEndReached}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

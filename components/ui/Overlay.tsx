@@ -1,12 +1,15 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, use, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
-import { BackHandler, Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, type ViewProps } from 'react-native';
+import { type ReactElement, type ReactNode, use, useEffect, useLayoutEffect, useState } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, type ViewProps } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { motion, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+
+import { useOverlayLayer } from './OverlayStack';
+import { useBackPress } from './useBackPress';
 
 interface OverlayProps {
   /** Called for a tap on the backdrop, Android's back button and VoiceOver's escape gesture. */
@@ -31,15 +34,8 @@ export function Overlay({ onDismiss, style, children }: OverlayProps): ReactElem
   useEffect(() => navigation?.addListener('focus', () => setIsScreenFocused(true)), [navigation]);
   useEffect(() => navigation?.addListener('blur', () => setIsScreenFocused(false)), [navigation]);
 
-  const handleBackPress = useEffectEvent(() => {
-    if (isScreenFocused) onDismiss();
-    return isScreenFocused;
-  });
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  const layerProps = useOverlayLayer(isScreenFocused);
+  useBackPress(isScreenFocused, onDismiss);
 
   // A layout effect runs before the portal mounts `children`, so an `autoFocus` input among them keeps its focus.
   useLayoutEffect(() => Keyboard.dismiss(), []);
@@ -47,7 +43,7 @@ export function Overlay({ onDismiss, style, children }: OverlayProps): ReactElem
   return (
     <Portal>
       <Animated.View
-        accessibilityViewIsModal
+        {...layerProps}
         onAccessibilityEscape={onDismiss}
         entering={FadeIn.duration(motion.durationMs)}
         exiting={FadeOut.duration(motion.durationMs)}

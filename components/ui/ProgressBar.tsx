@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Tone } from '@/constants/theme';
+import { getToneFill, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 interface ProgressBarProps {
@@ -25,7 +25,7 @@ export function ProgressBar({ progress, tone = 'accent', label }: ProgressBarPro
       aria-valuenow={percent}
       style={[styles.bar, { backgroundColor: colors.border }]}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[tone] }]} />
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: getToneFill(colors, tone) }]} />
     </View>
   );
 }

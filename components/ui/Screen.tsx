@@ -1,10 +1,11 @@
-import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { useBottomInset } from './useBottomInset';
 import { type RefreshProps, useRefreshControl } from './useRefreshControl';
 
@@ -16,7 +17,7 @@ interface ScreenProps extends RefreshProps {
   footer?: ReactNode;
   /** With `false`, `children` fill the screen without padding and do their own scrolling. */
   scroll?: boolean;
-  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
+  scrollRef?: Ref<ScrollViewInstance>;
   children?: ReactNode;
 }
 
@@ -42,18 +43,19 @@ export function Screen(props: ScreenProps): ReactElement {
         {banner}
       </View>
       {scroll ? (
-        <ScrollView
+        <KeyboardAwareScrollView
           ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[styles.content, { paddingBottom: spacing.lg + (footer ? 0 : bottomInset) }]}
         >
           {children}
-        </ScrollView>
+        </KeyboardAwareScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {footer ? <View style={[styles.footer, { paddingBottom: footerPadding }]}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.footer, { borderColor: colors.border, paddingBottom: footerPadding }]}>{footer}</View>
+      ) : null}
     </KeyboardAvoidingView>
   );
 }
@@ -62,5 +64,10 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   banner: { gap: spacing.gap, paddingHorizontal: spacing.gutter },
   content: { flexGrow: 1, gap: spacing.gap, paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.gap },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.gap,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });

@@ -1,4 +1,3 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
@@ -17,15 +16,12 @@ interface SearchFieldProps extends InputTextProps {
   autoFocus?: boolean;
   maxLength?: number;
   onFocus?: () => void;
-  /** Set inside a `@gorhom/bottom-sheet` drawer, which then moves with the keyboard. `Sheet` does not need it. */
-  inSheet?: boolean;
 }
 
-export function SearchField({ isLoading = false, inSheet = false, ...inputProps }: SearchFieldProps): ReactElement {
+export function SearchField({ isLoading = false, ...inputProps }: SearchFieldProps): ReactElement {
   const { t } = useTranslation('ui');
   const { colors } = useTheme();
   const inputText = useInputText(inputProps);
-  const Input = inSheet ? BottomSheetTextInput : TextInput;
 
   return (
     <View style={[styles.container, { backgroundColor: colors.surface, borderColor: colors.border }]}>
@@ -34,7 +30,7 @@ export function SearchField({ isLoading = false, inSheet = false, ...inputProps 
       ) : (
         <Icon name="search" color="textSecondary" />
       )}
-      <Input
+      <TextInput
         role="searchbox"
         aria-label={inputProps.placeholder}
         autoCapitalize="none"

@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 
+import { HAS_BACK_BUTTON, pressBackButton } from '@/dev/testing/backButton';
 import { renderComponent } from '@/dev/testing/renderComponent';
 
 import { Button } from './Button';
@@ -13,29 +13,73 @@ function DeleteButton({ onAnswer }) {
   return <Button label="Delete" onPress={() => confirmAction(options).then(onAnswer)} />;
 }
 
-it("consumes Android's back button to dismiss", async () => {
-  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-  const onDismiss = jest.fn();
-  await renderComponent(<Sheet visible title="Options" onDismiss={onDismiss} />);
-  const [, handleBackPress] = addEventListener.mock.lastCall;
+async function renderSheet() {
+  const callbacks = { onAnswer: jest.fn(), onDismiss: jest.fn() };
+  await renderComponent(
+    <>
+      <Button label="Save" onPress={jest.fn()} />
+      <Sheet visible title="Options" onDismiss={callbacks.onDismiss}>
+        <DeleteButton onAnswer={callbacks.onAnswer} />
+      </Sheet>
+    </>,
+  );
+  return callbacks;
+}
 
-  expect(handleBackPress()).toBe(true);
-  expect(onDismiss).toHaveBeenCalledTimes(1);
+function pressButton(name) {
+  return userEvent.press(screen.getByRole('button', { name }));
+}
+
+it("is dismissed by Android's back button", async () => {
+  const { onDismiss } = await renderSheet();
+
+  await pressBackButton();
+
+  expect(onDismiss).toHaveBeenCalledTimes(HAS_BACK_BUTTON ? 1 : 0);
+});
+
+it("leaves Android's back button to a confirmation above it", async () => {
+  const { onDismiss } = await renderSheet();
+  await pressButton('Delete');
+
+  await pressBackButton();
+
+  expect(onDismiss).not.toHaveBeenCalled();
 });
 
 it.each([
   ['Confirm', true],
   ['Cancel', false],
 ])('resolves a confirmation opened from its content when %s is pressed', async (buttonName, expected) => {
-  const onAnswer = jest.fn();
-  await renderComponent(
-    <Sheet visible title="Options" onDismiss={jest.fn()}>
-      <DeleteButton onAnswer={onAnswer} />
-    </Sheet>,
-  );
+  const { onAnswer } = await renderSheet();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
-  await userEvent.press(screen.getByRole('button', { name: buttonName }));
+  await pressButton('Delete');
+  await pressButton(buttonName);
 
   expect(onAnswer).toHaveBeenCalledWith(expected);
+});
+
+describe('screen readers', () => {
+  it('cannot reach the screen below it', async () => {
+    await renderSheet();
+
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  });
+
+  it('cannot reach it below a confirmation', async () => {
+    await renderSheet();
+
+    await pressButton('Delete');
+
+    expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+  });
+
+  it('reach it again after the confirmation', async () => {
+    await renderSheet();
+    await pressButton('Delete');
+
+    await pressButton('Cancel');
+
+    expect(screen.getByRole('button', { name: 'Delete' })).toBeOnTheScreen();
+  });
 });

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { motion, radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 import { IconButton } from './IconButton';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -94,13 +95,9 @@ function SheetPanel({ onDismiss, title, subtitle, footer, scroll = true, childre
         </View>
       </GestureDetector>
       {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
-        >
+        <KeyboardAwareScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </KeyboardAwareScrollView>
       ) : (
         <View style={[styles.fill, styles.content]}>{children}</View>
       )}

@@ -11,14 +11,12 @@ interface SliderProps {
   max: number;
   step?: number;
   onChange: (value: number) => void;
-  /** Called when the thumb is released. */
-  onChangeEnd?: (value: number) => void;
   /** Read by screen readers, followed by `valueText`. */
   label: string;
   valueText?: string;
 }
 
-export function Slider({ value, min, max, step, onChange, onChangeEnd, label, valueText }: SliderProps): ReactElement {
+export function Slider({ value, min, max, step, onChange, label, valueText }: SliderProps): ReactElement {
   const { colors } = useTheme();
   return (
     <NativeSlider
@@ -32,7 +30,8 @@ export function Slider({ value, min, max, step, onChange, onChangeEnd, label, va
       maximumValue={max}
       step={step}
       onValueChange={onChange}
-      onSlidingComplete={onChangeEnd}
+      // Without it, iOS responds only to a drag that starts on the thumb.
+      tapToSeek
       minimumTrackTintColor={colors.track}
       maximumTrackTintColor={colors.border}
       thumbTintColor={colors.accent}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { Row, type RowProps } from './Row';
@@ -13,7 +14,20 @@ export function SwitchRow({ value, onValueChange, disabled, ...rowProps }: Switc
   return (
     <Row
       {...rowProps}
-      trailing={<Switch aria-label={rowProps.title} value={value} onValueChange={onValueChange} disabled={disabled} />}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          value={value}
+          onValueChange={onValueChange}
+          disabled={disabled}
+          style={styles.switch}
+        />
+      }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // On iOS a switch aligns itself to the top of its row.
+  switch: { alignSelf: 'center' },
+});

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, use } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { applyOpacity, radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -16,6 +16,8 @@ interface TabBarProps extends BottomTabBarProps {
 
 // The container includes the raised part of the centre button, so that all of the button receives touches.
 const RAISED_HEIGHT = 26;
+// Android's inset ends at the navigation bar's edge, while the inset of iOS includes a gap above the home indicator.
+const INSET_GAP = Platform.OS === 'android' ? spacing.sm : 0;
 
 export function TabBar({ state, descriptors, navigation, insets, icons }: TabBarProps): ReactElement {
   const { colors, shadows } = useTheme();
@@ -34,7 +36,7 @@ export function TabBar({ state, descriptors, navigation, insets, icons }: TabBar
   return (
     <View
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.gap) }]}
+      style={[styles.container, { paddingBottom: Math.max(insets.bottom + INSET_GAP, spacing.gap) }]}
     >
       <LinearGradient
         colors={[applyOpacity(colors.background, 0), colors.background]}
@@ -49,12 +51,11 @@ export function TabBar({ state, descriptors, navigation, insets, icons }: TabBar
           ]}
         />
         {state.routes.map((route, index) => {
-          const { title = route.name, tabBarBadge, tabBarAccessibilityLabel } = descriptors[route.key].options;
+          const { title = route.name, tabBarBadge } = descriptors[route.key].options;
           return (
             <TabBarItem
               key={route.key}
               label={title}
-              accessibilityLabel={tabBarAccessibilityLabel ?? title}
               icon={icons[route.name]}
               badge={tabBarBadge}
               isSelected={index === state.index}

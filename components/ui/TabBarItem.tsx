@@ -16,7 +16,6 @@ export type TabIconName = FilledName<IconName>;
 
 interface TabBarItemProps {
   label: string;
-  accessibilityLabel: string;
   icon: TabIconName;
   badge?: number | string;
   isSelected: boolean;
@@ -25,7 +24,7 @@ interface TabBarItemProps {
 }
 
 export function TabBarItem(props: TabBarItemProps): ReactElement {
-  const { label, accessibilityLabel, icon, badge, isSelected, isRaised, onPress } = props;
+  const { label, icon, badge, isSelected, isRaised, onPress } = props;
   const { colors, gradients } = useTheme();
   const color = isSelected ? 'accent' : 'textSecondary';
 
@@ -33,7 +32,8 @@ export function TabBarItem(props: TabBarItemProps): ReactElement {
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      aria-label={accessibilityLabel}
+      aria-label={label}
+      accessibilityValue={{ text: badge?.toString() }}
       onPress={onPress}
       style={styles.tab}
     >

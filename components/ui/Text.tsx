@@ -4,7 +4,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { type ColorName, type TextVariant, typography } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-export type TextProps = NativeTextProps & {
+type TextProps = NativeTextProps & {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';

@@ -59,5 +59,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  // Beyond maxHeight the text scrolls inside the input, so the cursor does not move below the keyboard.
+  multiline: { minHeight: 96, maxHeight: 180, textAlignVertical: 'top' },
 });

@@ -8,6 +8,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { ConfirmProvider } from './ConfirmProvider';
 import type { IconName } from './Icon';
+import { BaseLayer, OverlayStackProvider } from './OverlayStack';
 import { ToastProvider } from './ToastProvider';
 
 /** The Ionicons equivalent of each Material icon that the date and time pickers request. */
@@ -37,12 +38,16 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
 
   return (
     <PaperProvider theme={paperTheme} settings={paperSettings}>
-      <ConfirmProvider>
-        <ToastProvider>
-          {/* Sheets render in this inner host, so they can use toasts and confirmations, and stay below both. */}
-          <Portal.Host>{children}</Portal.Host>
-        </ToastProvider>
-      </ConfirmProvider>
+      <OverlayStackProvider>
+        <ConfirmProvider>
+          <ToastProvider>
+            {/* Sheets render in this inner host, so they can use toasts and confirmations, and stay below both. */}
+            <Portal.Host>
+              <BaseLayer>{children}</BaseLayer>
+            </Portal.Host>
+          </ToastProvider>
+        </ConfirmProvider>
+      </OverlayStackProvider>
     </PaperProvider>
   );
 }

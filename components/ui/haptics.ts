@@ -1,6 +1,6 @@
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 
-export type HapticKind = 'success' | 'warning' | 'selection';
+type HapticKind = 'success' | 'warning' | 'selection';
 
 const hapticPlayers: Record<HapticKind, () => Promise<void>> = {
   success: async () => notificationAsync(NotificationFeedbackType.Success),
