@@ -29,13 +29,12 @@ export interface MapViewProps {
   colors: MapColors;
   isDark: boolean;
   isInteractive: boolean;
-  /** Called once, when the view accepts `fitBounds`. */
+  /** Called when the view accepts `fitBounds`, and again each time that the platform recreates it. */
   onReady: () => void;
   /** Called when the first tiles are drawn. */
   onLoad: () => void;
   /** Called when the camera stops. */
   onBoundsChange: (bounds: Bounds) => void;
-  onPress?: () => void;
   onLongPress?: (coordinate: Coordinate) => void;
   children?: ReactNode;
 }
@@ -50,6 +49,7 @@ export interface MapMarkerProps {
   /** Must change whenever `children` look different; the bitmap is redrawn only then. */
   contentKey: string;
   zIndex?: number;
+  /** react-native-maps passes no label to a screen reader, so every map needs a list of what it shows. */
   label: string;
   onPress?: () => void;
   children: ReactNode;

@@ -1,50 +1,28 @@
-import {
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { IconButton } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { useCompany } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import type { MapInsets, MapViewHandle } from '@/services/map';
 import type { Coordinate } from '@/types/api.gen';
 import type { Bounds } from '@/utils/geo';
-import { areBoundsSimilar, calculateFocusBounds, calculateZoom, expandBounds, type Size } from '@/utils/viewport';
+import { calculateZoom, expandBounds, type Size } from '@/utils/viewport';
 
 import { MapUnavailableNotice } from './MapUnavailableNotice';
-import { MapViewportContext, type MapViewport } from './MapViewportContext';
+import { MapViewportContext } from './MapViewportContext';
+import { useMapCamera, type MapFocusProps } from './useMapCamera';
 
-const CITY_ZOOM = 12.5;
-const STREET_ZOOM = 16;
-const CAMERA_DURATION_MS = 300;
-const MIN_VISIBLE_LENGTH = 60;
+const MIN_VISIBLE_HEIGHT = 60;
 const NO_INSETS: MapInsets = { top: 0, bottom: 0 };
 
-export type AppMapHandle = Pick<MapViewport, 'showCoordinates'>;
-
-interface AppMapProps {
-  ref?: Ref<AppMapHandle>;
+interface AppMapProps extends MapFocusProps {
   label: string;
-  /** The coordinates to fit when the first ones arrive. While it is empty, the map shows the company's city. */
-  focus: readonly Coordinate[];
-  /** The map fits `focus` again when this value changes. Otherwise the camera stays where the user left it. */
-  focusKey?: string | number;
-  /** Adds a button with this label that fits `focus`. It appears while the camera shows something else. */
+  /** Makes the camera follow `focus`. While the user looks elsewhere, a button with this label returns to it. */
   fitLabel?: string;
   insets?: MapInsets;
   isInteractive?: boolean;
-  onPress?: () => void;
   onLongPress?: (coordinate: Coordinate) => void;
   onBoundsChange?: (bounds: Bounds) => void;
   style?: StyleProp<ViewStyle>;
@@ -52,72 +30,31 @@ interface AppMapProps {
 }
 
 export function AppMap({
-  ref,
   label,
   focus,
   focusKey,
   fitLabel,
   insets = NO_INSETS,
   isInteractive = true,
-  onPress,
   onLongPress,
   onBoundsChange,
   style,
   children,
 }: AppMapProps): ReactElement {
   const { map } = useServices();
-  const { mapCenter } = useCompany();
   const theme = useTheme();
   const windowSize = useWindowDimensions();
   const viewRef = useRef<MapViewHandle>(null);
-  /** The arguments of the latest fit, until the user touches the map. */
-  const lastFitRef = useRef<Parameters<AppMapHandle['showCoordinates']>>(undefined);
-  const hasFittedRef = useRef(false);
   const [layoutSize, setLayoutSize] = useState<Size>();
-  const [isReady, setIsReady] = useState(false);
   const [isLoaded, setIsLoaded] = useState(false);
 
-  const size = layoutSize ?? windowSize;
-  const width = Math.max(MIN_VISIBLE_LENGTH, size.width);
-  const height = Math.max(MIN_VISIBLE_LENGTH, size.height - insets.top - insets.bottom);
-  const hasFocus = focus.length > 0;
+  const { width, height: viewHeight } = layoutSize ?? windowSize;
+  // Google Maps cannot fit bounds when its padding leaves no area, as happens in Android's split screen.
+  const viewInsets = viewHeight - insets.top - insets.bottom >= MIN_VISIBLE_HEIGHT ? insets : NO_INSETS;
+  const height = viewHeight - viewInsets.top - viewInsets.bottom;
 
-  // The view is not measured yet. Wide bounds give nearly the final zoom in a card and on a full screen.
-  const [initialBounds] = useState(() =>
-    calculateFocusBounds(
-      hasFocus ? focus : [mapCenter],
-      { width, height: width / 2 },
-      hasFocus ? STREET_ZOOM : CITY_ZOOM,
-    ),
-  );
-  const [bounds, setBounds] = useState(initialBounds);
-
-  const showCoordinates = useCallback(
-    (coordinates: readonly Coordinate[], maxZoom = STREET_ZOOM) => {
-      if (coordinates.length === 0) return;
-      lastFitRef.current = [coordinates, maxZoom];
-      const focusBounds = calculateFocusBounds(coordinates, { width, height }, maxZoom);
-      viewRef.current?.fitBounds(focusBounds, hasFittedRef.current ? CAMERA_DURATION_MS : 0);
-      hasFittedRef.current = true;
-    },
-    [width, height],
-  );
-  useImperativeHandle(ref, () => ({ showCoordinates }), [showCoordinates]);
-
-  // A new size or inset invalidates the latest fit, and cancels its animation.
-  useEffect(() => {
-    if (lastFitRef.current) showCoordinates(...lastFitRef.current);
-  }, [showCoordinates]);
-
-  const showFocus = useEffectEvent(() => (hasFocus ? showCoordinates(focus) : showCoordinates([mapCenter], CITY_ZOOM)));
-  useEffect(() => {
-    if (isReady) showFocus();
-  }, [isReady, hasFocus, focusKey]);
-
-  const isOffFocus = useMemo(
-    () => hasFocus && !areBoundsSimilar(bounds, calculateFocusBounds(focus, { width, height }, STREET_ZOOM)),
-    [hasFocus, bounds, focus, width, height],
-  );
+  const camera = useMapCamera(viewRef, { focus, focusKey, followsFocus: fitLabel !== undefined, width, height });
+  const { bounds, showCoordinates } = camera;
   const colors = useMemo(() => ({ ...theme.map, label: theme.colors.textSecondary }), [theme]);
   const viewport = useMemo(
     () => ({ bounds: expandBounds(bounds, 1), zoom: calculateZoom(bounds, width), showCoordinates }),
@@ -128,38 +65,39 @@ export function AppMap({
     <View
       role="group"
       aria-label={label}
-      style={[styles.container, { backgroundColor: colors.land }, style]}
-      onTouchStart={() => (lastFitRef.current = undefined)}
+      style={[styles.container, !isInteractive && styles.static, { backgroundColor: colors.land }, style]}
+      onTouchStart={camera.handleTouchStart}
+      onTouchEnd={camera.handleTouchEnd}
+      onTouchCancel={camera.handleTouchEnd}
       onLayout={({ nativeEvent: { layout } }) => {
         // A hidden screen reports a size of 0.
-        if (layout.width > 0) setLayoutSize(layout);
+        if (layout.width > 0 && layout.height > 0) setLayoutSize(layout);
       }}
     >
       <map.View
         ref={viewRef}
-        initialBounds={initialBounds}
-        insets={insets}
+        initialBounds={camera.initialBounds}
+        insets={viewInsets}
         colors={colors}
         isDark={theme.isDark}
         isInteractive={isInteractive}
-        onReady={() => setIsReady(true)}
+        onReady={camera.handleReady}
         onLoad={() => setIsLoaded(true)}
         onBoundsChange={(newBounds) => {
-          setBounds(newBounds);
+          camera.handleBoundsChange(newBounds);
           onBoundsChange?.(newBounds);
         }}
-        onPress={onPress}
         onLongPress={onLongPress}
       >
         <MapViewportContext value={viewport}>{children}</MapViewportContext>
       </map.View>
-      {fitLabel !== undefined && isOffFocus && (
+      {fitLabel !== undefined && camera.isOffFocus && (
         <IconButton
           variant="floating"
           icon="scan-outline"
           label={fitLabel}
           style={[styles.fitButton, { bottom: insets.bottom + spacing.gap }]}
-          onPress={() => showCoordinates(focus)}
+          onPress={camera.showFocus}
         />
       )}
       {!isLoaded && <MapUnavailableNotice insets={insets} />}
@@ -169,5 +107,7 @@ export function AppMap({
 
 const styles = StyleSheet.create({
   container: { overflow: 'hidden' },
+  // Google Maps on iOS consumes drags even with its gestures disabled, which blocks the scroll view around it.
+  static: { pointerEvents: 'none' },
   fitButton: { position: 'absolute', right: spacing.lg },
 });

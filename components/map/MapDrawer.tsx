@@ -1,9 +1,10 @@
 import BottomSheet from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Touchable } from '@/components/ui';
+import { Touchable, useBackPress } from '@/components/ui';
 import { motion, radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -28,6 +29,7 @@ interface MapDrawerProps {
 export function MapDrawer({ ref, heights, position, onPositionChange, children }: MapDrawerProps): ReactElement {
   const { t } = useTranslation('map');
   const { colors, shadows } = useTheme();
+  const isFocused = useIsFocused();
   const sheetRef = useRef<BottomSheet>(null);
   const [initialIndex] = useState(POSITIONS.indexOf(position));
 
@@ -36,11 +38,13 @@ export function MapDrawer({ ref, heights, position, onPositionChange, children }
     [],
   );
   useImperativeHandle(ref, () => ({ moveDrawer }), [moveDrawer]);
+  useBackPress(isFocused && position === 'expanded', () => moveDrawer('default'));
 
   const renderHandle = useCallback(
     () => (
       <Touchable
         aria-label={t('drawerHandle')}
+        aria-expanded={position === 'expanded'}
         hitSlop={spacing.gap}
         style={styles.handle}
         onPress={() => moveDrawer(position === 'default' ? 'expanded' : 'default')}

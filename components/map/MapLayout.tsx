@@ -6,19 +6,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import type { Coordinate } from '@/types/api.gen';
 
 import { AppMap } from './AppMap';
 import { MapDrawer, type DrawerPosition, type MapDrawerHandle } from './MapDrawer';
+import type { MapFocusProps } from './useMapCamera';
 
 const COLLAPSED_DRAWER_HEIGHT = 88;
 const FOOTER_HEIGHT = sizes.button + 2 * spacing.gap;
 
-interface MapLayoutProps {
+interface MapLayoutProps extends MapFocusProps {
   drawerRef?: Ref<MapDrawerHandle>;
   mapLabel: string;
-  focus: readonly Coordinate[];
-  focusKey?: string;
   /** The label of the button that fits `focus` again. */
   fitLabel: string;
   /** The markers and lines of the map. */
@@ -89,7 +87,7 @@ export function MapLayout({
           </MapDrawer>
         )}
       </View>
-      {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+      {footer !== undefined && <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>}
     </View>
   );
 }
@@ -105,5 +103,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  footer: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.gap },
+  footer: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.gap, borderTopWidth: StyleSheet.hairlineWidth },
 });

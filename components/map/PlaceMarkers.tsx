@@ -11,7 +11,7 @@ import { Zone } from './Zone';
 
 const CLUSTER_RADIUS = 48;
 
-export interface MapPlace extends ClusterItem {
+interface MapPlace extends ClusterItem {
   name: string;
   radiusM?: number;
   color?: Tone;

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { PixelRatio, Platform, Text } from 'react-native';
@@ -9,6 +10,7 @@ import { createNativeMap } from './map';
 
 const mockCommands = { animateToRegion: jest.fn(), redraw: jest.fn() };
 
+jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn(() => true) }));
 jest.mock('react-native-maps', () => {
   const { useImperativeHandle } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');
@@ -42,17 +44,21 @@ async function renderMapView({ hasIosGoogleMapsKey = true } = {}) {
     onLongPress: jest.fn(),
   };
   const colors = { ...darkTheme.map, label: darkTheme.colors.textSecondary };
-  await render(
-    <MapView
-      {...props}
-      initialBounds={bounds}
-      insets={{ top: 100, bottom: 300 }}
-      colors={colors}
-      isDark
-      isInteractive
-    />,
+  const buildView = () => (
+    <MapView {...props} initialBounds={bounds} insets={{ top: 100, bottom: 300 }} colors={colors} isDark isInteractive>
+      <map.Circle center={coordinate} radiusM={150} />
+    </MapView>
   );
-  return { ...props, nativeView: screen.getByTestId('MapView') };
+
+  async function refocusScreen() {
+    for (const isFocused of [false, true]) {
+      useIsFocused.mockReturnValue(isFocused);
+      await screen.rerender(buildView());
+    }
+  }
+
+  await render(buildView());
+  return { ...props, refocusScreen, nativeView: screen.getByTestId('MapView') };
 }
 
 function buildMarker(props = {}) {
@@ -115,6 +121,34 @@ describe('View', () => {
     await fireEvent(nativeView, 'regionChangeComplete', region);
 
     expect(onBoundsChange).toHaveBeenCalledWith(bounds);
+  });
+
+  it('replaces the native view on Android when its screen regains the focus', async () => {
+    const { nativeView, refocusScreen } = await renderMapView();
+
+    await refocusScreen();
+
+    expect(screen.getByTestId('MapView') !== nativeView).toBe(Platform.OS === 'android');
+  });
+
+  it('starts a replaced view at the last region', async () => {
+    const { nativeView, refocusScreen } = await renderMapView();
+    const pannedRegion = { ...region, latitude: 42 };
+    await fireEvent(nativeView, 'regionChangeComplete', pannedRegion);
+
+    await refocusScreen();
+
+    expect(screen.getByTestId('MapView').props.initialRegion).toEqual(pannedRegion);
+  });
+
+  it('remounts its children when a reattached map is ready again', async () => {
+    const { nativeView } = await renderMapView();
+    await fireEvent(nativeView, 'mapReady');
+    const firstCircle = screen.getByTestId('Circle');
+
+    await fireEvent(nativeView, 'mapReady');
+
+    expect(screen.getByTestId('Circle')).not.toBe(firstCircle);
   });
 
   it('reports the coordinate of a long press', async () => {

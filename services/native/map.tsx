@@ -1,4 +1,5 @@
-import { memo, useEffect, useImperativeHandle, useMemo, useRef, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { Fragment, memo, useEffect, useImperativeHandle, useMemo, useRef, useState, type ReactElement } from 'react';
 import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import MapView, {
   Circle,
@@ -57,7 +58,6 @@ function NativeMarker({
   anchorY = height / 2,
   contentKey,
   zIndex,
-  label,
   onPress,
   children,
 }: MapMarkerProps): ReactElement {
@@ -78,8 +78,6 @@ function NativeMarker({
       centerOffset={{ x: 0, y: height / 2 - anchorY }}
       tracksViewChanges={false}
       zIndex={zIndex}
-      accessibilityLabel={label}
-      stopPropagation
       onPress={() => onPress?.()}
     >
       <View collapsable={false} style={{ width, height }}>
@@ -101,6 +99,14 @@ function NativeCircle({ center, radiusM, strokeColor, fillColor }: MapCircleProp
   );
 }
 
+/** Returns how many times the screen has regained the focus. */
+function useRefocusCount(): number {
+  const isFocused = useIsFocused();
+  const [previous, setPrevious] = useState({ isFocused, count: 0 });
+  if (isFocused !== previous.isFocused) setPrevious({ isFocused, count: previous.count + Number(isFocused) });
+  return previous.count;
+}
+
 /** The iOS build contains Google Maps only if its key was configured; otherwise it uses Apple Maps. */
 export function createNativeMap({ hasIosGoogleMapsKey }: { hasIosGoogleMapsKey: boolean }): MapService {
   const isGoogle = Platform.OS === 'android' || hasIosGoogleMapsKey;
@@ -115,11 +121,13 @@ export function createNativeMap({ hasIosGoogleMapsKey }: { hasIosGoogleMapsKey: 
     onReady,
     onLoad,
     onBoundsChange,
-    onPress,
     onLongPress,
     children,
   }: MapViewProps): ReactElement {
     const mapRef = useRef<MapView>(null);
+    const refocusCount = useRefocusCount();
+    const [readyCount, setReadyCount] = useState(0);
+    const [lastBounds, setLastBounds] = useState(initialBounds);
     const mapStyle = useMemo(() => createGoogleMapStyle(colors), [colors]);
     useImperativeHandle(ref, () => ({
       fitBounds: (bounds, durationMs) => mapRef.current?.animateToRegion(toRegion(bounds), durationMs),
@@ -127,10 +135,12 @@ export function createNativeMap({ hasIosGoogleMapsKey }: { hasIosGoogleMapsKey: 
 
     return (
       <MapView
+        // Android detaches a covered screen. A map that is detached before it is ready never draws its children.
+        key={Platform.OS === 'android' ? refocusCount : 0}
         ref={mapRef}
         style={StyleSheet.absoluteFill}
         provider={isGoogle ? PROVIDER_GOOGLE : undefined}
-        initialRegion={toRegion(initialBounds)}
+        initialRegion={toRegion(lastBounds)}
         // The padding also keeps the provider's logo clear of the drawer, as its terms require.
         mapPadding={{ ...insets, left: 0, right: 0 }}
         paddingAdjustmentBehavior="never"
@@ -145,18 +155,23 @@ export function createNativeMap({ hasIosGoogleMapsKey }: { hasIosGoogleMapsKey: 
         showsIndoors={false}
         showsPointsOfInterests={false}
         onMapReady={() => {
+          setReadyCount((count) => count + 1);
           onReady();
           // Apple Maps never calls onMapLoaded.
           if (!isGoogle) onLoad();
         }}
         onMapLoaded={onLoad}
-        onRegionChangeComplete={(region) => onBoundsChange(toBounds(region))}
-        onPress={() => onPress?.()}
+        onRegionChangeComplete={(region) => {
+          const bounds = toBounds(region);
+          setLastBounds(bounds);
+          onBoundsChange(bounds);
+        }}
         onLongPress={({ nativeEvent: { coordinate } }) =>
           onLongPress?.({ lat: coordinate.latitude, lon: coordinate.longitude })
         }
       >
-        {children}
+        {/* Android restores the circles and lines of a reattached map with their first props, so they are remounted. */}
+        {readyCount > 0 && <Fragment key={readyCount}>{children}</Fragment>}
       </MapView>
     );
   }

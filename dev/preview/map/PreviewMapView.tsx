@@ -69,7 +69,6 @@ export function PreviewMapView({ ref, insets, colors, children, ...props }: MapV
     newMap.on('movestart', () => setIsDrawing(true));
     newMap.on('idle', () => setIsDrawing(false));
     newMap.on('moveend', () => getProps().onBoundsChange(getPaddedBounds(newMap)));
-    newMap.on('click', () => getProps().onPress?.());
     newMap.on('contextmenu', ({ lngLat }) => getProps().onLongPress?.({ lat: lngLat.lat, lon: lngLat.lng }));
     // The children remove their layers after this cleanup, and need the map's style for it.
     return () => queueMicrotask(() => newMap.remove());
