@@ -17,19 +17,26 @@ async function loadClock(storage = createFakeStorage()) {
 
 it('adds the offset from the server time to a device time', async () => {
   const clock = await loadClock();
-  clock.synchronize(SERVER_TIME);
+  clock.synchronize(SERVER_TIME, 0);
 
-  expect(clock.correctTime(DEVICE_NOW_MS - 5000)).toBe(SERVER_NOW_MS - 5000);
+  expect(clock.correctFixTime(DEVICE_NOW_MS - 5000)).toBe(SERVER_NOW_MS - 5000);
+});
+
+it('keeps the age of a cached fix that carries satellite time', async () => {
+  const clock = await loadClock();
+  clock.synchronize(SERVER_TIME, 0);
+
+  expect(clock.correctFixTime(SERVER_NOW_MS - 1_200_000)).toBe(SERVER_NOW_MS - 1_200_000);
 });
 
 it('limits a corrected time to the present', async () => {
   const clock = await loadClock();
-  expect(clock.correctTime(DEVICE_NOW_MS + 5000)).toBe(DEVICE_NOW_MS);
+  expect(clock.correctFixTime(DEVICE_NOW_MS + 5000)).toBe(DEVICE_NOW_MS);
 });
 
 it('restores the offset after a restart', async () => {
   const storage = createFakeStorage();
-  (await loadClock(storage)).synchronize(SERVER_TIME);
+  (await loadClock(storage)).synchronize(SERVER_TIME, 0);
 
   expect((await loadClock(storage)).getNowMs()).toBe(SERVER_NOW_MS);
 });
@@ -53,7 +60,7 @@ it('is not set back by a slow response', async () => {
 
 it('prefers the server time to a time that an earlier run recorded', async () => {
   const clock = await loadClock();
-  clock.synchronize(SERVER_TIME);
+  clock.synchronize(SERVER_TIME, 0);
   clock.advanceTo(SERVER_NOW_MS + 3_600_000);
 
   expect(clock.getNowMs()).toBe(SERVER_NOW_MS);

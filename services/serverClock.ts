@@ -3,8 +3,8 @@ import { createEmitter } from '@/utils/emitter';
 import type { KeyValueStorage } from './storage';
 
 const OFFSET_KEY = 'tracking/v1/clockOffsetMs';
-const DEFAULT_ROUND_TRIP_MS = 2000;
 const TOLERANCE_MS = 1000;
+const MAX_FIX_DELIVERY_DELAY_MS = 30_000;
 
 /** The device's clock, corrected by its offset from the server's. */
 export interface ServerClock {
@@ -12,10 +12,11 @@ export interface ServerClock {
   waitUntilLoaded: () => Promise<void>;
   /** Never goes backward, unless the server's time says so. */
   getNowMs: () => number;
-  /** Converts a time of the device's clock. The result is at most `getNowMs()`. */
-  correctTime: (deviceTimeMs: number) => number;
+  getOffsetMs: () => number;
+  /** Converts the time of a location fix. The result is at most `getNowMs()`. */
+  correctFixTime: (fixTimeMs: number) => number;
   /** `serverTime` comes from a response that has just arrived, `roundTripMs` after its request. */
-  synchronize: (serverTime: string, roundTripMs?: number) => void;
+  synchronize: (serverTime: string, roundTripMs: number) => void;
   /** Moves the clock forward to `recordedAtMs`, a time that an earlier run recorded, until the server answers. */
   advanceTo: (recordedAtMs: number) => void;
   /** Calls `listener` after `synchronize` moved the clock noticeably. Returns the function that unsubscribes it. */
@@ -55,14 +56,20 @@ export function createServerClock(storage: KeyValueStorage): ServerClock {
   return {
     waitUntilLoaded: () => loading,
     getNowMs,
+    getOffsetMs: () => offsetMs,
     subscribe: corrections.subscribe,
 
-    correctTime(deviceTimeMs) {
+    correctFixTime(fixTimeMs) {
       const nowMs = getNowMs();
-      return Math.min(deviceTimeMs + offsetMs, nowMs);
+      // Some Android receivers report satellite time, which needs no offset. It shows as a fix that is ahead of the
+      // device's clock, or that is current only by the server's.
+      const deviceAgeMs = Date.now() - fixTimeMs;
+      const isCurrent = (ageMs: number): boolean => Math.abs(ageMs) <= MAX_FIX_DELIVERY_DELAY_MS;
+      const hasSatelliteTime = !isCurrent(deviceAgeMs) && (deviceAgeMs < 0 || isCurrent(nowMs - fixTimeMs));
+      return Math.min(hasSatelliteTime ? fixTimeMs : fixTimeMs + offsetMs, nowMs);
     },
 
-    synchronize(serverTime, roundTripMs = DEFAULT_ROUND_TRIP_MS) {
+    synchronize(serverTime, roundTripMs) {
       const serverTimeMs = Date.parse(serverTime);
       if (Number.isNaN(serverTimeMs)) return;
       isSynchronized = true;

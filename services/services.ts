@@ -70,14 +70,15 @@ export function createServices<Provided extends Adapters>(adapters: Provided): P
   const { apiUrl } = config;
   const tokenStore = createTokenStore(secureStorage);
   const events = adapters.events ?? createEventClient({ apiUrl, tokenStore });
+  const serverClock = createServerClock(keyValueStorage);
   const services = {
     ...adapters,
-    apiClient: createApiClient({ apiUrl, tokenStore, httpAdapter }),
+    apiClient: createApiClient({ apiUrl, serverClock, tokenStore, httpAdapter }),
     events,
     i18n: createI18n(selectLanguage(config.deviceLanguages)),
     offlineCache: createOfflineCache(keyValueStorage, crashReporter, config.appVersion),
     push: adapters.createPush(events),
-    serverClock: createServerClock(keyValueStorage),
+    serverClock,
     tokenStore,
   };
   // createTracker defines the background location task, which must happen while the bundle is evaluated.

@@ -31,7 +31,6 @@ export function createSessionMiddleware(services: Services): Middleware<object, 
   return (store) => {
     function copyResponseToSession(action: unknown): void {
       if (isAccountResponse(action)) {
-        services.serverClock.synchronize(action.payload.serverTime);
         store.dispatch(accountReceived(action.payload));
         if (action.payload.membership?.role === 'admin') void store.dispatch(synchronizeSubscription());
       } else if (isCompanyResponse(action)) {

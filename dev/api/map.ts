@@ -3,7 +3,7 @@ import type { Alert, History, MapSnapshot, Notification } from '@/types/api.gen'
 import { alertRoutes } from './alertRoutes';
 import { buildHistory } from './mapFixtures';
 import { notificationRoutes } from './notificationRoutes';
-import { defineRoute, ProblemError, type Route } from './route';
+import { defineRoute, getServerTime, ProblemError, type Route } from './route';
 
 export interface MapData {
   map: Omit<MapSnapshot, 'serverTime'>;
@@ -24,7 +24,7 @@ export function createMapData(): MapData {
 }
 
 export const mapRoutes: Route[] = [
-  defineRoute('get', '/map', ({ data }) => ({ ...data.map, serverTime: new Date().toISOString() })),
+  defineRoute('get', '/map', ({ data }) => ({ ...data.map, serverTime: getServerTime(data) })),
   defineRoute('get', '/map/workers/{membershipId}', ({ data, params }) => {
     const worker = data.map.workers.find(({ membershipId }) => membershipId === params.membershipId);
     if (!worker) throw new ProblemError(404, 'notFound');

@@ -1,7 +1,7 @@
-import { defineRoute, type Route } from './route';
+import { defineRoute, getServerTime, type Route } from './route';
 
 export const meRoutes: Route[] = [
-  defineRoute('get', '/me', ({ data }) => ({ ...data.account, serverTime: new Date().toISOString() })),
+  defineRoute('get', '/me', ({ data }) => ({ ...data.account, serverTime: getServerTime(data) })),
   defineRoute('patch', '/me', ({ data, body }) => {
     data.account.user = { ...data.account.user, ...body };
     return data.account;

@@ -39,3 +39,7 @@ export class ProblemError extends Error {
     this.problem = { title: code, detail: code, status, code, ...details };
   }
 }
+
+export function getServerTime({ serverClockOffsetMs }: ApiData): string {
+  return new Date(Date.now() + serverClockOffsetMs).toISOString();
+}

@@ -1,17 +1,13 @@
 import type { Shift } from '@/types/api.gen';
 
 import type { ApiData } from './apiData';
-import { defineRoute, ProblemError, type Route } from './route';
+import { defineRoute, getServerTime, ProblemError, type Route } from './route';
 import { buildShift } from './trackingFixtures';
 
 export function findShift({ shifts }: ApiData, shiftId: string): Shift {
   const shift = shifts.find(({ id }) => id === shiftId);
   if (!shift) throw new ProblemError(404, 'notFound');
   return shift;
-}
-
-function getServerTime({ serverClockOffsetMs }: ApiData): string {
-  return new Date(Date.now() + serverClockOffsetMs).toISOString();
 }
 
 export const shiftRoutes: Route[] = [

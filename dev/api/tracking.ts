@@ -11,7 +11,7 @@ export interface TrackingData {
   timesheetRows: TimesheetRow[];
   /** In upload order, keyed by shift and time as on the server. */
   points: Map<string, PointInput & { shiftId: string }>;
-  /** The lead of `serverTime` over the phone's clock in shift and point responses. */
+  /** The lead of `serverTime` over the phone's clock. */
   serverClockOffsetMs: number;
 }
 

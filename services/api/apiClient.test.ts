@@ -1,4 +1,5 @@
 import { createFakeStorage } from '@/dev/fakes/storage';
+import { createServerClock } from '@/services/serverClock';
 
 import { createApiClient } from './apiClient';
 import { isRetryableError } from './apiError';
@@ -15,8 +16,9 @@ function createClient(respond) {
   secureStorage.items.set('sessionToken', 'first-token');
   const tokenStore = createTokenStore(secureStorage);
   const httpAdapter = jest.fn(async (config) => ({ config, headers: {}, ...(await respond()) }));
-  const client = createApiClient({ apiUrl: 'https://api.jornada.test', tokenStore, httpAdapter });
-  return { client, httpAdapter, secureStorage, tokenStore };
+  const serverClock = createServerClock(createFakeStorage());
+  const client = createApiClient({ apiUrl: 'https://api.jornada.test', serverClock, tokenStore, httpAdapter });
+  return { client, httpAdapter, secureStorage, serverClock, tokenStore };
 }
 
 function getRequestError(respond, request = {}) {
@@ -117,4 +119,32 @@ it('does not publish the 401 of a token that was replaced meanwhile', async () =
   await expect(client.sendRequest({ url: '/me' })).rejects.toMatchObject({ code: 'unauthenticated' });
 
   expect(listener).not.toHaveBeenCalled();
+});
+
+describe('serverTime', () => {
+  const serverTime = '2027-01-12T09:00:00Z';
+  const serverTimeMs = Date.parse(serverTime);
+
+  afterEach(() => jest.useRealTimers());
+
+  it('synchronizes the clock', async () => {
+    jest.useFakeTimers({ now: serverTimeMs - 3_600_000 });
+    const { client, serverClock } = createClient(() => ({ status: 200, data: { serverTime } }));
+
+    await client.sendRequest({ url: '/me' });
+
+    expect(serverClock.getNowMs()).toBe(serverTimeMs);
+  });
+
+  it('does not set the clock back when the app was suspended for an hour during the request', async () => {
+    jest.useFakeTimers({ now: serverTimeMs });
+    const { client, serverClock } = createClient(() => {
+      jest.setSystemTime(serverTimeMs + 3_600_000);
+      return { status: 200, data: { serverTime } };
+    });
+
+    await client.sendRequest({ url: '/me' });
+
+    expect(serverClock.getNowMs()).toBe(serverTimeMs + 3_600_000);
+  });
 });

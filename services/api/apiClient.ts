@@ -1,5 +1,6 @@
 import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
+import type { ServerClock } from '@/services/serverClock';
 import type { Problem } from '@/types/api.gen';
 import { createEmitter } from '@/utils/emitter';
 
@@ -22,12 +23,14 @@ export interface ApiClient {
 
 interface ApiClientOptions {
   apiUrl: string;
+  /** Synchronized by each response that has a `serverTime`. */
+  serverClock: ServerClock;
   tokenStore: TokenStore;
   /** Replaces the network transport. */
   httpAdapter?: AxiosAdapter;
 }
 
-export function createApiClient({ apiUrl, tokenStore, httpAdapter }: ApiClientOptions): ApiClient {
+export function createApiClient({ apiUrl, serverClock, tokenStore, httpAdapter }: ApiClientOptions): ApiClient {
   const errors = createEmitter<ApiError>();
   const http = axios.create({
     baseURL: apiUrl,
@@ -43,6 +46,7 @@ export function createApiClient({ apiUrl, tokenStore, httpAdapter }: ApiClientOp
       throw new ApiError({ code: 'tokenUnavailable' });
     });
     const authorization = token === null ? undefined : `Bearer ${token}`;
+    const sentAtMs = Date.now();
     const response = await http
       .request<unknown>({ ...request, headers: { ...request.headers, Authorization: authorization } })
       .catch(() => {
@@ -50,7 +54,11 @@ export function createApiClient({ apiUrl, tokenStore, httpAdapter }: ApiClientOp
       });
 
     if (response.status === 204) return undefined as Body;
-    if (response.status === 200 && isApiBody(response)) return response.data as Body;
+    if (response.status === 200 && isApiBody(response)) {
+      const { serverTime } = response.data as { serverTime?: string };
+      if (serverTime) serverClock.synchronize(serverTime, Date.now() - sentAtMs);
+      return response.data as Body;
+    }
 
     const error = createResponseError(response);
     // A late 401 for a previous token must not end the current session.

@@ -15,6 +15,7 @@ export class DocumentStore {
   private readonly mutex = new Mutex();
   private readonly unsavedValues = new Map<string, string | null>();
   private hasReportedWriteFailure = false;
+  private isDeleted = false;
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -55,23 +56,31 @@ export class DocumentStore {
     return this.enqueueWrite(name, null);
   }
 
-  async deleteAllDocuments(): Promise<void> {
-    await this.waitForWrites();
-    this.unsavedValues.clear();
-    await Promise.all((await this.listNames()).map((name) => this.deleteDocument(name)));
-  }
-
-  waitForWrites(): Promise<void> {
-    return this.mutex.runExclusive(() => undefined);
-  }
-
-  private enqueueWrite(name: string, value: string | null): Promise<void> {
+  /** Later writes, such as those of a request that is still running, are ignored. */
+  deleteAllDocuments(): Promise<void> {
+    this.isDeleted = true;
     return this.mutex.runExclusive(async () => {
-      if (!(await this.tryWrite(name, value))) return;
-      for (const [unsavedName, unsavedValue] of [...this.unsavedValues]) {
-        if (!(await this.tryWrite(unsavedName, unsavedValue))) return;
-      }
+      this.unsavedValues.clear();
+      for (const name of await this.listNames()) await this.tryWrite(name, null);
     });
+  }
+
+  /** Waits for the queued writes and repeats the failed ones. Never rejects. */
+  flushWrites(): Promise<void> {
+    return this.mutex.runExclusive(() => this.writeUnsavedValues());
+  }
+
+  private async enqueueWrite(name: string, value: string | null): Promise<void> {
+    if (this.isDeleted) return;
+    await this.mutex.runExclusive(async () => {
+      if (await this.tryWrite(name, value)) await this.writeUnsavedValues();
+    });
+  }
+
+  private async writeUnsavedValues(): Promise<void> {
+    for (const [name, value] of [...this.unsavedValues]) {
+      if (!(await this.tryWrite(name, value))) return;
+    }
   }
 
   private async tryWrite(name: string, value: string | null): Promise<boolean> {

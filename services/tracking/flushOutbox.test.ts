@@ -4,6 +4,7 @@ import { buildItinerary, buildStop } from '@/dev/api/planningFixtures';
 import { defineRoute, ProblemError } from '@/dev/api/route';
 import { shiftRoutes } from '@/dev/api/shiftRoutes';
 import {
+  advanceClock,
   createPhoneOnShift,
   createWorkerPhone,
   driveNorth,
@@ -74,6 +75,7 @@ it('empties an outbox of 250 points whose third, at latitude 95, is rejected', a
   }));
 
   phone.connectivity.setOnline(true);
+  advanceClock(MINUTE_MS);
   await phone.location.emitFixes([]);
 
   expect(phone.api.data.points.size).toBe(249);
@@ -229,6 +231,51 @@ it('isolates the one point of a batch that causes HTTP 500', async () => {
 
   expect(phone.api.data.points.size).toBe(39);
   expect(phone.tracker.getSnapshot().queuedPointCount).toBe(1);
+});
+
+describe('HTTP 500 for every batch', () => {
+  async function driveWhileIngestFails(pointCount) {
+    const phone = await createPhoneOnShift();
+    phone.api.failRoute('post', '/points/batch', INTERNAL_ERROR);
+    await driveNorth(phone, pointCount);
+    await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
+    return phone;
+  }
+
+  it('causes at most three requests a minute', async () => {
+    const phone = await driveWhileIngestFails(120);
+    const earlierRequestCount = getBatchSizes(phone).length;
+
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(getBatchSizes(phone).length - earlierRequestCount).toBe(3);
+  });
+
+  it('is shown to the worker', async () => {
+    const phone = await driveWhileIngestFails(120);
+    expect(phone.tracker.getSnapshot().hasUploadFailed).toBe(true);
+  });
+
+  it('retains a pause that an auto-ended shift ignores for lack of the deferred points', async () => {
+    const phone = await driveWhileIngestFails(1);
+    const [shift] = phone.api.data.shifts;
+    Object.assign(shift, { state: 'autoEnded', endReason: 'inactivity', endedAt: shift.startedAt });
+
+    await phone.tracker.getWorkday().pauseShift();
+    await waitUntilIdle();
+
+    expect(phone.tracker.getSnapshot().queuedCommands).toMatchObject([{ type: 'pauseShift' }]);
+  });
+});
+
+it('keeps showing a failed upload after another request succeeds', async () => {
+  const phone = await createPhoneOnShift();
+  phone.api.failRoute('post', '/points/batch', new ProblemError(503, 'serviceUnavailable'));
+  await driveNorth(phone, 1);
+
+  await phone.tracker.synchronizeWithServer();
+
+  expect(phone.tracker.getSnapshot().hasUploadFailed).toBe(true);
 });
 
 it('removes a command that the server rejects permanently', async () => {

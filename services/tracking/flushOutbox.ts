@@ -3,9 +3,13 @@ import type { CrashReporter } from '../crashReporter';
 import type { Outbox } from './outbox';
 import type { OutboxEntry } from './outboxEntry';
 import { MAX_RETRY_DELAY_MS } from './retryLoop';
+import { hasElapsed } from './throttles';
 
 const MAX_BATCH_SIZE = 200;
 const MAX_BLOCKING_FAILURE_COUNT = 3;
+
+// This many deferred batches show that the server fails, not a point, so the shift's later entries wait for them.
+const MAX_DEFERRED_BATCH_COUNT = 3;
 
 /** The HTTP 500 responses to one request. */
 export interface RequestFailure {
@@ -15,15 +19,24 @@ export interface RequestFailure {
   entryCount: number;
 }
 
-export interface FlushOptions {
+interface FlushOptions {
   outbox: Outbox;
   /** By the sequence of the request's first entry. Carried from one call to the next. */
   failures: Map<number, RequestFailure>;
-  /** Sends one command, or points of one shift, and resolves after a valid response. */
-  sendEntries: (entries: OutboxEntry[]) => Promise<void>;
+  /**
+   * Sends one command, or points of one shift, and resolves after a valid response. `isAfterAutoEnd` says that the
+   * server ignored them because it has no activity in the 3 hours before them.
+   */
+  sendEntries: (entries: OutboxEntry[]) => Promise<{ isAfterAutoEnd: boolean }>;
   /** Receives the first entry of a request that the server rejected permanently. */
   handleRejection: (entry: OutboxEntry, error: ApiError) => Promise<void>;
   crashReporter: CrashReporter;
+}
+
+export interface FlushResult {
+  hasDeferredEntries: boolean;
+  /** The shifts and stops whose later entries wait for a deferred one. */
+  blockedSubjectIds: Set<string>;
 }
 
 /** Whether the server refused the request's content, so that repeating it is useless. */
@@ -54,19 +67,25 @@ function recordServerError({ failures, crashReporter }: FlushOptions, entries: O
   if (count === MAX_BLOCKING_FAILURE_COUNT) crashReporter.recordError(error, 'flushOutbox');
 }
 
-/** Returns false if `entries` stay in the outbox, deferred. */
-async function deliverEntries(options: FlushOptions, entries: OutboxEntry[]): Promise<boolean> {
+/** Entries that are not `removed` stay in the outbox. The later entries of their shift or stop wait for `blocking` ones. */
+async function deliverEntries(
+  options: FlushOptions,
+  entries: OutboxEntry[],
+  followsDeferredPoints: boolean,
+): Promise<'removed' | 'deferred' | 'blocking'> {
   const { outbox, failures, sendEntries, handleRejection, crashReporter } = options;
   const [first] = entries;
+  const failureResult = first.type === 'point' ? 'deferred' : 'blocking';
   const { count = 0, failedAtMs = 0 } = failures.get(first.sequence) ?? {};
-  if (count >= MAX_BLOCKING_FAILURE_COUNT && Math.abs(Date.now() - failedAtMs) < MAX_RETRY_DELAY_MS) return false;
+  if (count >= MAX_BLOCKING_FAILURE_COUNT && !hasElapsed(failedAtMs, MAX_RETRY_DELAY_MS)) return failureResult;
 
   try {
-    await sendEntries(entries);
+    const { isAfterAutoEnd } = await sendEntries(entries);
+    if (isAfterAutoEnd && followsDeferredPoints) return 'blocking';
   } catch (error) {
     if (getErrorCode(error) === 'internalError') {
       recordServerError(options, entries, error);
-      return false;
+      return failureResult;
     }
     if (!isPermanentRejection(error)) throw error;
     crashReporter.recordError(error, 'flushOutbox');
@@ -74,7 +93,7 @@ async function deliverEntries(options: FlushOptions, entries: OutboxEntry[]): Pr
   }
   failures.delete(first.sequence);
   await outbox.removeEntries(entries);
-  return true;
+  return 'removed';
 }
 
 /**
@@ -82,21 +101,23 @@ async function deliverEntries(options: FlushOptions, entries: OutboxEntry[]): Pr
  * accepted it or rejected it permanently. Any other failure rejects the call, except a repeated HTTP 500: that entry
  * is deferred with the entries that depend on it, and the rest are sent.
  */
-export async function flushOutbox(options: FlushOptions): Promise<{ hasDeferredEntries: boolean }> {
+export async function flushOutbox(options: FlushOptions): Promise<FlushResult> {
   const blockedSubjectIds = new Set<string>();
-  let hasDeferredEntries = false;
+  const deferredBatchCounts = new Map<string, number>();
   let entries = await readRequestEntries(options, 0);
 
   while (entries.length > 0) {
     const [first] = entries;
     const subjectId = 'stopId' in first ? first.stopId : first.shiftId;
-    const isDelivered = !blockedSubjectIds.has(subjectId) && (await deliverEntries(options, entries));
-    if (!isDelivered) {
-      hasDeferredEntries = true;
-      // An entry depends on the earlier commands of its shift or stop. Nothing depends on a point.
-      if (first.type !== 'point') blockedSubjectIds.add(subjectId);
+    if (!blockedSubjectIds.has(subjectId)) {
+      const deferredCount = deferredBatchCounts.get(subjectId) ?? 0;
+      const result = await deliverEntries(options, entries, deferredCount > 0);
+      if (result === 'deferred') deferredBatchCounts.set(subjectId, deferredCount + 1);
+      if (result === 'blocking' || deferredBatchCounts.get(subjectId) === MAX_DEFERRED_BATCH_COUNT) {
+        blockedSubjectIds.add(subjectId);
+      }
     }
     entries = await readRequestEntries(options, entries[entries.length - 1].sequence);
   }
-  return { hasDeferredEntries };
+  return { hasDeferredEntries: blockedSubjectIds.size + deferredBatchCounts.size > 0, blockedSubjectIds };
 }

@@ -29,9 +29,8 @@ export class LocationUpdates {
     if (lastFix) {
       this.isMocked = lastFix.isMocked;
       this.hasStartFailed = false;
-    } else {
-      await this.refreshAccess();
     }
+    if (!lastFix || !this.access) await this.refreshAccess();
   }
 
   /** Returns undefined when the system does not answer: points are uploaded without a status. */

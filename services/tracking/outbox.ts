@@ -35,6 +35,10 @@ export class Outbox {
     return new Outbox(store, storedIndexes);
   }
 
+  get isEmpty(): boolean {
+    return this.chunks.size === 0;
+  }
+
   get hasUnreadChunks(): boolean {
     return [...this.chunks.values()].includes(null);
   }
@@ -70,16 +74,11 @@ export class Outbox {
     return this.updateChunks(entries, (chunk) => chunk.filter(isRetained));
   }
 
-  /** Moves the entries of `shiftId` after `afterSequence` to `newShiftId`. Call `loadBacklog` first. */
-  reassignEntries(afterSequence: number, shiftId: string, newShiftId: string): Promise<void> {
-    const isMatch = (entry: OutboxEntry): boolean =>
-      entry.sequence > afterSequence && 'shiftId' in entry && entry.shiftId === shiftId;
-    const reassignEntry = <Entry extends OutboxEntry>(entry: Entry): Entry =>
-      isMatch(entry) ? { ...entry, shiftId: newShiftId } : entry;
-
-    const matches = [...this.chunks.values()].flatMap((chunk) => chunk?.filter(isMatch) ?? []);
-    this.commands = this.commands.map(reassignEntry);
-    return this.updateChunks(matches, (chunk) => chunk.map(reassignEntry));
+  /** `updateEntry` must keep each entry's type and sequence. Every chunk must have been read. */
+  updateEntries(updateEntry: (entry: OutboxEntry) => OutboxEntry): Promise<void> {
+    const entries = [...this.chunks.values()].flatMap((chunk) => chunk ?? []).map(updateEntry);
+    this.commands = entries.filter((entry) => entry.type !== 'point');
+    return this.updateChunks(entries, (_chunk, chunkEntries) => chunkEntries);
   }
 
   private async loadChunk(index: number): Promise<void> {
@@ -87,9 +86,15 @@ export class Outbox {
     const storedChunk = await this.store.readDocument<StoredChunk>(CHUNK_NAME_PREFIX + index);
     // A concurrent call may have finished first.
     if (this.chunks.get(index) !== null) return;
-    const entries = storedChunk ? decodeChunk(storedChunk) : [];
+    if (!storedChunk) return this.deleteChunk(index);
+    const entries = decodeChunk(storedChunk);
     this.chunks.set(index, entries);
     this.countEntries(entries);
+  }
+
+  private deleteChunk(index: number): Promise<void> {
+    this.chunks.delete(index);
+    return this.store.deleteDocument(CHUNK_NAME_PREFIX + index);
   }
 
   private countEntries(entries: OutboxEntry[]): void {
@@ -107,10 +112,7 @@ export class Outbox {
     const writes = [...indexes].map((index) => {
       const chunkEntries = entries.filter(({ sequence }) => getChunkIndex(sequence) === index);
       const chunk = updateChunk(this.chunks.get(index) ?? [], chunkEntries);
-      if (chunk.length === 0) {
-        this.chunks.delete(index);
-        return this.store.deleteDocument(CHUNK_NAME_PREFIX + index);
-      }
+      if (chunk.length === 0) return this.deleteChunk(index);
       this.chunks.set(index, chunk);
       return this.store.writeDocument(CHUNK_NAME_PREFIX + index, encodeChunk(chunk));
     });

@@ -57,6 +57,21 @@ it('uploads a photo taken offline after a restart', async () => {
   expect(stops[0].hasPhoto).toBe(true);
 });
 
+it('keeps the location task open until the upload that it started has finished', async () => {
+  const { phone: firstRun, stops } = await createPhoneWithStops();
+  firstRun.connectivity.setOnline(false);
+  await takePhoto(firstRun);
+  const phone = restartPhone(firstRun);
+  phone.connectivity.setOnline(true);
+  const respondSlowly = () => new Promise((resolve) => setTimeout(resolve, 5000, stops[0]));
+  phone.api.overrideRoute(defineRoute('put', '/stops/{stopId}/photo', respondSlowly));
+
+  const photosAfterTask = driveNorth(phone, 1).then(() => phone.tracker.getSnapshot().queuedPhotos);
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(await photosAfterTask).toEqual([]);
+});
+
 it('keeps only the latest queued photo of a stop', async () => {
   const { phone } = await createPhoneWithStops();
   phone.connectivity.setOnline(false);

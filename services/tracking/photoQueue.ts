@@ -7,6 +7,7 @@ import type { CrashReporter } from '../crashReporter';
 import type { DocumentStore } from './documentStore';
 import { isPermanentRejection } from './flushOutbox';
 import { RetryLoop } from './retryLoop';
+import type { Throttles } from './throttles';
 import type { TrackingApi } from './trackingApi';
 
 const PHOTOS_DOCUMENT_NAME = 'photos';
@@ -19,6 +20,7 @@ export interface QueuedPhoto {
 interface PhotoQueueDependencies {
   store: DocumentStore;
   api: TrackingApi;
+  throttles: Throttles;
   camera: Camera;
   connectivity: Connectivity;
   crashReporter: CrashReporter;
@@ -34,7 +36,7 @@ export class PhotoQueue {
     private readonly dependencies: PhotoQueueDependencies,
     public photos: QueuedPhoto[],
   ) {
-    this.retryLoop = new RetryLoop(() => this.uploadPhotos(), dependencies.connectivity);
+    this.retryLoop = new RetryLoop(dependencies, 'photoBackoff', () => this.uploadPhotos());
   }
 
   static async open(dependencies: PhotoQueueDependencies): Promise<PhotoQueue> {

@@ -2,14 +2,17 @@ import { calculateRetryDelayMs } from '@/utils/backoff';
 
 import { ApiError } from '../api/apiError';
 import type { Connectivity } from '../connectivity';
+import { hasElapsed, NO_BACKOFF, type Throttles } from './throttles';
 
 export const MAX_RETRY_DELAY_MS = 60_000;
 
+interface RetryLoopDependencies {
+  connectivity: Connectivity;
+  throttles: Throttles;
+}
+
 /** Runs one pass over a queue at a time, and repeats it with backoff after a failure. */
 export class RetryLoop {
-  private failureCount = 0;
-  private failedAtMs = 0;
-  private retryDelayMs = 0;
   private isPassRequested = false;
   private isStopped = false;
   private activeRun: Promise<void> | null = null;
@@ -17,12 +20,17 @@ export class RetryLoop {
   private readonly unsubscribeFromConnectivity: () => void;
 
   constructor(
+    private readonly dependencies: RetryLoopDependencies,
+    private readonly backoffKey: 'outboxBackoff' | 'photoBackoff',
     private readonly runPass: () => Promise<{ hasDeferredEntries: boolean }>,
-    private readonly connectivity: Connectivity,
   ) {
-    this.unsubscribeFromConnectivity = connectivity.subscribe((isOnline) => {
+    this.unsubscribeFromConnectivity = dependencies.connectivity.subscribe((isOnline) => {
       if (isOnline) void this.runNow();
     });
+  }
+
+  get isRunning(): boolean {
+    return this.activeRun !== null;
   }
 
   /**
@@ -30,7 +38,8 @@ export class RetryLoop {
    * ignores connectivity because that can be outdated there. Never rejects.
    */
   async runIfDue(): Promise<void> {
-    if (Math.abs(Date.now() - this.failedAtMs) >= this.retryDelayMs) await this.runNow();
+    const { failedAtMs, delayMs } = this.dependencies.throttles.values[this.backoffKey];
+    if (hasElapsed(failedAtMs, delayMs)) await this.runNow();
   }
 
   /** Resolves after a pass that started after this call, or after a failure. Never rejects. */
@@ -48,27 +57,29 @@ export class RetryLoop {
   }
 
   private async runRequestedPasses(): Promise<void> {
+    const { throttles } = this.dependencies;
     try {
       while (this.isPassRequested && !this.isStopped) {
         this.isPassRequested = false;
         clearTimeout(this.timer);
         const { hasDeferredEntries } = await this.runPass();
-        this.failureCount = 0;
-        this.retryDelayMs = 0;
+        const { failureCount } = throttles.values[this.backoffKey];
+        if (failureCount > 0) void throttles.updateValues({ [this.backoffKey]: NO_BACKOFF });
         if (hasDeferredEntries) this.scheduleRun(MAX_RETRY_DELAY_MS);
       }
     } catch (error) {
-      this.failureCount += 1;
-      this.failedAtMs = Date.now();
+      const failureCount = throttles.values[this.backoffKey].failureCount + 1;
       const retryAfterMs = (error instanceof ApiError && error.retryAfterMs) || 0;
-      const backoffMs = calculateRetryDelayMs(this.failureCount, MAX_RETRY_DELAY_MS);
-      this.retryDelayMs = Math.min(retryAfterMs + backoffMs, MAX_RETRY_DELAY_MS);
-      this.scheduleRun(this.retryDelayMs);
+      const backoffMs = calculateRetryDelayMs(failureCount, MAX_RETRY_DELAY_MS);
+      const delayMs = Math.min(retryAfterMs + backoffMs, MAX_RETRY_DELAY_MS);
+      void throttles.updateValues({ [this.backoffKey]: { failureCount, failedAtMs: Date.now(), delayMs } });
+      this.scheduleRun(delayMs);
     }
     this.activeRun = null;
   }
 
   private scheduleRun(delayMs: number): void {
-    if (!this.isStopped && this.connectivity.isOnline()) this.timer = setTimeout(() => void this.runNow(), delayMs);
+    if (this.isStopped || !this.dependencies.connectivity.isOnline()) return;
+    this.timer = setTimeout(() => void this.runNow(), delayMs);
   }
 }

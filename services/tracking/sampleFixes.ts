@@ -38,7 +38,7 @@ export interface TimeInterval {
   toMs: number;
 }
 
-export interface SampleResult {
+interface SampleResult {
   points: SampledPoint[];
   state: SamplerState;
 }

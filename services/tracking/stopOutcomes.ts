@@ -1,10 +1,12 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { Stop } from '@/types/api.gen';
 
 import type { DocumentStore } from './documentStore';
 import type { StopCommand } from './outboxEntry';
 
 const OUTCOMES_DOCUMENT_NAME = 'stopOutcomes';
-const OUTCOME_RETENTION_MS = 24 * 3_600_000;
+const OUTCOME_RETENTION_MS = millisecondsInDay;
 
 export interface AcknowledgedOutcome {
   /** In the device's time, to compare with the time of a cached itinerary. */

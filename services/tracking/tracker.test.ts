@@ -1,9 +1,7 @@
 import { buildMembership, SESSION_TOKEN, WORKER_MEMBERSHIP_ID } from '@/dev/api/accountFixtures';
 import { buildNotification } from '@/dev/api/mapFixtures';
-import { defineRoute, ProblemError } from '@/dev/api/route';
+import { ProblemError } from '@/dev/api/route';
 import {
-  advanceClock,
-  buildFix,
   createPhoneOnShift,
   createWorkerPhone,
   driveNorth,
@@ -84,6 +82,17 @@ describe('a removed member', () => {
 
     expect(phone.api.data.shifts).toEqual([]);
   });
+
+  it('stops sharing after becoming the admin of another company while this phone was offline', async () => {
+    const phone = await createPhoneOnShift();
+    await queuePointsOffline(phone, 10);
+
+    phone.api.data.account.membership = buildMembership({ id: 'next-membership', role: 'admin' });
+    phone.api.failRoute('post', '/points/batch', new ProblemError(403, 'roleForbidden'));
+    await reconnectPhone(phone);
+
+    expect(phone.location.isUpdating).toBe(false);
+  });
 });
 
 it('keeps points queued and the session intact while reading the token throws in the task', async () => {
@@ -131,66 +140,4 @@ it('shows a route notification from the location task', async () => {
   await driveNorth(phone, 1);
 
   expect(phone.notifier.shownNotifications).toMatchObject([{ title: 'Your route changed' }]);
-});
-
-describe("the phone's clock", () => {
-  function changeDeviceClock({ api }, changeMs) {
-    advanceClock(changeMs);
-    api.data.serverClockOffsetMs -= changeMs;
-  }
-
-  async function emitStationaryFixes(phone, count) {
-    for (let index = 0; index < count; index += 1) {
-      advanceClock(30_000);
-      await phone.location.emitFixes([buildFix(0)]);
-    }
-  }
-
-  it('stores the true time when the clock and its fixes are an hour behind', async () => {
-    const adapters = createTestAdapters();
-    changeDeviceClock(adapters, -HOUR_MS);
-    const serverTime = new Date(SHIFT_START_MS).toISOString();
-    adapters.api.overrideRoute(defineRoute('get', '/me', ({ data }) => ({ ...data.account, serverTime })));
-
-    const phone = await createPhoneOnShift(adapters);
-    await emitStationaryFixes(phone, 2);
-
-    expect(phone.api.data.shifts[0].startedAt).toBe(serverTime);
-    expect(getStoredTimesMs(phone)).toEqual(getDrivingTimesMs(2));
-  });
-
-  it('keeps recording increasing times when it is set back while offline', async () => {
-    const phone = await createPhoneOnShift();
-    phone.connectivity.setOnline(false);
-    await emitStationaryFixes(phone, 2);
-    changeDeviceClock(phone, -HOUR_MS);
-    await emitStationaryFixes(phone, 3);
-    await reconnectPhone(phone);
-
-    // The interval in which the clock changed cannot be measured, so its fix repeats the previous time.
-    expect(getStoredTimesMs(phone)).toEqual(getDrivingTimesMs(4));
-  });
-
-  it('ends a shift after its last point when it is set back across a restart', async () => {
-    const firstRun = await createPhoneOnShift();
-    await queuePointsOffline(firstRun, 2);
-    changeDeviceClock(firstRun, -HOUR_MS);
-
-    const phone = restartPhone(firstRun);
-    await phone.tracker.attachMember(WORKER_MEMBERSHIP_ID);
-    await phone.tracker.getWorkday().endShift();
-    await waitUntilIdle();
-    await reconnectPhone(phone);
-
-    expect(phone.api.data.shifts[0].endedAt).toBe('2027-01-12T09:01:00.000Z');
-  });
-
-  it.each([1, 24])('returns to the true time after it is set %i h ahead while online', async (hourCount) => {
-    const phone = await createPhoneOnShift();
-    await emitStationaryFixes(phone, 1);
-    changeDeviceClock(phone, hourCount * HOUR_MS);
-    await emitStationaryFixes(phone, 3);
-
-    expect(getStoredTimesMs(phone).slice(-2)).toEqual(getDrivingTimesMs(4).slice(-2));
-  });
 });

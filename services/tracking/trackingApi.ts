@@ -17,7 +17,6 @@ import type {
 
 import type { ApiClient, ApiRequest } from '../api/apiClient';
 import { ApiError } from '../api/apiError';
-import type { ServerClock } from '../serverClock';
 import type { ShiftCommand, StopCommand } from './outboxEntry';
 import type { SampledPoint } from './sampleFixes';
 
@@ -71,7 +70,6 @@ export class TrackingApi {
 
   constructor(
     private readonly apiClient: ApiClient,
-    private readonly serverClock: ServerClock,
     private readonly membershipId: string,
   ) {}
 
@@ -86,6 +84,7 @@ export class TrackingApi {
   }
 
   async sendShiftCommand(command: ShiftCommand): Promise<Shift> {
+    // A start names nothing that exists yet, so it is the one request that the user's next company would accept.
     if (command.type === 'startShift') await this.verifyMembership();
     return this.sendRequest<Shift>(createShiftRequest(command), isShift);
   }
@@ -122,8 +121,8 @@ export class TrackingApi {
     return this.sendRequest<Stop>(request, ({ id }) => id === stopId);
   }
 
-  /** A start names nothing that exists yet, so it is the one request that the user's next company would accept. */
-  private async verifyMembership(): Promise<void> {
+  /** Rejects with `membershipRequired` if the user now has another membership, or none. */
+  async verifyMembership(): Promise<void> {
     const { membership } = await this.sendRequest<Account>({ url: '/me' }, (body) => 'serverTime' in body);
     if (membership?.id !== this.membershipId) throw new ApiError({ code: 'membershipRequired' });
   }
@@ -132,10 +131,8 @@ export class TrackingApi {
     request: ApiRequest,
     isValidBody: (body: Partial<Body>) => boolean,
   ): Promise<Body> {
-    const sentAtMs = Date.now();
     const body = await this.apiClient.sendRequest<Body>({ ...request, signal: this.abortController.signal });
     if (!body || !isValidBody(body)) throw new ApiError({ code: 'serverUnreachable', status: 200 });
-    if ('serverTime' in body) this.serverClock.synchronize(String(body.serverTime), Date.now() - sentAtMs);
     return body;
   }
 }

@@ -2,15 +2,18 @@ import { Mutex } from 'async-mutex';
 
 import type { DeviceStatus, Shift } from '@/types/api.gen';
 
-import { flushOutbox, type RequestFailure } from './flushOutbox';
+import { MAX_FUTURE_TIME_MS } from './clockJump';
+import { flushOutbox, type FlushResult, type RequestFailure } from './flushOutbox';
 import type { LocationUpdates } from './locationUpdates';
 import type { OutboxEntry, PointEntry, ShiftCommand } from './outboxEntry';
 import { RetryLoop } from './retryLoop';
+import { applyServerShift, findMissingCommand } from './serverShift';
 import type { AcknowledgedOutcomes } from './stopOutcomes';
+import { hasElapsed, type Throttles } from './throttles';
 import type { TrackerDependencies } from './trackerDependencies';
 import type { TrackingApi } from './trackingApi';
 import type { WorkdayLog } from './workdayLog';
-import { applyServerShift, endShift, isRecording } from './workdayState';
+import { endShift, isRecording } from './workdayState';
 import { ApiError } from '../api/apiError';
 
 const STATUS_REPORT_INTERVAL_MS = 60_000;
@@ -18,6 +21,7 @@ const STATUS_REPORT_INTERVAL_MS = 60_000;
 interface UploaderDependencies extends Pick<TrackerDependencies, 'connectivity' | 'crashReporter' | 'serverClock'> {
   api: TrackingApi;
   log: WorkdayLog;
+  throttles: Throttles;
   locationUpdates: LocationUpdates;
   acknowledgedOutcomes: AcknowledgedOutcomes;
   onApiError: (error: ApiError) => void;
@@ -28,23 +32,24 @@ interface UploaderDependencies extends Pick<TrackerDependencies, 'connectivity' 
 export class Uploader {
   readonly retryLoop: RetryLoop;
   lastPointSentAtMs: number | null = null;
-  hasLastRequestFailed = false;
+  /** True from a failed request until a pass over the outbox succeeds. */
+  hasRequestFailed = false;
   /** The member's active shift, if another phone records it. */
   remoteShift: Shift | null = null;
 
   /** Requests run one at a time, so an older answer about a shift is never applied after a newer one. */
   private readonly mutex = new Mutex();
   private readonly failures = new Map<number, RequestFailure>();
-  private hasDeferredEntries = false;
-  private lastReport = { sentAtMs: 0, signature: '' };
+  private blockedSubjectIds = new Set<string>();
 
   constructor(private readonly dependencies: UploaderDependencies) {
-    this.retryLoop = new RetryLoop(() => this.runExclusive(() => this.runPass()), dependencies.connectivity);
+    this.retryLoop = new RetryLoop(dependencies, 'outboxBackoff', () => this.runExclusive(() => this.runPass()));
   }
 
-  /** Whether new points are not reaching the server: requests fail, or points wait for a deferred shift command. */
+  /** Whether new points are not reaching the server: requests fail, or points wait for a deferred entry. */
   get isBlocked(): boolean {
-    return this.hasLastRequestFailed || (this.hasDeferredEntries && this.listShiftCommands().length > 0);
+    const { shift } = this.dependencies.log.state;
+    return this.hasRequestFailed || (shift !== null && this.blockedSubjectIds.has(shift.id));
   }
 
   /** Reads the member's latest shift, which also synchronizes the clock. Does nothing while offline. */
@@ -52,7 +57,8 @@ export class Uploader {
     const { api, log } = this.dependencies;
     await this.runExclusive(async () => {
       const shift = await api.getLatestShift();
-      if (shift) await this.applyShift(shift, []);
+      await log.correctFutureTimes();
+      if (shift) await this.reconcileShift(shift, []);
       // A later shift has replaced this phone's. The response to an empty batch says when and why that one ended.
       const localShiftId = log.state.shift?.id;
       if (localShiftId && shift && shift.id !== localShiftId && !this.hasBacklog([])) {
@@ -74,11 +80,9 @@ export class Uploader {
   private async runExclusive<Result>(sendRequests: () => Promise<Result>): Promise<Result> {
     const { crashReporter, onApiError, onChange } = this.dependencies;
     try {
-      const result = await this.mutex.runExclusive(sendRequests);
-      this.hasLastRequestFailed = false;
-      return result;
+      return await this.mutex.runExclusive(sendRequests);
     } catch (error) {
-      this.hasLastRequestFailed = true;
+      this.hasRequestFailed = true;
       if (error instanceof ApiError) onApiError(error);
       else crashReporter.recordError(error, 'uploader');
       throw error;
@@ -87,8 +91,9 @@ export class Uploader {
     }
   }
 
-  private async runPass(): Promise<{ hasDeferredEntries: boolean }> {
+  private async runPass(): Promise<FlushResult> {
     const { log, crashReporter } = this.dependencies;
+    await this.verifyOutbox();
     const result = await flushOutbox({
       outbox: log.outbox,
       failures: this.failures,
@@ -96,40 +101,61 @@ export class Uploader {
       handleRejection: (entry, error) => this.handleRejection(entry, error),
       crashReporter,
     });
-    this.hasDeferredEntries = result.hasDeferredEntries;
+    this.blockedSubjectIds = result.blockedSubjectIds;
     if (!this.hasBacklog([])) await this.reportStatusIfDue();
+    this.hasRequestFailed = false;
     return result;
   }
 
-  private async sendEntries(entries: OutboxEntry[]): Promise<void> {
-    const { api, log, locationUpdates, acknowledgedOutcomes, serverClock } = this.dependencies;
-    const [entry] = entries;
-    if (entry.type === 'point') {
-      await this.sendPoints(entry.shiftId, entries as PointEntry[], await locationUpdates.readDeviceStatus());
-      this.lastPointSentAtMs = serverClock.getNowMs();
-    } else if ('stopId' in entry) {
-      await acknowledgedOutcomes.saveOutcome(await api.sendStopCommand(entry));
-    } else {
-      const shift = await api.sendShiftCommand(entry);
-      // Resuming a break that was auto-ended returns a new shift.
-      if (shift.id !== entry.shiftId) await log.reassignShift(entry.sequence, entry.shiftId, shift.id);
-      await this.applyShift(shift, entries);
+  /** A clock that was set forward looks like time without a response, so the server's time precedes the entries. */
+  private async verifyOutbox(): Promise<void> {
+    const { api, log, throttles } = this.dependencies;
+    if (!log.outbox.isEmpty && hasElapsed(throttles.values.verifiedAtMs, MAX_FUTURE_TIME_MS)) {
+      await api.verifyMembership();
+      await throttles.updateValues({ verifiedAtMs: Date.now() });
     }
+    await log.correctFutureTimes();
   }
 
-  private async sendPoints(shiftId: string, points: PointEntry[], status: DeviceStatus | undefined): Promise<void> {
-    const signature = this.getStatusSignature();
-    const shift = await this.dependencies.api.sendPoints(shiftId, points, status);
-    this.lastReport = { sentAtMs: Date.now(), signature };
-    await this.applyShift(shift, points);
+  private async sendEntries(entries: OutboxEntry[]): Promise<{ isAfterAutoEnd: boolean }> {
+    const { api, locationUpdates, acknowledgedOutcomes } = this.dependencies;
+    const [entry] = entries;
+    if ('stopId' in entry) {
+      await acknowledgedOutcomes.saveOutcome(await api.sendStopCommand(entry));
+      return { isAfterAutoEnd: false };
+    }
+    const { endReason, endedAt = '' } =
+      entry.type === 'point'
+        ? await this.sendPoints(entry.shiftId, entries as PointEntry[], await locationUpdates.readDeviceStatus())
+        : await this.sendShiftCommand(entry);
+    return { isAfterAutoEnd: endReason === 'inactivity' && entry.recordedAtMs > Date.parse(endedAt) };
+  }
+
+  private async sendShiftCommand(command: ShiftCommand & OutboxEntry): Promise<Shift> {
+    const { api, log } = this.dependencies;
+    const shift = await api.sendShiftCommand(command);
+    // Resuming a break that was auto-ended returns a new shift.
+    if (shift.id !== command.shiftId) await log.reassignShift(command.sequence, command.shiftId, shift.id);
+    await log.setState(applyServerShift(log.state, shift, this.hasBacklog([command])));
+    return shift;
+  }
+
+  private async sendPoints(shiftId: string, points: PointEntry[], status: DeviceStatus | undefined): Promise<Shift> {
+    const { api, serverClock, throttles } = this.dependencies;
+    const statusSignature = this.getStatusSignature();
+    const shift = await api.sendPoints(shiftId, points, status);
+    await throttles.updateValues({ verifiedAtMs: Date.now(), statusSentAtMs: Date.now(), statusSignature });
+    await this.reconcileShift(shift, points);
+    if (points.length > 0) this.lastPointSentAtMs = serverClock.getNowMs();
+    return shift;
   }
 
   /** Without usable fixes there are no uploads, so the status goes alone: once a minute, and when it changes. */
   private async reportStatusIfDue(): Promise<void> {
-    const { log, locationUpdates } = this.dependencies;
+    const { log, locationUpdates, throttles } = this.dependencies;
     const { shift } = log.state;
-    const isDue = Math.abs(Date.now() - this.lastReport.sentAtMs) >= STATUS_REPORT_INTERVAL_MS;
-    if (isRecording(shift) && (isDue || this.lastReport.signature !== this.getStatusSignature())) {
+    const isDue = hasElapsed(throttles.values.statusSentAtMs, STATUS_REPORT_INTERVAL_MS);
+    if (isRecording(shift) && (isDue || throttles.values.statusSignature !== this.getStatusSignature())) {
       await this.sendPoints(shift.id, [], await locationUpdates.readDeviceStatus());
     }
   }
@@ -145,9 +171,14 @@ export class Uploader {
     return outbox.hasUnreadChunks || outbox.pointCount + this.listShiftCommands().length > sentEntries.length;
   }
 
-  private applyShift(shift: Shift, sentEntries: OutboxEntry[]): Promise<void> {
+  /** Not for the response to a command, which the server may ignore every time that it is queued again. */
+  private async reconcileShift(shift: Shift, sentPoints: PointEntry[]): Promise<void> {
     const { log } = this.dependencies;
-    return log.setState(applyServerShift(log.state, shift, this.hasBacklog(sentEntries)));
+    const hasBacklog = this.hasBacklog(sentPoints);
+    const missingCommand = hasBacklog ? null : findMissingCommand(log.state, shift);
+    if (!missingCommand) return log.setState(applyServerShift(log.state, shift, hasBacklog));
+    await log.recordEvents([missingCommand]);
+    void this.retryLoop.runNow();
   }
 
   /** Recording stops when the server has no shift to store the points in. */

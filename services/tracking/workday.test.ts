@@ -95,6 +95,39 @@ describe('limits', () => {
     expect(phone.tracker.getSnapshot()).toMatchObject({ queuedPointCount: 2, endedShift: { reason: 'inactivity' } });
   });
 
+  it('sends the end of an inactive shift before the next start, so that the time between is not worked', async () => {
+    const phone = await createPhoneOnShift();
+    await queuePointsOffline(phone, 2);
+    advanceClock(5 * HOUR_MS);
+    await phone.tracker.checkHealth();
+    await phone.tracker.getWorkday().startShift();
+    await waitUntilIdle();
+    await reconnectPhone(phone);
+
+    expect(phone.api.data.shifts).toMatchObject([{ endedAt: '2027-01-12T09:01:00.000Z' }, { state: 'active' }]);
+  });
+
+  it('does not let a break revive a shift that was inactive for 3 hours', async () => {
+    const phone = await createPhoneOnShift();
+    advanceClock(3 * HOUR_MS);
+    await phone.tracker.getWorkday().pauseShift();
+
+    expect(phone.tracker.getSnapshot()).toMatchObject({ shift: null, endedShift: { reason: 'inactivity' } });
+  });
+
+  it('records 4 hours of events that the system delivers late, one after another', async () => {
+    const phone = await createPhoneOnShift();
+    phone.connectivity.setOnline(false);
+    const fixes = Array.from({ length: 480 }, () => {
+      advanceClock(30_000);
+      return buildDrivingFix();
+    });
+
+    for (const fix of fixes) await phone.location.emitFixes([fix]);
+
+    expect(phone.tracker.getSnapshot().queuedPointCount).toBe(480);
+  });
+
   it('keeps tracking when the server auto-ended a shift that was only offline from 10:00 to 13:30', async () => {
     const phone = await createPhoneOnShift();
     await driveNorth(phone, 120);

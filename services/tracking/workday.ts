@@ -4,7 +4,7 @@ import type { QueuedPhoto } from './photoQueue';
 import { sampleFixes } from './sampleFixes';
 import type { TrackerSnapshot } from './trackerSnapshot';
 import { openWorkdayComponents, type WorkdayComponents, type WorkdayOptions } from './workdayComponents';
-import { applyAutoEnd, discardFutureTimes, getRecordingInterval, isRecording, updateShift } from './workdayState';
+import { applyAutoEnd, getRecordingInterval, isRecording, updateShift } from './workdayState';
 
 export type DetachReason = 'signedOut' | 'memberRemoved';
 
@@ -61,23 +61,32 @@ export class Workday {
     const access = await locationUpdates.refreshAccess();
     this.options.onChange();
     if (!access || access.permission === 'denied') return false;
+    await log.correctFutureTimes();
+    const { endedShift } = log.state;
+    // Otherwise the server could find the previous shift active, and count it as worked until this start.
+    if (endedShift?.isUnconfirmedAutoEnd) {
+      await log.recordEvents([{ type: 'endShift', shiftId: endedShift.id, recordedAtMs: endedShift.endedAtMs }]);
+    }
     if (!log.state.shift) await this.recordShiftCommand('startShift', this.options.createUuid());
     return true;
   }
 
   async pauseShift(): Promise<void> {
+    await this.applyLimits();
     const { shift } = this.components.log.state;
     if (isRecording(shift)) await this.recordShiftCommand('pauseShift', shift.id);
   }
 
   async resumeShift(): Promise<void> {
+    await this.applyLimits();
     const { shift } = this.components.log.state;
     if (shift && !isRecording(shift)) await this.recordShiftCommand('resumeShift', shift.id);
   }
 
   async endShift(): Promise<void> {
-    const { shift } = this.components.log.state;
-    if (shift) await this.recordShiftCommand('endShift', shift.id);
+    const { log } = this.components;
+    await log.correctFutureTimes();
+    if (log.state.shift) await this.recordShiftCommand('endShift', log.state.shift.id);
   }
 
   async endRemoteShift(): Promise<void> {
@@ -87,6 +96,7 @@ export class Workday {
 
   async recordStopAction(action: StopAction): Promise<void> {
     const { log, uploader } = this.components;
+    await log.correctFutureTimes();
     await log.recordEvents([{ ...action, recordedAtMs: this.getCommandTimeMs() }]);
     void uploader.retryLoop.runNow();
   }
@@ -96,15 +106,21 @@ export class Workday {
   }
 
   /** The body of the location task. Points are stored before any request, since the system may end the task. */
-  async handleFixes(fixes: LocationFix[]): Promise<void> {
-    const { log, locationUpdates, notifications } = this.components;
+  async handleFixes(deviceFixes: LocationFix[]): Promise<void> {
+    const { serverClock } = this.options;
+    const { log, locationUpdates, notifications, uploader } = this.components;
+    await log.correctFutureTimes();
+    const fixes = deviceFixes.map((fix) => ({ ...fix, recordedAtMs: serverClock.correctFixTime(fix.recordedAtMs) }));
     await this.recordFixes(fixes);
     await locationUpdates.observeFixes(fixes);
-    await this.enforceLimits();
+    // iOS can deliver hours of queued events at once, so the limits apply as of the fix, not as of now.
+    const lastFix = fixes.at(-1);
+    if (lastFix) await this.enforceLimits(lastFix.recordedAtMs);
     // The task never starts updates: Android refuses that in the background.
     if (!isRecording(log.state.shift)) await locationUpdates.synchronize();
-    await this.uploadIfDue();
+    await uploader.retryLoop.runIfDue();
     if (isRecording(log.state.shift)) await notifications.pollServerNotifications();
+    await this.uploadPhotosIfDue();
   }
 
   /** Notices what the task cannot, because it only runs when there are fixes. */
@@ -112,17 +128,19 @@ export class Workday {
     await this.enforceLimits();
     await this.components.locationUpdates.synchronize();
     this.options.onChange();
-    await this.uploadIfDue();
+    await this.components.uploader.retryLoop.runIfDue();
+    await this.uploadPhotosIfDue();
   }
 
   /** Brings the location task, the reminder and the server into agreement with the stored shift. */
   async reconcile(): Promise<void> {
-    const { log, locationUpdates, notifications } = this.components;
+    const { store, log, locationUpdates, notifications } = this.components;
     await this.enforceLimits();
     await locationUpdates.refreshAccess();
     await locationUpdates.synchronize({ isRestartForced: true });
     await notifications.updateReminder(log.state.shift);
     await log.outbox.loadBacklog();
+    await store.flushWrites();
     this.options.onChange();
     await this.synchronizeWithServer();
   }
@@ -137,7 +155,7 @@ export class Workday {
   async flushQueues(): Promise<void> {
     const { uploader, photoQueue } = this.components;
     await uploader.retryLoop.runNow();
-    if (!uploader.hasLastRequestFailed) await photoQueue.retryLoop.runNow();
+    if (!uploader.hasRequestFailed) await photoQueue.retryLoop.runNow();
   }
 
   /** Stops recording and uploading. Stored data stays for the next sign-in, unless the member was removed. */
@@ -149,7 +167,7 @@ export class Workday {
     await locationUpdates.close();
     await notifications.updateReminder(null);
     if (log.state.shift) await notifications.showSharingStopped(reason);
-    await store.waitForWrites();
+    await store.flushWrites();
     if (reason === 'memberRemoved') {
       await photoQueue.deleteAllPhotos();
       await store.deleteAllDocuments();
@@ -157,8 +175,7 @@ export class Workday {
   }
 
   private getCommandTimeMs(): number {
-    const nowMs = this.options.serverClock.getNowMs();
-    return Math.max(nowMs, discardFutureTimes(this.components.log.state, nowMs).latestRecordedAtMs);
+    return Math.max(this.options.serverClock.getNowMs(), this.components.log.state.latestRecordedAtMs);
   }
 
   private async recordShiftCommand(type: ShiftCommand['type'], shiftId: string): Promise<void> {
@@ -173,31 +190,33 @@ export class Workday {
   }
 
   private async recordFixes(fixes: LocationFix[]): Promise<void> {
-    const { serverClock } = this.options;
     const { log } = this.components;
-    const state = discardFutureTimes(log.state, serverClock.getNowMs());
-    const { shift } = state;
+    const { shift } = log.state;
     if (!isRecording(shift)) return;
 
-    const correctedFixes = fixes.map((fix) => ({ ...fix, recordedAtMs: serverClock.correctTime(fix.recordedAtMs) }));
-    const { points, state: sampler } = sampleFixes(shift.sampler, correctedFixes, getRecordingInterval(shift));
+    const { points, state: sampler } = sampleFixes(shift.sampler, fixes, getRecordingInterval(shift));
     const events = points.map((point): PointEvent => ({ type: 'point', shiftId: shift.id, ...point }));
-    await log.recordEvents(events, updateShift(state, { sampler }));
+    await log.recordEvents(events, updateShift(log.state, { sampler }));
   }
 
-  private async enforceLimits(): Promise<void> {
-    const { serverClock } = this.options;
+  private async enforceLimits(timeMs = this.options.serverClock.getNowMs()): Promise<void> {
     const { log, uploader } = this.components;
-    if (applyAutoEnd(log.state, serverClock.getNowMs()) === log.state) return;
+    if (applyAutoEnd(log.state, timeMs) === log.state) return;
     // A device clock that was set forward looks like an expired shift, so the server's time decides when it can.
     await uploader.refreshShift();
-    await log.setState(applyAutoEnd(log.state, serverClock.getNowMs()));
+    await this.applyLimits();
   }
 
-  private async uploadIfDue(): Promise<void> {
+  private async applyLimits(): Promise<void> {
+    const { log } = this.components;
+    await log.correctFutureTimes();
+    await log.setState(applyAutoEnd(log.state, this.options.serverClock.getNowMs()));
+  }
+
+  /** Waits only for an upload that it starts: Android destroys a runtime without screens once its task resolves. */
+  private async uploadPhotosIfDue(): Promise<void> {
     const { uploader, photoQueue } = this.components;
-    await uploader.retryLoop.runIfDue();
-    if (!uploader.hasLastRequestFailed) void photoQueue.retryLoop.runIfDue();
+    if (!uploader.hasRequestFailed && !photoQueue.retryLoop.isRunning) await photoQueue.retryLoop.runIfDue();
   }
 
   private handleStateChange(): void {

@@ -2,6 +2,7 @@ import { DocumentStore } from './documentStore';
 import { LocationUpdates } from './locationUpdates';
 import { PhotoQueue } from './photoQueue';
 import { AcknowledgedOutcomes } from './stopOutcomes';
+import { Throttles } from './throttles';
 import type { TrackerDependencies } from './trackerDependencies';
 import { TrackingApi } from './trackingApi';
 import { Uploader } from './uploader';
@@ -31,20 +32,19 @@ export interface WorkdayComponents {
 export async function openWorkdayComponents(options: WorkdayOptions): Promise<WorkdayComponents> {
   const { apiClient, crashReporter, keyValueStorage, membershipId, serverClock } = options;
   const store = new DocumentStore(keyValueStorage, crashReporter, membershipId);
-  const api = new TrackingApi(apiClient, serverClock, membershipId);
-  const log = await WorkdayLog.open(store);
-  await serverClock.waitUntilLoaded();
-  serverClock.advanceTo(log.state.latestRecordedAtMs);
-
+  const api = new TrackingApi(apiClient, membershipId);
+  const log = await WorkdayLog.open(store, serverClock);
+  const throttles = await Throttles.open(store);
   const acknowledgedOutcomes = await AcknowledgedOutcomes.open(store);
   const photoQueue = await PhotoQueue.open({
     ...options,
     store,
     api,
+    throttles,
     onUploaded: (stop) => acknowledgedOutcomes.savePhotoUpload(stop),
   });
   const locationUpdates = new LocationUpdates(options, () => isRecording(log.state.shift));
-  const uploader = new Uploader({ ...options, api, log, locationUpdates, acknowledgedOutcomes });
-  const notifications = new WorkdayNotifications(options);
+  const uploader = new Uploader({ ...options, api, log, throttles, locationUpdates, acknowledgedOutcomes });
+  const notifications = new WorkdayNotifications(options, throttles);
   return { store, api, log, acknowledgedOutcomes, photoQueue, locationUpdates, uploader, notifications };
 }

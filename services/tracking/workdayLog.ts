@@ -1,9 +1,11 @@
 import { createEmitter } from '@/utils/emitter';
 
+import type { ServerClock } from '../serverClock';
+import { correctStateTimes, createJumpCorrection, hasFutureTimes } from './clockJump';
 import type { DocumentStore } from './documentStore';
 import { Outbox } from './outbox';
 import type { OutboxEvent } from './outboxEntry';
-import { applyEntry, initialWorkdayState, updateShift, type WorkdayState } from './workdayState';
+import { applyEntry, initialWorkdayState, type WorkdayState } from './workdayState';
 
 const STATE_DOCUMENT_NAME = 'workday';
 
@@ -18,16 +20,19 @@ export class WorkdayLog {
 
   private constructor(
     private readonly store: DocumentStore,
+    private readonly serverClock: ServerClock,
     readonly outbox: Outbox,
     private currentState: WorkdayState,
   ) {}
 
-  static async open(store: DocumentStore): Promise<WorkdayLog> {
+  static async open(store: DocumentStore, serverClock: ServerClock): Promise<WorkdayLog> {
     const storedState = (await store.readDocument<WorkdayState>(STATE_DOCUMENT_NAME)) ?? initialWorkdayState;
     const outbox = await Outbox.open(store);
-    const log = new WorkdayLog(store, outbox, storedState);
+    const log = new WorkdayLog(store, serverClock, outbox, storedState);
     const newerEntries = await outbox.readEntries(storedState.sequence);
     await log.setState(newerEntries.reduce(applyEntry, storedState));
+    await serverClock.waitUntilLoaded();
+    serverClock.advanceTo(log.state.latestRecordedAtMs);
     return log;
   }
 
@@ -38,7 +43,8 @@ export class WorkdayLog {
   /** Queues `events` and applies them to `state`, which is the current state or a change of it. */
   async recordEvents(events: OutboxEvent[], state = this.currentState): Promise<void> {
     const entries = events.map((event, index) => ({ ...event, sequence: state.sequence + 1 + index }));
-    await Promise.all([this.outbox.appendEntries(entries), this.setState(entries.reduce(applyEntry, state))]);
+    const nextState = entries.reduce(applyEntry, { ...state, clockOffsetMs: this.serverClock.getOffsetMs() });
+    await Promise.all([this.outbox.appendEntries(entries), this.setState(nextState)]);
   }
 
   async setState(state: WorkdayState): Promise<void> {
@@ -53,8 +59,37 @@ export class WorkdayLog {
     await this.outbox.loadBacklog();
     const { state } = this;
     await Promise.all([
-      this.outbox.reassignEntries(afterSequence, shiftId, newShiftId),
-      state.shift?.id === shiftId && this.setState(updateShift(state, { id: newShiftId, completedBreakMs: 0 })),
+      this.outbox.updateEntries((entry) =>
+        entry.sequence > afterSequence && 'shiftId' in entry && entry.shiftId === shiftId
+          ? { ...entry, shiftId: newShiftId }
+          : entry,
+      ),
+      this.setState({
+        ...state,
+        shift: state.shift?.id === shiftId ? { ...state.shift, id: newShiftId, completedBreakMs: 0 } : state.shift,
+        endedShift: state.endedShift?.id === shiftId ? { ...state.endedShift, id: newShiftId } : state.endedShift,
+      }),
+    ]);
+  }
+
+  /**
+   * Moves back what was recorded after the device's clock was set forward, once a response has corrected the clock. The
+   * server would reject those points, and their times would block every new point until the true time caught up.
+   */
+  async correctFutureTimes(): Promise<void> {
+    const { outbox, serverClock } = this;
+    if (!hasFutureTimes(this.state, serverClock.getNowMs())) return;
+    const queuedTimesMs = (await outbox.readEntries(0)).map(({ recordedAtMs }) => recordedAtMs);
+    const { state } = this;
+    const nowMs = serverClock.getNowMs();
+    // A concurrent call may have finished first.
+    if (!hasFutureTimes(state, nowMs)) return;
+
+    const leadMs = Math.max(state.clockOffsetMs - serverClock.getOffsetMs(), state.latestRecordedAtMs - nowMs);
+    const correctTime = createJumpCorrection(queuedTimesMs, leadMs, nowMs);
+    await Promise.all([
+      outbox.updateEntries((entry) => ({ ...entry, recordedAtMs: correctTime(entry.recordedAtMs) })),
+      this.setState(correctStateTimes(state, correctTime)),
     ]);
   }
 }

@@ -1,18 +1,22 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { showUndeliveredNotifications } from '../notifications';
+import { hasElapsed, type Throttles } from './throttles';
 import type { TrackerDependencies } from './trackerDependencies';
 import type { LocalShift, WorkdayEndReason } from './workdayState';
 
 const REMINDER_ID = 'workdayReminder';
-const REMINDER_DELAY_MS = 10 * 3_600_000;
+const REMINDER_DELAY_MS = 10 * millisecondsInHour;
 const POLL_INTERVAL_MS = 120_000;
 
-export type SharingStopReason = Exclude<WorkdayEndReason, 'endedHere'> | 'signedOut';
+type SharingStopReason = Exclude<WorkdayEndReason, 'endedHere'> | 'signedOut';
 
 /** The notifications of a workday. No method rejects: tracking continues without them. */
 export class WorkdayNotifications {
-  private lastPolledAtMs = 0;
-
-  constructor(private readonly dependencies: TrackerDependencies) {}
+  constructor(
+    private readonly dependencies: TrackerDependencies,
+    private readonly throttles: Throttles,
+  ) {}
 
   /** Schedules the 10-hour reminder of `shift`, or cancels it when there is no shift. */
   async updateReminder(shift: LocalShift | null): Promise<void> {
@@ -47,11 +51,11 @@ export class WorkdayNotifications {
       .catch((error) => crashReporter.recordError(error, 'showSharingStopped'));
   }
 
-  /** Shows route changes while the app is in the background, where it has no WebSocket. */
+  /** Shows route changes while the app is in the background, where its WebSocket may be closed. */
   async pollServerNotifications(): Promise<void> {
     const { apiClient, keyValueStorage, notifier } = this.dependencies;
-    if (Math.abs(Date.now() - this.lastPolledAtMs) < POLL_INTERVAL_MS) return;
-    this.lastPolledAtMs = Date.now();
+    if (!hasElapsed(this.throttles.values.notificationsPolledAtMs, POLL_INTERVAL_MS)) return;
+    await this.throttles.updateValues({ notificationsPolledAtMs: Date.now() });
     // The server keeps a notification until it is acknowledged, so the next poll repeats a failed one.
     await showUndeliveredNotifications({ apiClient, keyValueStorage, notifier }).catch(() => undefined);
   }

@@ -1,15 +1,14 @@
-import type { Shift, ShiftEndReason } from '@/types/api.gen';
+import { millisecondsInHour } from 'date-fns/constants';
+
+import type { ShiftEndReason } from '@/types/api.gen';
 import { calculateDistanceM } from '@/utils/geo';
 
 import type { OutboxEntry, PointEvent, ShiftCommand } from './outboxEntry';
 import { initialSamplerState, type SampledPoint, type SamplerState, type TimeInterval } from './sampleFixes';
 
-const HOUR_MS = 3_600_000;
-
 // The server enforces these limits. The phone repeats them because it must also stop while offline.
-const MAX_SHIFT_DURATION_MS = 14 * HOUR_MS;
-const MAX_INACTIVITY_MS = 3 * HOUR_MS;
-const MAX_FUTURE_TIME_MS = 120_000;
+const MAX_SHIFT_DURATION_MS = 14 * millisecondsInHour;
+const MAX_INACTIVITY_MS = 3 * millisecondsInHour;
 
 /** The shift that this phone records. */
 export interface LocalShift {
@@ -35,12 +34,16 @@ export interface EndedShift {
   reason: WorkdayEndReason;
   workedMs: number;
   distanceM: number;
+  /** Whether the phone applied a time limit that the server has not confirmed. */
+  isUnconfirmedAutoEnd: boolean;
 }
 
 export interface WorkdayState {
   /** The last outbox entry that this state includes. */
   sequence: number;
   latestRecordedAtMs: number;
+  /** The offset of the server clock when the last entry was recorded. */
+  clockOffsetMs: number;
   shift: LocalShift | null;
   endedShift: EndedShift | null;
   hasAcceptedDisclosure: boolean;
@@ -49,6 +52,7 @@ export interface WorkdayState {
 export const initialWorkdayState: WorkdayState = {
   sequence: 0,
   latestRecordedAtMs: 0,
+  clockOffsetMs: 0,
   shift: null,
   endedShift: null,
   hasAcceptedDisclosure: false,
@@ -82,10 +86,11 @@ export function endShift(state: WorkdayState, endedAtMs: number, reason: Workday
   const { shift } = state;
   if (!shift) return state;
   const workedMs = getWorkedMs(shift, endedAtMs);
+  const isUnconfirmedAutoEnd = reason === 'inactivity' || reason === 'maxDuration';
   return {
     ...state,
     shift: null,
-    endedShift: { id: shift.id, endedAtMs, reason, workedMs, distanceM: shift.distanceM },
+    endedShift: { id: shift.id, endedAtMs, reason, workedMs, distanceM: shift.distanceM, isUnconfirmedAutoEnd },
   };
 }
 
@@ -147,41 +152,4 @@ export function applyAutoEnd(state: WorkdayState, nowMs: number): WorkdayState {
     return endShift(state, lastActivityMs, 'inactivity');
   }
   return nowMs >= shift.autoEndAtMs ? endShift(state, shift.autoEndAtMs, 'maxDuration') : state;
-}
-
-/**
- * Forgets the times that were recorded while the device's clock ran ahead. The server rejects or replaces them, and
- * they would block every new point until the true time caught up.
- */
-export function discardFutureTimes(state: WorkdayState, nowMs: number): WorkdayState {
-  if (state.latestRecordedAtMs <= nowMs + MAX_FUTURE_TIME_MS) return state;
-  const shift = state.shift && {
-    ...state.shift,
-    resumedAtMs: nowMs,
-    breakStartedAtMs: state.shift.breakStartedAtMs && Math.min(state.shift.breakStartedAtMs, nowMs),
-    lastPoint: null,
-    sampler: initialSamplerState,
-  };
-  return { ...state, latestRecordedAtMs: nowMs, shift };
-}
-
-/** Merges the server's copy of a shift. `hasBacklog` says that the outbox holds entries that it has not seen. */
-export function applyServerShift(state: WorkdayState, serverShift: Shift, hasBacklog: boolean): WorkdayState {
-  const { id, endedAt, endReason = 'worker', distanceM, workedSeconds } = serverShift;
-  const totals = endedAt && { id, endedAtMs: Date.parse(endedAt), workedMs: workedSeconds * 1000, distanceM };
-
-  if (state.endedShift?.id === id && totals && !hasBacklog) {
-    return { ...state, endedShift: { ...state.endedShift, ...totals } };
-  }
-  if (state.shift?.id !== id) return state;
-
-  if (!totals) {
-    return updateShift(state, {
-      startedAtMs: Date.parse(serverShift.startedAt),
-      autoEndAtMs: Date.parse(serverShift.autoEndAt),
-      distanceM: hasBacklog ? state.shift.distanceM : distanceM,
-    });
-  }
-  const canContinue = endReason === 'inactivity' && (hasBacklog || !isRecording(state.shift));
-  return canContinue ? state : { ...state, shift: null, endedShift: { ...totals, reason: endReason } };
 }

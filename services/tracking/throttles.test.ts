@@ -1,0 +1,45 @@
+import { ProblemError } from '@/dev/api/route';
+import {
+  advanceClock,
+  buildFix,
+  createPhoneOnShift,
+  driveNorth,
+  restartPhone,
+  SHIFT_START_MS,
+  waitUntilIdle,
+} from '@/dev/testing/testPhone';
+
+beforeEach(() => jest.useFakeTimers({ now: SHIFT_START_MS }));
+afterEach(() => jest.useRealTimers());
+
+describe('a task in a new runtime, 3 s after the previous one,', () => {
+  async function runNextTask(previousRun) {
+    await waitUntilIdle();
+    const phone = restartPhone(previousRun);
+    advanceClock(3000);
+    await phone.location.emitFixes([buildFix(0, { accuracyM: 500 })]);
+    return phone;
+  }
+
+  it.each([
+    ['post', '/points/batch'],
+    ['get', '/notifications'],
+  ])('does not repeat %s %s', async (method, path) => {
+    const firstRun = await createPhoneOnShift();
+    await driveNorth(firstRun, 1);
+
+    const phone = await runNextTask(firstRun);
+
+    expect(phone.api.getRequests(method, path)).toEqual([]);
+  });
+
+  it('keeps the backoff of a failing upload', async () => {
+    const firstRun = await createPhoneOnShift();
+    firstRun.api.failRoute('post', '/points/batch', new ProblemError(503, 'serviceUnavailable'));
+    await driveNorth(firstRun, 5);
+
+    const phone = await runNextTask(firstRun);
+
+    expect(phone.api.getRequests('post', '/points/batch')).toEqual([]);
+  });
+});
