@@ -12,7 +12,7 @@ import { useTrackerSelector } from './useTrackerSelector';
 // Arrival estimates change with the worker's position, for which the server sends the worker no event.
 const ESTIMATE_REFRESH_INTERVAL_MS = 180_000;
 
-export interface WorkerStops {
+interface WorkerStops {
   /** Undefined until the itinerary is loaded or restored from the cache. */
   stops: Stop[] | undefined;
   query: { error?: unknown; fulfilledTimeStamp?: number; refetch: () => Promise<unknown> };

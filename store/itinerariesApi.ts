@@ -60,7 +60,7 @@ async function cacheItinerary(
   }
 }
 
-export const itinerariesApi = itineraryQueries.injectEndpoints({
+const itinerariesApi = itineraryQueries.injectEndpoints({
   endpoints: (build) => ({
     saveItinerary: build.mutation<Itinerary, ItineraryRequest<ItineraryInput>>({
       query: ({ body, ...key }) => ({ url: getItineraryUrl(key), method: 'put', data: body }),

@@ -7,7 +7,7 @@ export type PlaceFilter = Partial<Bounds> & { query?: string };
 
 const PLACE_LIST_TAG = { type: 'Place', id: 'LIST' } as const;
 
-export const placesApi = baseApi.injectEndpoints({
+const placesApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listPlaces: build.infiniteQuery<PlacePage, PlaceFilter, string>({
       infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (lastPage) => lastPage.nextCursor },

@@ -6,7 +6,7 @@ import { baseApi } from './baseApi';
 import { rootReducer, type RootState } from './rootReducer';
 
 /** The newest position event by membership ID. It is separate from the map snapshot, whose readers it leaves alone. */
-export type Positions = Partial<Record<string, PositionEvent>>;
+type Positions = Partial<Record<string, PositionEvent>>;
 
 const initialState: Positions = {};
 

@@ -7,7 +7,7 @@ import type { Account, Company } from '@/types/api.gen';
 export type SessionNotice =
   { type: 'sessionExpired' | 'accountDeleted' } | { type: 'membershipEnded'; companyName: string };
 
-export interface SessionState {
+interface SessionState {
   status: 'restoring' | 'signedOut' | 'signedIn';
   /** Absent while signed in only until the first `GET /me` of a session succeeds. */
   account?: Account;

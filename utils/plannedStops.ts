@@ -13,7 +13,7 @@ export interface PlannedStop extends Pick<Stop, 'place' | 'dueAt' | 'instruction
   isDueTimeSuggested: boolean;
 }
 
-export interface PlanningDay {
+interface PlanningDay {
   date: string;
   timeZone: string;
   nowMs: number;

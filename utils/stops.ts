@@ -2,7 +2,7 @@ import type { Tone } from '@/constants/theme';
 import type { Stop, StopState } from '@/types/api.gen';
 
 /** What users see as a stop's status: its state, refined by the arrival estimate and by a departure. */
-export type StopStatus = StopState | 'atRisk' | 'leftUnfinished';
+type StopStatus = StopState | 'atRisk' | 'leftUnfinished';
 
 export type StopStatusFields = Pick<Stop, 'state' | 'isAtRisk' | 'leftAt'>;
 

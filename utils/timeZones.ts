@@ -3,7 +3,7 @@ import type { Language } from '@/types/api.gen';
 
 import { matchesQuery } from './names';
 
-export interface TimeZoneOption {
+interface TimeZoneOption {
   /** The IANA name, such as America/Argentina/Buenos_Aires. */
   name: string;
   city: string;

@@ -29,7 +29,7 @@ function countPointsUntil(points: readonly TrackPoint[], timeMs: number): number
   return low;
 }
 
-export interface ReplayFrame {
+interface ReplayFrame {
   /** The track up to the frame's time. */
   segments: TrackSegment[];
   /** Absent only when the track has no point. */

@@ -4,7 +4,7 @@ export const SESSION_TOKEN = 'session-token';
 export const SIGN_IN_CODE = '482913';
 export const INVITE_CODE = 'K7M2QX';
 export const COMPANY_ID = 'company-1';
-export const ADMIN_MEMBERSHIP_ID = 'membership-admin';
+const ADMIN_MEMBERSHIP_ID = 'membership-admin';
 export const WORKER_MEMBERSHIP_ID = 'membership-worker';
 
 const CREATED_AT = '2026-01-05T12:00:00Z';

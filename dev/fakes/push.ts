@@ -3,7 +3,7 @@ import { createSocketPush } from '@/services/api/socketPush';
 import type { Push } from '@/services/push';
 import { createEmitter } from '@/utils/emitter';
 
-export interface FakePush extends Push {
+interface FakePush extends Push {
   /** Signals undelivered notifications, as a push from the server would. */
   emitTestEvent: () => void;
 }
