@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addDaysToDate } from '@/utils/dates';
-import type { DateStyle } from '@/utils/format';
+import { capitalizeFirstLetter, type DateStyle } from '@/utils/format';
 
 import { useFormatters } from './useFormatters';
 import { useToday } from './useToday';
@@ -18,7 +18,7 @@ export function useDayLabel(style?: DateStyle): (date: string) => string {
       if (date === today) return t('days.today');
       if (date === addDaysToDate(today, -1)) return t('days.yesterday');
       if (date === addDaysToDate(today, 1)) return t('days.tomorrow');
-      return formatDate(date, style);
+      return capitalizeFirstLetter(formatDate(date, style));
     },
     [t, formatDate, style, today],
   );

@@ -30,6 +30,10 @@ export function formatDate(date: string, language: Language, style: DateStyle = 
   return format(toDeviceDate(date), DATE_PATTERNS[style][language], { locale: DATE_LOCALES[language] });
 }
 
+export function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** Returns "14 min", "2 h" or "2 h 05", rounded down to the minute. */
 export function formatDuration(seconds: number): string {
   const totalMinutes = Math.floor(Math.max(0, seconds) / 60);

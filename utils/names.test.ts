@@ -27,3 +27,7 @@ it('shortens only the names whose first word is unique', () => {
 
   expect(names.map(createNameShortener(names))).toEqual(['Mateo Silva', 'Mateo Ruiz', 'Lucía']);
 });
+
+it('skips the particles of a name in its initials', () => {
+  expect(getInitials('María de los Ángeles')).toBe('MÁ');
+});

@@ -2,9 +2,12 @@ function splitWords(text: string): string[] {
   return text.split(/\s+/).filter((word) => word !== '');
 }
 
-/** Returns the first letters of the first two words: "MS" for "Mateo Silva Rocha". */
+const NAME_PARTICLES = ['da', 'de', 'del', 'dos', 'la', 'las', 'los', 'van', 'von', 'y'];
+
+/** Returns "MS" for "Mateo Silva Rocha", and "MÁ" for "María de los Ángeles". */
 export function getInitials(name: string): string {
   return splitWords(name)
+    .filter((word, index) => index === 0 || !NAME_PARTICLES.includes(word.toLowerCase()))
     .slice(0, 2)
     .map(([firstCharacter]) => firstCharacter)
     .join('')
