@@ -1,4 +1,4 @@
-import type { BrowserContext } from '@playwright/test';
+import type { BrowserContext, Route } from '@playwright/test';
 
 import type { DevServer } from './devServer';
 
@@ -22,12 +22,24 @@ export interface SharedClock {
 export async function createSharedClock(server: DevServer, startTime: Date): Promise<SharedClock> {
   const contexts = new Set<BrowserContext>();
   let offsetMs = startTime.getTime() - Date.now();
+  let pendingJump = Promise.resolve();
   const getNow = (): Date => new Date(Date.now() + offsetMs);
 
-  async function advanceBy(durationMs: number): Promise<void> {
+  async function moveClocks(durationMs: number): Promise<void> {
     offsetMs += durationMs;
-    await server.put('/dev/clock', { now: getNow() });
     await Promise.all([...contexts].map((context) => context.clock.fastForward(durationMs)));
+    await server.put('/dev/clock', { now: getNow() });
+  }
+
+  function advanceBy(durationMs: number): Promise<void> {
+    pendingJump = moveClocks(durationMs);
+    return pendingJump;
+  }
+
+  /** A response during a jump would synchronize the phone with the server's previous time. */
+  async function delayRequestDuringJump(route: Route): Promise<void> {
+    await pendingJump;
+    await route.fallback();
   }
 
   await server.put('/dev/clock', { now: getNow() });
@@ -37,6 +49,7 @@ export async function createSharedClock(server: DevServer, startTime: Date): Pro
     advanceTo: (timestamp) => advanceBy(Date.parse(timestamp) - getNow().getTime()),
     async addPhone(context) {
       await context.clock.install({ time: getNow() });
+      await context.route(`${server.url}/**`, delayRequestDuringJump);
       contexts.add(context);
       context.on('close', () => contexts.delete(context));
     },
