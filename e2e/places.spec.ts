@@ -36,7 +36,7 @@ test('field errors appear beside their fields and keep the form', async ({ accou
   await page.getByRole('button', { name: 'Save place' }).click();
 
   await expect(page.getByText('Search for the address, or press and hold on the map.')).toBeVisible();
-  await expect(page.getByText('Use up to 60 characters.')).toBeVisible();
+  await expect(page.getByText('Use 60 characters or fewer')).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Access notes' })).toHaveValue('Side door');
 });
 

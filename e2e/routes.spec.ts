@@ -177,3 +177,16 @@ test.describe('reuse', () => {
     expect(await company.listPlaceNames(company.lucia)).toEqual([BAKERY]);
   });
 });
+
+test('choosing another date in the planner asks before it discards the draft', async ({ openPlanner }) => {
+  const page = await openPlanner();
+  await addStops(page, [PHARMACY]);
+
+  await tapButton(page, 'Choose another date');
+  await page.getByTestId('react-native-paper-dates-day-2027-0-15').click();
+  await tapButton(page, 'Done');
+  await tapButton(page, 'Discard');
+
+  await expect(page.getByText('Fri 15 Jan · Mateo Silva')).toBeVisible();
+  await expect(page.getByText('No stops yet')).toBeVisible();
+});

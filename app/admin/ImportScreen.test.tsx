@@ -89,7 +89,7 @@ it('swaps coordinates after one tap', async () => {
 
   await pressControl('Swap them');
 
-  await screen.findByText('Latitude and longitude were swapped.');
+  await screen.findByText('You swapped latitude and longitude.');
   expect(getLastPreviewRequest().query).toEqual({ kind: 'places', swapCoordinates: true });
 });
 

@@ -87,7 +87,7 @@ it('rejects a name of 61 characters', async () => {
   await user.paste(screen.getByLabelText('Name'), 'a'.repeat(61));
   await pressButton(user, 'Save place');
 
-  expect(await screen.findByText('Use up to 60 characters.')).toBeOnTheScreen();
+  expect(await screen.findByText('Use 60 characters or fewer')).toBeOnTheScreen();
 });
 
 it('keeps the form after a failed save', async () => {

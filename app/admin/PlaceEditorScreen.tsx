@@ -2,42 +2,37 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { QueryPlaceholder } from '@/components/connection/QueryPlaceholder';
 import { PlaceForm } from '@/components/places/PlaceForm';
 import { LockedFeature } from '@/components/plan/LockedFeature';
-import { ErrorState, Header, Screen, Skeleton, SkeletonRows } from '@/components/ui';
+import { Header, Screen, Skeleton, SkeletonRows } from '@/components/ui';
 import { radii } from '@/constants/theme';
 import { useFeature } from '@/hooks/useAccount';
-import { useErrorText } from '@/hooks/useErrorText';
 import { useGetPlaceQuery } from '@/store/placesApi';
 import type { ScreenProps } from '@/types/navigation';
 
 export function PlaceEditorScreen({ navigation, route }: ScreenProps<'PlaceEditor'>): ReactElement {
   const { placeId, coordinate } = route.params ?? {};
   const { t } = useTranslation('places');
-  const getErrorText = useErrorText();
   const isUnlocked = useFeature('places');
-  const { currentData: place, error, refetch } = useGetPlaceQuery(isUnlocked && placeId ? placeId : skipToken);
+  const query = useGetPlaceQuery(isUnlocked && placeId ? placeId : skipToken);
+  const place = query.currentData;
 
   if (isUnlocked && (place || !placeId)) {
     return <PlaceForm place={place} coordinate={coordinate} />;
   }
 
-  function renderPlaceholder(): ReactElement {
-    if (!isUnlocked) return <LockedFeature feature="places" />;
-    if (error) return <ErrorState message={getErrorText(error)} onRetry={() => void refetch()} />;
-    return (
-      <>
-        <Skeleton height={48} radius={radii.input} />
-        <Skeleton height={240} radius={radii.card} />
-        <SkeletonRows count={3} />
-      </>
-    );
-  }
-
+  const skeleton = (
+    <>
+      <Skeleton height={48} radius={radii.input} />
+      <Skeleton height={240} radius={radii.card} />
+      <SkeletonRows count={3} />
+    </>
+  );
   const title = t(placeId ? 'editor.editTitle' : 'editor.createTitle');
   return (
     <Screen header={<Header overline={t('title')} title={title} onBack={() => navigation.goBack()} />}>
-      {renderPlaceholder()}
+      {isUnlocked ? <QueryPlaceholder query={query} skeleton={skeleton} /> : <LockedFeature feature="places" />}
     </Screen>
   );
 }

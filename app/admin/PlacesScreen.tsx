@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
+import { QueryPlaceholder } from '@/components/connection/QueryPlaceholder';
 import { PlaceRow } from '@/components/places/PlaceRow';
 import { PlacesMap } from '@/components/places/PlacesMap';
 import { LockedFeature } from '@/components/plan/LockedFeature';
 import {
   EmptyState,
-  ErrorState,
   GroupedList,
   Header,
   IconButton,
@@ -23,7 +23,6 @@ import { inputLimits } from '@/constants/inputLimits.gen';
 import { spacing } from '@/constants/theme';
 import { useCompany, useFeature } from '@/hooks/useAccount';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { useErrorText } from '@/hooks/useErrorText';
 import { usePlaces } from '@/hooks/usePlaces';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { ScreenProps } from '@/types/navigation';
@@ -44,7 +43,6 @@ export function PlacesScreen(props: ScreenProps<'Places'>): ReactElement {
 function PlaceBrowser({ navigation }: ScreenProps<'Places'>): ReactElement {
   const { t } = useTranslation('places');
   const company = useCompany();
-  const getErrorText = useErrorText();
   const [searchText, setSearchText] = useState('');
   const [isMapVisible, setIsMapVisible] = useState(false);
   const query = useDebouncedValue(searchText.trim());
@@ -56,13 +54,7 @@ function PlaceBrowser({ navigation }: ScreenProps<'Places'>): ReactElement {
   const importPlaces = (): void => navigation.navigate('Import', { kind: 'places' });
 
   function renderEmptyList(): ReactElement {
-    if (totalCount === undefined) {
-      return result.error ? (
-        <ErrorState message={getErrorText(result.error)} onRetry={refresh.onRefresh} />
-      ) : (
-        <SkeletonRows count={7} />
-      );
-    }
+    if (totalCount === undefined) return <QueryPlaceholder query={result} skeleton={<SkeletonRows count={7} />} />;
     if (totalCount > 0) {
       const action = { label: t('clearSearch'), onPress: () => setSearchText('') };
       return <EmptyState icon="search" title={t('noMatchTitle')} message={t('noMatchMessage')} action={action} />;

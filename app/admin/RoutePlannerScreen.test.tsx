@@ -129,12 +129,33 @@ describe('editing', () => {
 
     expect(screen.queryByLabelText('Instructions')).not.toBeOnTheScreen();
   });
+});
 
-  it('shows a past itinerary without editing controls', async () => {
-    await renderPlanner({ date: addDaysToDate(today, -1), stops: [{ ...pharmacyStop, state: 'missed' }] });
+describe('past itinerary', () => {
+  const yesterday = addDaysToDate(today, -1);
+
+  it('has no editing controls', async () => {
+    await renderPlanner({ date: yesterday, stops: [{ ...pharmacyStop, state: 'missed' }] });
 
     expect(await screen.findByText('Missed')).toBeOnTheScreen();
     expect(screen.queryByText('Add stop')).not.toBeOnTheScreen();
+  });
+
+  it('shows why a stop failed', async () => {
+    await renderPlanner({ date: yesterday, stops: [{ ...pharmacyStop, state: 'failed', failureReason: 'closed' }] });
+
+    expect(await screen.findByText('It was closed')).toBeOnTheScreen();
+  });
+
+  it('opens the history of its worker and date', async () => {
+    const { navigation, pressControl } = await renderPlanner({ date: yesterday });
+
+    await pressControl('History');
+
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'History',
+      params: { membershipId: WORKER_MEMBERSHIP_ID, date: yesterday },
+    });
   });
 });
 

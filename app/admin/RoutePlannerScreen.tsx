@@ -2,14 +2,14 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactElement } from 'react';
 
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
+import { QueryPlaceholder } from '@/components/connection/QueryPlaceholder';
 import { LockedFeature } from '@/components/plan/LockedFeature';
 import { PastRoute } from '@/components/routes/PastRoute';
 import { PlannerHeader } from '@/components/routes/PlannerHeader';
 import { RoutePlanner } from '@/components/routes/RoutePlanner';
-import { ErrorState, Screen, Skeleton, SkeletonRows } from '@/components/ui';
+import { Screen, Skeleton, SkeletonRows } from '@/components/ui';
 import { radii } from '@/constants/theme';
 import { useFeature } from '@/hooks/useAccount';
-import { useErrorText } from '@/hooks/useErrorText';
 import { useToday } from '@/hooks/useToday';
 import { useGetItineraryQuery } from '@/store/itinerariesApi';
 import type { ScreenProps } from '@/types/navigation';
@@ -17,7 +17,6 @@ import type { ScreenProps } from '@/types/navigation';
 export function RoutePlannerScreen({ route }: ScreenProps<'RoutePlanner'>): ReactElement {
   const { membershipId, date } = route.params;
   const today = useToday();
-  const getErrorText = useErrorText();
   const isUnlocked = useFeature('routes');
   const query = useGetItineraryQuery(isUnlocked ? { membershipId, date } : skipToken);
   const itinerary = query.currentData;
@@ -37,16 +36,15 @@ export function RoutePlannerScreen({ route }: ScreenProps<'RoutePlanner'>): Reac
     );
   }
 
-  function renderPlaceholder(): ReactElement {
-    if (!isUnlocked) return <LockedFeature feature="routes" />;
-    if (query.error) return <ErrorState message={getErrorText(query.error)} onRetry={() => void query.refetch()} />;
-    return (
-      <>
-        <Skeleton height={216} radius={radii.card} />
-        <SkeletonRows />
-      </>
-    );
-  }
-
-  return <Screen header={<PlannerHeader itinerary={route.params} />}>{renderPlaceholder()}</Screen>;
+  const skeleton = (
+    <>
+      <Skeleton height={216} radius={radii.card} />
+      <SkeletonRows />
+    </>
+  );
+  return (
+    <Screen header={<PlannerHeader itinerary={route.params} />}>
+      {isUnlocked ? <QueryPlaceholder query={query} skeleton={skeleton} /> : <LockedFeature feature="routes" />}
+    </Screen>
+  );
 }

@@ -2,13 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
+import { QueryPlaceholder } from '@/components/connection/QueryPlaceholder';
 import { LockedFeature } from '@/components/plan/LockedFeature';
 import { DateStepper } from '@/components/routes/DateStepper';
 import { ItineraryRow } from '@/components/routes/ItineraryRow';
 import { RouteTotals } from '@/components/routes/RouteTotals';
 import {
   EmptyState,
-  ErrorState,
   GroupedList,
   Header,
   type HeaderAction,
@@ -17,10 +17,8 @@ import {
   RowGroup,
   Screen,
   SearchField,
-  SkeletonRows,
 } from '@/components/ui';
 import { useCompany, useFeature } from '@/hooks/useAccount';
-import { useErrorText } from '@/hooks/useErrorText';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useToday } from '@/hooks/useToday';
 import { useListItinerariesQuery } from '@/store/itinerariesApi';
@@ -45,7 +43,6 @@ export function RoutesScreen(props: ScreenProps<'Routes'>): ReactElement {
 function ItineraryBrowser({ navigation }: ScreenProps<'Routes'>): ReactElement {
   const { t } = useTranslation('routes');
   const company = useCompany();
-  const getErrorText = useErrorText();
   const today = useToday();
   const [selectedDate, setSelectedDate] = useState<string>();
   const [searchText, setSearchText] = useState('');
@@ -64,13 +61,7 @@ function ItineraryBrowser({ navigation }: ScreenProps<'Routes'>): ReactElement {
   }
 
   function renderEmptyList(): ReactElement {
-    if (!query.currentData) {
-      return query.error ? (
-        <ErrorState message={getErrorText(query.error)} onRetry={refresh.onRefresh} />
-      ) : (
-        <SkeletonRows />
-      );
-    }
+    if (!query.currentData) return <QueryPlaceholder query={query} />;
     if (itineraries.length > 0) {
       return <EmptyState icon="search" title={t('list.noMatch')} />;
     }

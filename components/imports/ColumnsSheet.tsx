@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Banner, Button, OptionRow, Row, RowGroup, Sheet } from '@/components/ui';
-import { useErrorText } from '@/hooks/useErrorText';
+import { ErrorBanner } from '@/components/connection/ErrorBanner';
+import { Badge, Button, OptionRow, Row, RowGroup, Sheet } from '@/components/ui';
 import type { ImportColumn, ImportField } from '@/types/api.gen';
 import { assignField } from '@/utils/importRows';
 
@@ -30,7 +30,6 @@ const FIELDS: ImportField[] = [
 
 export function ColumnsSheet({ columns, isLoading, error, onChange, onDismiss }: ColumnsSheetProps): ReactElement {
   const { t } = useTranslation('imports');
-  const getErrorText = useErrorText();
   const [editedIndex, setEditedIndex] = useState<number>();
   const getColumnTitle = (index: number): string =>
     columns[index].header || t('columns.unnamed', { number: index + 1 });
@@ -44,7 +43,7 @@ export function ColumnsSheet({ columns, isLoading, error, onChange, onDismiss }:
         onDismiss={onDismiss}
         footer={
           <>
-            {error ? <Banner tone="danger" message={getErrorText(error)} /> : null}
+            <ErrorBanner error={error} />
             <Button label={t('row.done')} loading={isLoading} onPress={onDismiss} />
           </>
         }

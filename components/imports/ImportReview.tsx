@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, GroupedList, playHaptic, Screen, useConfirm, useDiscardConfirmation } from '@/components/ui';
-import { useErrorText } from '@/hooks/useErrorText';
+import { ErrorBanner } from '@/components/connection/ErrorBanner';
+import { Button, GroupedList, playHaptic, Screen, useConfirm, useDiscardConfirmation } from '@/components/ui';
 import { useWorkers } from '@/hooks/useWorkers';
 import { useConfirmImportMutation } from '@/store/importsApi';
 import type { ImportResult } from '@/types/api.gen';
@@ -29,7 +29,6 @@ export function ImportReview({ header, loaded, previewer, initialDate, onImporte
   const { kind } = loaded.request.options;
   const { t } = useTranslation('imports');
   const workers = useWorkers();
-  const getErrorText = useErrorText();
   const confirmAction = useConfirm();
   const [confirmImport, confirmation] = useConfirmImportMutation();
   const { schedule, updateSchedule } = useStopSchedule(initialDate);
@@ -44,7 +43,6 @@ export function ImportReview({ header, loaded, previewer, initialDate, onImporte
   const filterRows = (status: CorrectedRow['status']): CorrectedRow[] => rows.filter((row) => row.status === status);
   const readyCount = filterRows('ready').length;
   const openRow = rows.find(({ rowNumber }) => rowNumber === openRowNumber);
-  const error = previewer.error ?? confirmation.error;
 
   function correctRows(targetRows: CorrectedRow[], correction: RowCorrection): void {
     const entries = targetRows.map(
@@ -78,7 +76,7 @@ export function ImportReview({ header, loaded, previewer, initialDate, onImporte
       header={header}
       footer={
         <>
-          {error ? <Banner tone="danger" message={getErrorText(error)} /> : null}
+          <ErrorBanner error={previewer.error ?? confirmation.error} />
           <Button
             icon={kind === 'stops' ? 'paper-plane' : 'checkmark'}
             label={readyCount > 0 ? t(`preview.submit.${kind}`, { count: readyCount }) : t('preview.nothingReady')}

@@ -79,7 +79,7 @@ export function LocationPicker({
         placeholder={t('location.search')}
         isLoading={search.isSearching}
       />
-      <FieldError message={error} />
+      {searchText === '' && <FieldError message={error} />}
       {search.error ? <Banner message={getErrorText(search.error)} /> : null}
       {search.matches?.length === 0 && (
         <Banner tone="neutral" message={t(searchText.includes('://') ? 'location.shortLink' : 'location.noMatch')} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormSwitchRow, FormTextField, IconTile, RowGroup, SectionLabel } from '@/components/ui';
 import { inputLimits } from '@/constants/inputLimits.gen';
+import { useTextRules } from '@/hooks/useTextRules';
 import type { AddressMatch, Coordinate, Place } from '@/types/api.gen';
 import { convertMatchToPlace } from '@/utils/places';
 
@@ -15,13 +16,14 @@ export interface PlaceFormValues extends Omit<Place, 'id' | 'companyId' | 'lat' 
 }
 
 export function PlaceFields({ form }: { form: UseFormReturn<PlaceFormValues> }): ReactElement {
-  const { t } = useTranslation('places');
+  const { t } = useTranslation(['places', 'common']);
+  const getTextRules = useTextRules();
   const { control, getValues, setValue } = form;
   const location = useController({ control, name: 'location', rules: { required: t('editor.locationRequired') } });
   const radius = useController({ control, name: 'radiusM' });
 
   function limitLength({ maxLength }: { maxLength: number }): { maxLength: ValidationValueMessage<number> } {
-    return { maxLength: { value: maxLength, message: t('editor.tooLong', { limit: maxLength }) } };
+    return { maxLength: { value: maxLength, message: t('common:validation.tooLong', { maxLength }) } };
   }
 
   function changeLocation(coordinate: Coordinate, match?: AddressMatch): void {
@@ -51,15 +53,13 @@ export function PlaceFields({ form }: { form: UseFormReturn<PlaceFormValues> }):
         label={t('editor.name')}
         placeholder={t('editor.namePlaceholder')}
         autoCapitalize="words"
-        rules={{
-          ...limitLength(inputLimits.Name),
-          validate: (_name, values) => values.name.trim() !== '' || t('editor.nameRequired'),
-        }}
+        rules={getTextRules(inputLimits.Name, t('editor.nameRequired'))}
       />
       <FormTextField
         control={control}
         name="address"
         label={t('editor.address')}
+        placeholder={t('editor.addressPlaceholder')}
         rules={limitLength(inputLimits.StreetAddress)}
       />
       <RowGroup>

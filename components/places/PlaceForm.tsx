@@ -4,8 +4,9 @@ import { type FieldErrors, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
-import { Banner, Button, Header, playHaptic, Screen, useConfirm, useDiscardGuard, useToast } from '@/components/ui';
-import { useErrorText } from '@/hooks/useErrorText';
+import { ErrorBanner } from '@/components/connection/ErrorBanner';
+import { useErrorToast } from '@/components/connection/useErrorToast';
+import { Button, Header, playHaptic, Screen, useConfirm, useDiscardGuard, useToast } from '@/components/ui';
 import { useArchivePlaceMutation, useCreatePlaceMutation, useUpdatePlaceMutation } from '@/store/placesApi';
 import type { Coordinate, Place } from '@/types/api.gen';
 import { DEFAULT_RADIUS_M } from '@/utils/places';
@@ -34,7 +35,7 @@ function getFormValues({ place, coordinate }: PlaceFormProps): PlaceFormValues {
 export function PlaceForm({ place, coordinate }: PlaceFormProps): ReactElement {
   const { t } = useTranslation('places');
   const navigation = useNavigation();
-  const getErrorText = useErrorText();
+  const showError = useErrorToast();
   const showToast = useToast();
   const confirmAction = useConfirm();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -45,7 +46,6 @@ export function PlaceForm({ place, coordinate }: PlaceFormProps): ReactElement {
   const form = useForm({ values: getFormValues({ place, coordinate }), resetOptions: { keepDirtyValues: true } });
   const { isDirty, isSubmitting } = form.formState;
   const allowLeave = useDiscardGuard(isDirty);
-  const saveError = creation.error ?? update.error;
 
   function closeForm(message: string): void {
     showToast({ message });
@@ -80,7 +80,7 @@ export function PlaceForm({ place, coordinate }: PlaceFormProps): ReactElement {
 
     const { error } = await archivePlace(id);
     if (error) {
-      showToast({ message: getErrorText(error), tone: 'danger' });
+      showError(error);
     } else {
       closeForm(t('editor.deleted', { name }));
     }
@@ -108,7 +108,7 @@ export function PlaceForm({ place, coordinate }: PlaceFormProps): ReactElement {
       }
       footer={
         <>
-          {saveError && <Banner tone="danger" message={getErrorText(saveError)} />}
+          <ErrorBanner error={creation.error ?? update.error} />
           <Button
             icon="checkmark"
             label={t('editor.save')}

@@ -2,18 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
+import { QueryPlaceholder } from '@/components/connection/QueryPlaceholder';
 import { StopNumber } from '@/components/stops/StopNumber';
-import {
-  Banner,
-  EmptyState,
-  ErrorState,
-  Icon,
-  IconTile,
-  OptionRow,
-  SearchField,
-  SectionLabel,
-  SkeletonRows,
-} from '@/components/ui';
+import { Banner, EmptyState, Icon, IconTile, OptionRow, SearchField, SectionLabel } from '@/components/ui';
 import { inputLimits } from '@/constants/inputLimits.gen';
 import { useCompany } from '@/hooks/useAccount';
 import { useAddressSearch } from '@/hooks/useAddressSearch';
@@ -71,13 +62,7 @@ export function PlaceOptions({
   }
 
   function renderEmptyList(): ReactElement | undefined {
-    if (totalCount === undefined) {
-      return result.error ? (
-        <ErrorState message={getErrorText(result.error)} onRetry={() => void result.refetch()} />
-      ) : (
-        <SkeletonRows />
-      );
-    }
+    if (totalCount === undefined) return <QueryPlaceholder query={result} />;
     if (newAddresses.length > 0) return undefined;
     return (
       <EmptyState icon="search" title={t(query ? 'noMatchTitle' : 'emptyTitle')} message={t('picker.emptyMessage')} />

@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Chip, ChipWrap, Field, MultiDatePicker, Sheet, useToast } from '@/components/ui';
+import { ErrorBanner } from '@/components/connection/ErrorBanner';
+import { Button, Chip, ChipWrap, Field, MultiDatePicker, Sheet, useToast } from '@/components/ui';
 import { inputLimits } from '@/constants/inputLimits.gen';
 import { useDayLabel } from '@/hooks/useDayLabel';
-import { useErrorText } from '@/hooks/useErrorText';
 import { useToday } from '@/hooks/useToday';
 import { useCopyItineraryMutation } from '@/store/itinerariesApi';
 import type { Itinerary, ItineraryCopyRequest } from '@/types/api.gen';
@@ -24,7 +24,6 @@ export function CopySheet({ itinerary, onDismiss }: { itinerary: Itinerary; onDi
   const { membershipId, date } = itinerary;
   const today = useToday();
   const getDayLabel = useDayLabel();
-  const getErrorText = useErrorText();
   const showToast = useToast();
   const [copyItinerary, { isLoading, error }] = useCopyItineraryMutation();
   const [isCalendarVisible, setIsCalendarVisible] = useState(false);
@@ -66,7 +65,7 @@ export function CopySheet({ itinerary, onDismiss }: { itinerary: Itinerary; onDi
       onDismiss={onDismiss}
       footer={
         <>
-          {error && <Banner tone="danger" message={getErrorText(error)} />}
+          <ErrorBanner error={error} />
           <Button
             label={t('copy.submit', { name: getFirstName(targetName) })}
             loading={isLoading}

@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StopReport } from '@/components/history/StopReport';
 import { StopRow } from '@/components/stops/StopRow';
-import { Button, Card, EmptyState, GroupedList, Screen } from '@/components/ui';
+import { Button, ButtonRow, Card, EmptyState, GroupedList, Screen } from '@/components/ui';
 import type { Itinerary } from '@/types/api.gen';
 
 import { CopySheet } from './CopySheet';
@@ -12,8 +14,9 @@ import { RouteMap } from './RouteMap';
 /** The outcome of an itinerary whose date has passed. It can be copied but not edited. */
 export function PastRoute({ itinerary, banner }: { itinerary: Itinerary; banner: ReactNode }): ReactElement {
   const { t } = useTranslation('routes');
+  const navigation = useNavigation();
   const [isCopying, setIsCopying] = useState(false);
-  const { stops } = itinerary;
+  const { membershipId, date, stops } = itinerary;
   const hasStops = stops.length > 0;
 
   return (
@@ -21,7 +24,19 @@ export function PastRoute({ itinerary, banner }: { itinerary: Itinerary; banner:
       scroll={false}
       header={<PlannerHeader itinerary={itinerary} />}
       banner={banner}
-      footer={hasStops && <Button icon="copy-outline" label={t('copy.title')} onPress={() => setIsCopying(true)} />}
+      footer={
+        hasStops && (
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              icon="time-outline"
+              label={t('planner.history')}
+              onPress={() => navigation.navigate('History', { membershipId, date })}
+            />
+            <Button icon="copy-outline" label={t('copy.title')} onPress={() => setIsCopying(true)} />
+          </ButtonRow>
+        )
+      }
     >
       <GroupedList
         header={
@@ -33,7 +48,12 @@ export function PastRoute({ itinerary, banner }: { itinerary: Itinerary; banner:
         }
         sections={[{ key: 'stops', title: t('stopCount', { count: stops.length }), data: stops }]}
         getKey={(stop) => stop.id}
-        renderRow={(stop, index) => <StopRow stop={stop} number={index + 1} />}
+        renderRow={(stop, index) => (
+          <>
+            <StopRow stop={stop} number={index + 1} />
+            <StopReport stop={stop} indent={42} />
+          </>
+        )}
         empty={<EmptyState icon="git-branch" tone="neutral" title={t('planner.pastEmpty')} />}
       />
       {isCopying && <CopySheet itinerary={itinerary} onDismiss={() => setIsCopying(false)} />}

@@ -3,8 +3,8 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Button, Chip, FieldError, Sheet, useToast } from '@/components/ui';
-import { useErrorText } from '@/hooks/useErrorText';
+import { ErrorBanner } from '@/components/connection/ErrorBanner';
+import { Button, Chip, FieldError, Sheet, useToast } from '@/components/ui';
 import { useSetItineraryRecurrenceMutation } from '@/store/itinerariesApi';
 import type { Itinerary, Recurrence } from '@/types/api.gen';
 import { getIsoWeekday } from '@/utils/dates';
@@ -18,7 +18,6 @@ export function RepeatSheet({ itinerary, onDismiss }: { itinerary: Itinerary; on
   const { t } = useTranslation('routes');
   const { membershipId, date, repeatWeekdays } = itinerary;
   const { formatWeekday, describeRecurrence } = useWeekdayText();
-  const getErrorText = useErrorText();
   const showToast = useToast();
   const [setItineraryRecurrence, { isLoading, error }] = useSetItineraryRecurrenceMutation();
   const isRepeating = repeatWeekdays.length > 0;
@@ -44,7 +43,7 @@ export function RepeatSheet({ itinerary, onDismiss }: { itinerary: Itinerary; on
       onDismiss={onDismiss}
       footer={
         <>
-          {error && <Banner tone="danger" message={getErrorText(error)} />}
+          <ErrorBanner error={error} />
           <Button
             icon="repeat"
             label={t('repeat.submit')}

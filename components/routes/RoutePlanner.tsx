@@ -67,7 +67,13 @@ export function RoutePlanner({ itinerary, banner, reloadItinerary }: RoutePlanne
   return (
     <Screen
       scrollRef={scrollRef}
-      header={<PlannerHeader itinerary={itinerary} onReuse={hasStops ? () => setOpenSheet('reuse') : undefined} />}
+      header={
+        <PlannerHeader
+          itinerary={itinerary}
+          isDirty={draft.isDirty}
+          onReuse={hasStops ? () => setOpenSheet('reuse') : undefined}
+        />
+      }
       banner={banner}
       footer={(hasStops || draft.isDirty) && footer}
     >

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ErrorBanner } from '@/components/connection/ErrorBanner';
 import { StopNumber } from '@/components/stops/StopNumber';
-import { Banner, Button, OptionRow, RowGroup, SectionLabel, Sheet, useToast } from '@/components/ui';
-import { useErrorText } from '@/hooks/useErrorText';
+import { Button, OptionRow, RowGroup, SectionLabel, Sheet, useToast } from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTransferStopsMutation } from '@/store/itinerariesApi';
 import type { Itinerary, StopTransfer } from '@/types/api.gen';
@@ -19,7 +19,6 @@ export function TransferSheet({ itinerary, onDismiss }: { itinerary: Itinerary; 
   const { t } = useTranslation('routes');
   const { membershipId, date, stops } = itinerary;
   const { formatTime } = useFormatters();
-  const getErrorText = useErrorText();
   const showToast = useToast();
   const [transferStops, { isLoading, error }] = useTransferStopsMutation();
   const openStops = stops.filter(isStopOpen);
@@ -51,7 +50,7 @@ export function TransferSheet({ itinerary, onDismiss }: { itinerary: Itinerary; 
       onDismiss={onDismiss}
       footer={
         <>
-          {error && <Banner tone="danger" message={getErrorText(error)} />}
+          <ErrorBanner error={error} />
           <Button
             icon="swap-horizontal"
             label={t('transfer.submit', { count: stopIds.length })}

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useErrorToast } from '@/components/connection/useErrorToast';
 import { playHaptic, useToast } from '@/components/ui';
-import { useErrorText } from '@/hooks/useErrorText';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOptimizeStopOrderMutation } from '@/store/itinerariesApi';
 import type { Place, StopOrder } from '@/types/api.gen';
+import { joinCaption } from '@/utils/format';
 import { type PlannedStop, sortSuggestedDueTimes, toDraftStop } from '@/utils/plannedStops';
 
 import type { RouteDraft } from './useRouteDraft';
@@ -29,7 +30,7 @@ const MIN_REPORTED_DELAY_SECONDS = 60;
 export function useBestOrder({ itinerary, stops, isUpcoming, setStops }: RouteDraft): BestOrder {
   const { t } = useTranslation('routes');
   const { formatDistance, formatDuration } = useFormatters();
-  const getErrorText = useErrorText();
+  const showError = useErrorToast();
   const showToast = useToast();
   const [options, setOptions] = useState<BestOrderOptions>({ keepsDueTimes: true });
   const [optimizeStopOrder, { isLoading }] = useOptimizeStopOrderMutation();
@@ -41,7 +42,7 @@ export function useBestOrder({ itinerary, stops, isUpcoming, setStops }: RouteDr
       distance: formatDistance(Math.abs(savedM)),
     });
     if (savedSeconds < MIN_REPORTED_DELAY_SECONDS) return distance;
-    return `${t('bestOrder.lessLate', { duration: formatDuration(savedSeconds) })} · ${distance}`;
+    return joinCaption(t('bestOrder.lessLate', { duration: formatDuration(savedSeconds) }), distance);
   }
 
   function releaseDueTime(stop: PlannedStop): PlannedStop {
@@ -58,7 +59,7 @@ export function useBestOrder({ itinerary, stops, isUpcoming, setStops }: RouteDr
     const { data: order, error } = await optimizeStopOrder({ membershipId, date, body });
 
     if (!order) {
-      showToast({ message: getErrorText(error), tone: 'danger' });
+      showError(error);
     } else if (order.stopIndexes.every((stopIndex, position) => stopIndex === position)) {
       const hasFixedDueTimes = candidates.some((stop) => isUpcoming(stop) && !stop.isDueTimeSuggested);
       showToast({ message: t(hasFixedDueTimes ? 'bestOrder.unchangedForDueTimes' : 'bestOrder.unchanged') });

@@ -1,6 +1,7 @@
 import { chooseCsvFile } from '../scenarios/imports';
+import { captureWithText, pressButton } from '../scenarios/pageActions';
 import { SHOPS } from '../scenarios/planning';
-import { captureScreen, expect, test } from '../support';
+import { captureScreen, clearFaults, injectFault, test } from '../support';
 
 // The coordinates are swapped, and each of the last three rows has a problem of its own.
 const LINES = [
@@ -17,47 +18,47 @@ test('import', async ({ accounts, openPhone, t }) => {
   const admin = await accounts.createCompany('pro');
   await accounts.addMember(admin, 'Mateo Silva');
   const page = await openPhone({ session: admin });
-  const tapButton = (name) => page.getByRole('button', { name }).first().click();
   await page.getByRole('tab', { name: t('common:tabs.routes') }).click();
 
-  await tapButton(t('routes:list.import'));
+  await pressButton(page, t('routes:list.import'));
   await captureScreen(page, 'import-source');
 
+  await injectFault(page, '/imports', 'unreachable');
+  await chooseCsvFile(page, t('imports:source.chooseFile'), LINES);
+  await captureScreen(page, 'import-offline');
+  await clearFaults(page);
+
   await chooseCsvFile(page, t('imports:source.chooseFile'), LINES, 'latin1');
-  await expect(page.getByText(t('imports:source.encodingTitle'))).toBeVisible();
-  await captureScreen(page, 'import-encoding');
+  await captureWithText(page, t('imports:source.encodingTitle'), 'import-encoding');
 
-  await tapButton(t('imports:source.encodingAction'));
-  await expect(page.getByText(t('imports:preview.swapMessage'))).toBeVisible();
-  await captureScreen(page, 'import-swapped');
+  await pressButton(page, t('imports:source.encodingAction'));
+  await captureWithText(page, t('imports:preview.swapMessage'), 'import-swapped');
 
-  await tapButton(t('imports:preview.swapAction'));
-  await expect(page.getByText(t('imports:preview.swapped'))).toBeVisible();
-  await captureScreen(page, 'import-preview');
+  await pressButton(page, t('imports:preview.swapAction'));
+  await captureWithText(page, t('imports:preview.swapped'), 'import-preview');
 
-  await tapButton(t('imports:columns.title'));
+  await pressButton(page, t('imports:columns.title'));
   await captureScreen(page, 'import-columns');
-  await tapButton(t('ui:close'));
+  await pressButton(page, t('ui:close'));
 
-  await tapButton(t('imports:options.inBestOrder'));
+  await pressButton(page, t('imports:options.inBestOrder'));
   await captureScreen(page, 'import-schedule');
-  await tapButton(t('ui:close'));
+  await pressButton(page, t('ui:close'));
 
   await page.getByText('Kiosco Tito').scrollIntoViewIfNeeded();
   await captureScreen(page, 'import-problems');
 
-  await tapButton('Bazar Oriental');
+  await pressButton(page, 'Bazar Oriental');
   await captureScreen(page, 'import-row-candidates');
-  await tapButton(t('imports:row.skip'));
+  await pressButton(page, t('imports:row.skip'));
 
-  await tapButton('Verdulería Sur');
+  await pressButton(page, 'Verdulería Sur');
   await captureScreen(page, 'import-row-pin');
-  await tapButton(t('ui:close'));
+  await pressButton(page, t('ui:close'));
 
-  await tapButton(t('imports:preview.submit.stops', { count: 5 }));
+  await pressButton(page, t('imports:preview.submit.stops', { count: 5 }));
   await captureScreen(page, 'import-confirm');
 
-  await tapButton(t('imports:preview.confirm'));
-  await expect(page.getByText(t('imports:result.notified', { count: 1 }))).toBeVisible();
-  await captureScreen(page, 'import-result');
+  await pressButton(page, t('imports:preview.confirm'));
+  await captureWithText(page, t('imports:result.notified', { count: 1 }), 'import-result');
 });

@@ -28,7 +28,7 @@ export const imports = {
     swapTitle: 'Latitude and longitude look swapped',
     swapMessage: 'As they are, these rows land in the wrong part of the world.',
     swapAction: 'Swap them',
-    swapped: 'Latitude and longitude were swapped.',
+    swapped: 'You swapped latitude and longitude.',
     undoSwap: 'Undo the swap',
     sections: {
       invalid: 'Need attention · {{count}}',

@@ -49,6 +49,8 @@ export const routes = {
   },
   planner: {
     title: 'Plan route',
+    changeDate: 'Choose another date',
+    history: 'History',
     pastTitle: 'Route',
     pastEmpty: 'No route was planned for this day',
     map: 'Route map',

@@ -32,7 +32,7 @@ export const imports: typeof english = {
     swapTitle: 'La latitud y la longitud parecen invertidas',
     swapMessage: 'Tal como están, estas filas caen en otra parte del mundo.',
     swapAction: 'Intercambiarlas',
-    swapped: 'Se intercambiaron la latitud y la longitud.',
+    swapped: 'Intercambiaste latitud y longitud.',
     undoSwap: 'Deshacer el cambio',
     sections: {
       invalid: 'Por revisar · {{count}}',

@@ -18,7 +18,7 @@ export const routes: typeof english = {
   stopCaption: {
     due: 'Para las {{time}}',
     done: 'hecha {{time}}',
-    failed: 'informada {{time}}',
+    failed: 'avisó {{time}}',
     arrived: 'llegó {{time}}',
     estimate: 'llega aprox. {{time}}',
     leftUnfinished: 'Se fue sin terminar',
@@ -50,7 +50,9 @@ export const routes: typeof english = {
     invite: 'Invitar trabajador',
   },
   planner: {
-    title: 'Planificar ruta',
+    title: 'Planificar',
+    changeDate: 'Elegir otra fecha',
+    history: 'Historial',
     pastTitle: 'Ruta',
     pastEmpty: 'No se planificó una ruta para este día',
     map: 'Mapa de la ruta',
