@@ -99,7 +99,7 @@ func TestSeedFillsHistoryWithFinishedWorkdays(t *testing.T) {
 		assert.Zero(t, row.AutoEndedShiftCount, row.DisplayName)
 		assert.Positive(t, row.BreakSeconds, row.DisplayName)
 		assert.Greater(t, row.DistanceM, 10_000, row.DisplayName)
-		assert.Equal(t, 14, row.DoneStopCount+row.FailedStopCount, row.DisplayName)
+		assert.Equal(t, 12, row.DoneStopCount+row.FailedStopCount, row.DisplayName)
 	}
 }
 

@@ -27,11 +27,12 @@ const (
 )
 
 const (
-	stopsPerRound      = 7
-	delayProbability   = 0.3
-	outageProbability  = 0.12
-	failureProbability = 0.04
-	outageDuration     = 22 * time.Minute
+	stopCount            = 12
+	stopCountBeforeBreak = 7
+	delayProbability     = 0.3
+	outageProbability    = 0.12
+	failureProbability   = 0.04
+	outageDuration       = 22 * time.Minute
 	// situationStopIndex is the stop around which the situations occur, so that some stops are done by then.
 	situationStopIndex = 3
 )
@@ -39,7 +40,7 @@ const (
 // delayMinutes holds the lateness of consecutive stops on a day on which the worker falls behind and recovers.
 var delayMinutes = []int{2, 9, 18, 24, 8}
 
-// workday is everything that a worker does in one shift: a round of stops, a break at the depot, and a second round.
+// workday is everything that a worker does in one shift: a round trip from the depot, with one break.
 // Its times are offsets from the start. It depends only on shiftID, so a restarted simulator can continue a shift.
 type workday struct {
 	shiftID              uuid.UUID
@@ -83,23 +84,26 @@ func (c *city) generateNextWorkday(previousID uuid.UUID) *workday {
 
 func (c *city) generateWorkday(shiftID uuid.UUID) *workday {
 	random := rand.New(rand.NewPCG(binary.BigEndian.Uint64(shiftID[:8]), binary.BigEndian.Uint64(shiftID[8:])))
-	customers := slices.Clone(c.customers)
-	random.Shuffle(len(customers), func(left, right int) {
-		customers[left], customers[right] = customers[right], customers[left]
-	})
+	customers := c.drawRound(random)
+	speedMps := 4.5 + random.Float64()
 
 	day := &workday{shiftID: shiftID}
 	recorder := &trackRecorder{streets: c.streets, site: c.depot}
-	recorder.parkFor(drawMinutes(random, 8, 15))
-	day.visits = c.driveRound(recorder, customers[:stopsPerRound], random)
-	day.breakStart = recorder.offset + time.Second
-	day.breakEnd = day.breakStart + drawMinutes(random, 30, 45)
-	recorder.offset = day.breakEnd
-	day.visits = append(day.visits, c.driveRound(recorder, customers[stopsPerRound:2*stopsPerRound], random)...)
+	recorder.parkFor(drawMinutes(random, 15, 25))
+	for index, customer := range customers {
+		if index == stopCountBeforeBreak {
+			day.breakStart = recorder.offset + time.Second
+			day.breakEnd = day.breakStart + drawMinutes(random, 30, 45)
+			recorder.offset = day.breakEnd
+		}
+		day.visits = append(day.visits, visitCustomer(recorder, customer, speedMps, random))
+	}
+	recorder.driveTo(c.depot, speedMps)
+	recorder.parkFor(drawMinutes(random, 10, 20))
 	day.points, day.duration = recorder.points, recorder.offset+time.Second
 
 	day.situations = map[situation]time.Duration{
-		situationDriving: day.visits[stopsPerRound+1].departure + time.Minute,
+		situationDriving: day.visits[stopCountBeforeBreak+1].departure + time.Minute,
 		situationAtStop:  day.visits[situationStopIndex].done - 2*time.Minute,
 		situationOnBreak: day.breakEnd - 8*time.Minute,
 	}
@@ -111,29 +115,30 @@ func (c *city) generateWorkday(shiftID uuid.UUID) *workday {
 	return day
 }
 
-// driveRound visits customers and returns to the depot.
-func (c *city) driveRound(recorder *trackRecorder, customers []*site, random *rand.Rand) []visit {
-	customers = c.orderRound(customers)
+// drawRound returns a random selection of customers in the order of their visits.
+func (c *city) drawRound(random *rand.Rand) []*site {
+	customers := slices.Clone(c.customers)
+	random.Shuffle(len(customers), func(left, right int) {
+		customers[left], customers[right] = customers[right], customers[left]
+	})
+	customers = c.orderRound(customers[:stopCount])
 	if random.IntN(2) == 0 {
 		slices.Reverse(customers)
 	}
-	speedMps := 4.5 + random.Float64()
-	visits := make([]visit, len(customers))
-	for index, customer := range customers {
-		current := visit{site: customer, departure: recorder.offset}
-		recorder.driveTo(customer, speedMps)
-		current.arrival = recorder.offset
-		recorder.parkFor(drawMinutes(random, 4, 8))
-		current.done, current.due = recorder.offset, current.arrival+5*time.Minute
-		current.instructions = sampleInstructions[random.IntN(len(sampleInstructions))]
-		if random.Float64() < failureProbability {
-			current.failure = &sampleFailures[random.IntN(len(sampleFailures))]
-		}
-		visits[index] = current
+	return customers
+}
+
+func visitCustomer(recorder *trackRecorder, customer *site, speedMps float64, random *rand.Rand) visit {
+	current := visit{site: customer, departure: recorder.offset}
+	recorder.driveTo(customer, speedMps)
+	current.arrival = recorder.offset
+	recorder.parkFor(drawMinutes(random, 4, 8))
+	current.done, current.due = recorder.offset, current.arrival+5*time.Minute
+	current.instructions = sampleInstructions[random.IntN(len(sampleInstructions))]
+	if random.Float64() < failureProbability {
+		current.failure = &sampleFailures[random.IntN(len(sampleFailures))]
 	}
-	recorder.driveTo(c.depot, speedMps)
-	recorder.parkFor(drawMinutes(random, 5, 10))
-	return visits
+	return current
 }
 
 // orderRound returns customers in the order of the shortest round trip from the depot.
