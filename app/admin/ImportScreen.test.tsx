@@ -130,6 +130,19 @@ it('imports an uncertain row at the chosen candidate', async () => {
   expect((await waitForConfirmation()).rows).toMatchObject([COORDINATE]);
 });
 
+it('asks for a pin when the chosen candidate is a city', async () => {
+  const candidates = [{ kind: 'city', name: 'La Serena', address: 'Chile', ...COORDINATE }];
+  const rows = [buildInvalidRow('locationUncertain', { lat: undefined, lon: undefined, candidates })];
+  const { pressControl } = await renderImport('places', { rows });
+  await pressControl(CHOOSE_FILE_LABEL);
+
+  await pressControl(/Kiosco/);
+  await pressControl(/La Serena/);
+
+  expect(await screen.findByText('Press and hold to drop the pin')).toBeOnTheScreen();
+  expect(screen.queryByText('This row is ready to import.')).not.toBeOnTheScreen();
+});
+
 it("imports a row pinned by hand with the file's name and address", async () => {
   const { pressControl, waitForConfirmation } = await renderImport('places', { rows: [unlocatedRow] });
   await pressControl(CHOOSE_FILE_LABEL);

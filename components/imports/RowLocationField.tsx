@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AddressRow } from '@/components/places/AddressRow';
 import { LocationPicker } from '@/components/places/LocationPicker';
 import { Button, RowGroup, SectionLabel } from '@/components/ui';
-import type { Coordinate } from '@/types/api.gen';
+import type { AddressMatch, Coordinate } from '@/types/api.gen';
 import type { CorrectedRow } from '@/utils/importRows';
 import { DEFAULT_RADIUS_M } from '@/utils/places';
 
@@ -20,9 +20,12 @@ export function RowLocationField({ row, fallbackCenter, onChange }: RowLocationF
   const { t } = useTranslation('imports');
   const { location, candidates } = row;
   const [isMapVisible, setIsMapVisible] = useState(!location && candidates.length === 0);
+  const [mapCenter, setMapCenter] = useState(candidates.at(0) ?? fallbackCenter);
 
-  function chooseCandidate({ lat, lon }: Coordinate): void {
-    onChange({ lat, lon });
+  function chooseCandidate({ kind, lat, lon }: AddressMatch): void {
+    // The centre of a city is not a delivery address, so it only positions the map.
+    if (kind === 'city') setMapCenter({ lat, lon });
+    else onChange({ lat, lon });
     setIsMapVisible(true);
   }
 
@@ -30,7 +33,7 @@ export function RowLocationField({ row, fallbackCenter, onChange }: RowLocationF
     return (
       <LocationPicker
         location={location}
-        initialCenter={candidates.at(0) ?? fallbackCenter}
+        initialCenter={mapCenter}
         radiusM={row.radiusM ?? DEFAULT_RADIUS_M}
         onChange={onChange}
       />

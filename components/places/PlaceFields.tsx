@@ -17,7 +17,7 @@ export interface PlaceFormValues extends Omit<Place, 'id' | 'companyId' | 'lat' 
 
 export function PlaceFields({ form }: { form: UseFormReturn<PlaceFormValues> }): ReactElement {
   const { t } = useTranslation(['places', 'common']);
-  const getTextRules = useTextRules();
+  const nameRules = useTextRules()(inputLimits.Name, t('editor.nameRequired'));
   const { control, getValues, setValue } = form;
   const location = useController({ control, name: 'location', rules: { required: t('editor.locationRequired') } });
   const radius = useController({ control, name: 'radiusM' });
@@ -53,7 +53,7 @@ export function PlaceFields({ form }: { form: UseFormReturn<PlaceFormValues> }):
         label={t('editor.name')}
         placeholder={t('editor.namePlaceholder')}
         autoCapitalize="words"
-        rules={getTextRules(inputLimits.Name, t('editor.nameRequired'))}
+        rules={{ validate: (_value, { name }) => nameRules.validate(name) }}
       />
       <FormTextField
         control={control}

@@ -38,9 +38,14 @@ export function PlaceOptions({
   const getErrorText = useErrorText();
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(truncateText(searchText.trim(), inputLimits.Name));
-  const { places, totalCount, result, loadNextPage } = usePlaces(query);
+  const { places: listedPlaces, totalCount, result, loadNextPage } = usePlaces(query);
   const { matches = [], isSearching } = useAddressSearch(searchText, mapCenter);
   const [createPlace, creation] = useCreatePlaceMutation();
+  const [createdPlaces, setCreatedPlaces] = useState<Place[]>([]);
+  // A new place comes first, because its page of the list may not be loaded.
+  const places = query
+    ? listedPlaces
+    : [...createdPlaces, ...listedPlaces.filter((place) => !createdPlaces.some(({ id }) => id === place.id))];
 
   const isSaved = (match: AddressMatch): boolean =>
     places.some(({ lat, lon }) => lat === match.lat && lon === match.lon);
@@ -50,7 +55,8 @@ export function PlaceOptions({
   async function chooseAddress(match: AddressMatch): Promise<void> {
     const { data: place } = await createPlace(convertMatchToPlace(match));
     if (place) {
-      setSearchText(place.name);
+      setCreatedPlaces([...createdPlaces, place]);
+      setSearchText('');
       onPress(place);
     }
   }
