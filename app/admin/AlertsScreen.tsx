@@ -4,21 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { AlertRow } from '@/components/alerts/AlertRow';
 import { NotificationPermissionCard } from '@/components/alerts/NotificationPermissionCard';
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
+import { QueryPlaceholder } from '@/components/connection/QueryPlaceholder';
+import { useErrorToast } from '@/components/connection/useErrorToast';
 import { PromotionBanner } from '@/components/plan/PromotionBanner';
-import {
-  ChipGroup,
-  EmptyState,
-  ErrorState,
-  GroupedList,
-  Header,
-  Screen,
-  SkeletonRows,
-  useToast,
-  type ListSection,
-} from '@/components/ui';
+import { ChipGroup, EmptyState, GroupedList, Header, Screen, SkeletonRows, type ListSection } from '@/components/ui';
 import { useFeature } from '@/hooks/useAccount';
 import { useDayLabel } from '@/hooks/useDayLabel';
-import { useErrorText } from '@/hooks/useErrorText';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useWorkers } from '@/hooks/useWorkers';
@@ -47,8 +38,7 @@ function useDateSections(pages: AlertPage[] | undefined): ListSection<Alert>[] {
 
 export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactElement {
   const { t } = useTranslation('alerts');
-  const getErrorText = useErrorText();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const hasNotifications = useFeature('notifications');
   const [filter, setFilter] = useState<AlertFilter>('all');
   const alertsQuery = useListAlertsInfiniteQuery(filter === 'all' ? {} : { category: filter });
@@ -70,7 +60,7 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactElemen
 
   async function markAllRead(): Promise<void> {
     const { error } = await markAlertsRead({});
-    if (error) showToast({ tone: 'danger', message: getErrorText(error) });
+    if (error) showError(error);
   }
 
   function getFilterLabel(value: AlertFilter): string {
@@ -79,10 +69,7 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactElemen
   }
 
   function renderEmptyList(): ReactElement {
-    if (!alertsQuery.currentData) {
-      if (!alertsQuery.error) return <SkeletonRows count={6} />;
-      return <ErrorState message={getErrorText(alertsQuery.error)} onRetry={() => void alertsQuery.refetch()} />;
-    }
+    if (!alertsQuery.currentData) return <QueryPlaceholder query={alertsQuery} skeleton={<SkeletonRows count={6} />} />;
     if (!hasNotifications && (filter === 'problems' || filter === 'arrivals')) {
       const action = { label: t('locked.action'), onPress: () => navigation.navigate('Plan') };
       return <EmptyState icon="lock-closed" title={t('locked.title')} message={t('locked.message')} action={action} />;

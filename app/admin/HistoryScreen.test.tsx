@@ -79,6 +79,14 @@ it("shows a stop's visit, delay and note", async () => {
   expect(screen.getByText(/Left with the doorman/)).toBeOnTheScreen();
 });
 
+it('gives a visit the duration between the minutes that it shows', async () => {
+  const stop = buildStop({ state: 'done', arrivedAt: '2027-01-11T09:06:50-03:00', doneAt: getTimestamp('09:15') });
+
+  await renderHistory({ history: { ...HISTORY, stops: [stop] } });
+
+  expect(await screen.findByText('09:06 to 09:15 · 9 min')).toBeOnTheScreen();
+});
+
 it("opens a stop's photo", async () => {
   const { user } = await renderHistory({
     history: { ...HISTORY, stops: [buildStop({ state: 'done', hasPhoto: true })] },
@@ -159,6 +167,15 @@ it("explains a date outside the plan's window", async () => {
   await renderHistory({ services, date: '2026-11-01' });
 
   expect(await screen.findByText('The plan keeps 30 days of history.')).toBeOnTheScreen();
+});
+
+it('opens on a worker who is working', async () => {
+  const offShiftWorker = { membershipId: 'membership-ana', displayName: 'Ana Costa', status: 'offShift' };
+  const map = { workers: [offShiftWorker, buildMapWorker()], places: [], hasMorePlaces: false };
+
+  await renderHistory({ params: undefined, data: { map } });
+
+  expect(await screen.findByText('Mateo · Today')).toBeOnTheScreen();
 });
 
 it('keeps the date when the admin changes the worker', async () => {

@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useCallback, useMemo, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -32,7 +32,11 @@ export function HistoryScreen({ navigation, route: { params } }: ScreenProps<'Hi
 
   const mapQuery = useGetMapQuery(isAdmin ? undefined : skipToken, { refetchOnMountOrArgChange: false });
   const workers = mapQuery.data?.workers;
-  const membershipId = isAdmin ? (params?.membershipId ?? workers?.at(0)?.membershipId) : membership.id;
+  const defaultWorker = workers?.find(({ shiftId }) => shiftId) ?? workers?.at(0);
+  const membershipId = isAdmin ? (params?.membershipId ?? defaultWorker?.membershipId) : membership.id;
+  // Stores the default, which would otherwise change when a shift starts or ends.
+  useEffect(() => navigation.setParams({ membershipId }), [navigation, membershipId]);
+
   const date = params?.date ?? today;
   const historyQuery = useGetHistoryQuery(membershipId ? { membershipId, date } : skipToken);
   const isOutsideWindow = getErrorCode(historyQuery.error) === 'historyWindowExceeded';
@@ -109,7 +113,7 @@ export function HistoryScreen({ navigation, route: { params } }: ScreenProps<'Hi
           membershipId={membershipId}
           displayName={(history ?? workers?.find((worker) => worker.membershipId === membershipId))?.displayName}
           date={date}
-          onChange={(changes) => navigation.setParams({ membershipId, ...changes })}
+          onChange={(changes) => navigation.setParams(changes)}
           onBack={() => navigation.goBack()}
         />
       }

@@ -54,6 +54,16 @@ it("shows the state of each of today's stops", async () => {
   expect(screen.getByText('1 / 2')).toBeOnTheScreen();
 });
 
+it('hides earlier done stops until they are requested', async () => {
+  const stops = ['done', 'done', 'done', 'late'].map((state, index) => buildStop({ id: `stop-${index}`, state }));
+  const { user } = await renderWorkerDetail({ stops });
+  expect(await screen.findAllByText('Done')).toHaveLength(1);
+
+  await user.press(screen.getByRole('button', { name: 'Show 2 done earlier' }));
+
+  expect(screen.getAllByText('Done')).toHaveLength(3);
+});
+
 it('extends the track as positions arrive', async () => {
   const { services } = await renderWorkerDetail();
   await screen.findByText('14.6 km');
@@ -81,6 +91,14 @@ it('requests no itinerary on Free', async () => {
 
   expect(await screen.findByText('Plan stops and get late alerts with Pro')).toBeOnTheScreen();
   expect(api.getRequests('get', '/itineraries/{membershipId}/{date}')).toEqual([]);
+});
+
+it('leads from the locked route to Plan', async () => {
+  const { navigation, user } = await renderWorkerDetail({ plan: 'free' });
+
+  await user.press(await screen.findByText('Plan stops and get late alerts with Pro'));
+
+  expect(navigation.getCurrentRoute().name).toBe('Plan');
 });
 
 it.each([

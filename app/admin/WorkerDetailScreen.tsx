@@ -5,6 +5,7 @@ import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
 import { DrawerMessage, DrawerPlaceholder } from '@/components/map/DrawerMessage';
 import { MapLayout } from '@/components/map/MapLayout';
 import { Button, ButtonRow, IconButton } from '@/components/ui';
+import { listCurrentStops } from '@/components/workers/currentStops';
 import { WorkerDayOverlays } from '@/components/workers/WorkerDayOverlays';
 import { WorkerDayPanel } from '@/components/workers/WorkerDayPanel';
 import { useWorkerPosition } from '@/hooks/useLiveWorkers';
@@ -29,10 +30,11 @@ export function WorkerDetailScreen({ navigation, route }: ScreenProps<'WorkerDet
   const { history, stops } = day;
   const lastPoint = worker?.lastPoint;
 
-  const focus = useMemo(
-    () => getDayCoordinates({ segments: history?.segments ?? [], stops: stops ?? [] }).concat(lastPoint ?? []),
-    [history, stops, lastPoint],
-  );
+  const focus = useMemo(() => {
+    const currentStops = lastPoint && listCurrentStops(stops ?? []);
+    if (currentStops) return [lastPoint, ...currentStops.map(({ place }) => place)];
+    return getDayCoordinates({ segments: history?.segments ?? [], stops: stops ?? [] }).concat(lastPoint ?? []);
+  }, [history, stops, lastPoint]);
 
   function openHistory(): void {
     navigation.navigate('History', { membershipId, date: day.shiftDate });
@@ -59,7 +61,7 @@ export function WorkerDetailScreen({ navigation, route }: ScreenProps<'WorkerDet
       mapFraction={0.37}
       focus={focus}
       focusKey={[membershipId, history !== undefined, stops !== undefined].join()}
-      fitLabel={t('detail.showRoute')}
+      fitLabel={t('detail.recenter')}
       topBar={<IconButton variant="floating" icon="arrow-back" label={t('back')} onPress={() => navigation.goBack()} />}
       overlays={worker && <WorkerDayOverlays worker={worker} day={day} nowMs={nowMs} />}
       footer={

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconMarker } from '@/components/map/IconMarker';
 import { Pin } from '@/components/map/Pin';
 import { StopMarkers } from '@/components/map/StopMarkers';
 import { Track } from '@/components/map/Track';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { History } from '@/types/api.gen';
 import { getReplayFrame } from '@/utils/track';
+
+import { TrackEnds } from './TrackEnds';
 
 function ReplayOverlays({ history, timeMs }: { history: History; timeMs: number }): ReactElement {
   const { t } = useTranslation('history');
@@ -31,24 +32,11 @@ function ReplayOverlays({ history, timeMs }: { history: History; timeMs: number 
 }
 
 export function HistoryOverlays({ history, timeMs }: { history: History; timeMs: number | undefined }): ReactElement {
-  const { t } = useTranslation('history');
-  const firstPoint = history.segments.at(0)?.points.at(0);
-  const lastPoint = history.segments.at(-1)?.points.at(-1);
-  const isActive = history.shifts.some(({ state }) => state === 'active');
-
   return (
     <>
       <Track segments={history.segments} isDimmed={timeMs !== undefined} />
       <StopMarkers stops={history.stops} />
-      {firstPoint && <IconMarker coordinate={firstPoint} icon="play" label={t('firstPosition')} />}
-      {lastPoint && (
-        <IconMarker
-          coordinate={lastPoint}
-          icon={isActive ? 'navigate' : 'stop'}
-          color={isActive ? 'success' : 'neutral'}
-          label={t('lastPosition')}
-        />
-      )}
+      <TrackEnds history={history} />
       {timeMs !== undefined && <ReplayOverlays history={history} timeMs={timeMs} />}
     </>
   );

@@ -1,6 +1,8 @@
+import { startOfMinute } from 'date-fns/startOfMinute';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StopReport } from '@/components/stops/StopReport';
 import { StopStateBadge } from '@/components/stops/StopStateBadge';
 import { useStopCaption } from '@/components/stops/useStopCaption';
 import { Badge, IconTile, Row, type IconName } from '@/components/ui';
@@ -11,8 +13,6 @@ import { formatDuration, joinCaption } from '@/utils/format';
 import { getStopTone } from '@/utils/stops';
 import type { TimelineEntry } from '@/utils/timeline';
 
-import { StopReport } from './StopReport';
-
 const STOP_ICONS: Record<StopState, IconName> = {
   pending: 'time-outline',
   late: 'alarm',
@@ -21,6 +21,11 @@ const STOP_ICONS: Record<StopState, IconName> = {
   failed: 'close',
   missed: 'alert-circle',
 };
+
+/** Ignores seconds, so that the result equals the difference between the two times that are shown beside it. */
+function formatRangeDuration(start: Instant, end: Instant): string {
+  return formatDuration(getSecondsBetween(startOfMinute(start).getTime(), end));
+}
 
 function useTimeRangeText(): (start: Instant, end: Instant | undefined) => string {
   const { t } = useTranslation('history');
@@ -53,7 +58,7 @@ function StopTimelineRow({ stop, onPress }: { stop: Stop; onPress?: () => void }
         title={stop.place.name}
         caption={
           hasVisit
-            ? joinCaption(formatTimeRange(arrivedAt, doneAt), formatDuration(getSecondsBetween(arrivedAt, doneAt)))
+            ? joinCaption(formatTimeRange(arrivedAt, doneAt), formatRangeDuration(arrivedAt, doneAt))
             : joinCaption(statusCaption, state === 'arrived' && isOnTime && t('arrivedOnTime'))
         }
         leading={
@@ -102,7 +107,7 @@ export function TimelineRow({ entry, onPress }: { entry: TimelineEntry; onPress?
       );
     }
     case 'gap': {
-      const duration = formatDuration(getSecondsBetween(entry.timeMs, entry.endedAt));
+      const duration = formatRangeDuration(entry.timeMs, entry.endedAt);
       const caption = joinCaption(formatTimeRange(entry.timeMs, entry.endedAt), duration);
       return (
         <Row

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StopReport } from '@/components/history/StopReport';
-import { StopRow } from '@/components/stops/StopRow';
+import { ReportedStopRow } from '@/components/stops/ReportedStopRow';
 import { Button, ButtonRow, Card, EmptyState, GroupedList, Screen } from '@/components/ui';
 import type { Itinerary } from '@/types/api.gen';
 
@@ -48,12 +47,7 @@ export function PastRoute({ itinerary, banner }: { itinerary: Itinerary; banner:
         }
         sections={[{ key: 'stops', title: t('stopCount', { count: stops.length }), data: stops }]}
         getKey={(stop) => stop.id}
-        renderRow={(stop, index) => (
-          <>
-            <StopRow stop={stop} number={index + 1} />
-            <StopReport stop={stop} indent={42} />
-          </>
-        )}
+        renderRow={(stop, index) => <ReportedStopRow stop={stop} number={index + 1} />}
         empty={<EmptyState icon="git-branch" tone="neutral" title={t('planner.pastEmpty')} />}
       />
       {isCopying && <CopySheet itinerary={itinerary} onDismiss={() => setIsCopying(false)} />}

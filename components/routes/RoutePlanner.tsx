@@ -74,7 +74,7 @@ export function RoutePlanner({ itinerary, banner, reloadItinerary }: RoutePlanne
           onReuse={hasStops ? () => setOpenSheet('reuse') : undefined}
         />
       }
-      banner={banner}
+      banner={!failure && banner}
       footer={(hasStops || draft.isDirty) && footer}
     >
       {hasStops ? (

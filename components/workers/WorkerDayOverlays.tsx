@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 
+import { TrackEnds } from '@/components/history/TrackEnds';
 import { Pin } from '@/components/map/Pin';
 import { PlannedLegs } from '@/components/map/PlannedLegs';
 import { StopMarkers } from '@/components/map/StopMarkers';
@@ -29,6 +30,7 @@ export function WorkerDayOverlays({ worker, day: { history, stops }, nowMs }: Wo
       {nextStop && <Zone center={nextStop.place} radiusM={nextStop.place.radiusM} />}
       <PlannedLegs coordinates={legCoordinates} />
       {history && <Track segments={history.segments} />}
+      {history && <TrackEnds history={history} hasPin={lastPoint !== undefined} />}
       {stops && <StopMarkers stops={stops} nextStopId={nextStop?.id} />}
       {lastPoint && (
         <Pin

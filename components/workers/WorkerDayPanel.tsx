@@ -1,32 +1,23 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { StopReport } from '@/components/history/StopReport';
 import { drawerStyles } from '@/components/map/MapDrawer';
-import { StopRow } from '@/components/stops/StopRow';
-import { Banner, IconTile, Row, SectionLabel, SkeletonRows } from '@/components/ui';
-import { useFeature } from '@/hooks/useAccount';
-import { useErrorText } from '@/hooks/useErrorText';
+import { ReportedStopRow } from '@/components/stops/ReportedStopRow';
+import { Banner, Button, SectionLabel } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { WorkerDay } from '@/hooks/useWorkerDay';
 import type { MapWorker, Stop } from '@/types/api.gen';
 import { getFirstName } from '@/utils/names';
 import { getWorkerStatus } from '@/utils/workerStatus';
 
+import { listCollapsibleStops } from './currentStops';
 import { describeLastSeen } from './describeWorker';
+import { StopListPlaceholder } from './StopListPlaceholder';
 import { WorkerStatistics } from './WorkerStatistics';
 import { WorkerSummary } from './WorkerSummary';
-
-const StopEntry = memo(function StopEntry({ stop, number }: { stop: Stop; number: number }): ReactElement {
-  return (
-    <>
-      <StopRow stop={stop} number={number} />
-      <StopReport stop={stop} indent={42} />
-    </>
-  );
-});
 
 interface WorkerDayPanelProps {
   worker: MapWorker;
@@ -39,30 +30,20 @@ interface WorkerDayPanelProps {
 export function WorkerDayPanel({ worker, day, nowMs, banner }: WorkerDayPanelProps): ReactElement {
   const { t } = useTranslation('map');
   const formatters = useFormatters();
-  const getErrorText = useErrorText();
-  const hasRoutes = useFeature('routes');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { stops = [] } = day;
+  const collapsibleStops = listCollapsibleStops(stops);
   const cause = worker.interruptionCause;
 
-  function renderEmptyList(): ReactElement {
-    if (day.stops) {
-      const leading = <IconTile icon={hasRoutes ? 'git-branch' : 'lock-closed'} tone="neutral" />;
-      return (
-        <Row
-          title={t(hasRoutes ? 'detail.noRoute' : 'detail.routesLocked')}
-          titleColor="textSecondary"
-          leading={leading}
-        />
-      );
-    }
-    if (!day.error) return <SkeletonRows count={2} />;
-    return (
-      <Row
-        title={getErrorText(day.error)}
-        titleColor="textSecondary"
-        leading={<IconTile icon="cloud-offline" tone="neutral" />}
-      />
-    );
-  }
+  const expandButton = collapsibleStops.length > 0 && (
+    <Button
+      variant="text"
+      size="small"
+      label={isExpanded ? t('detail.hideEarlier') : t('detail.showEarlier', { count: collapsibleStops.length })}
+      style={styles.expandButton}
+      onPress={() => setIsExpanded(!isExpanded)}
+    />
+  );
 
   return (
     <>
@@ -70,12 +51,12 @@ export function WorkerDayPanel({ worker, day, nowMs, banner }: WorkerDayPanelPro
         <WorkerSummary worker={worker} nowMs={nowMs} />
       </View>
       <BottomSheetFlatList<Stop>
-        data={day.stops}
+        data={isExpanded ? stops : stops.filter((stop) => !collapsibleStops.includes(stop))}
         keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => <StopEntry stop={item} number={index + 1} />}
+        renderItem={({ item }) => <ReportedStopRow stop={item} number={stops.indexOf(item) + 1} />}
         contentContainerStyle={drawerStyles.list}
         ListHeaderComponent={
-          <View style={drawerStyles.stack}>
+          <View style={[drawerStyles.stack, styles.listHeader]}>
             {banner}
             {getWorkerStatus(worker, nowMs) === 'stale' && (
               <Banner
@@ -88,11 +69,17 @@ export function WorkerDayPanel({ worker, day, nowMs, banner }: WorkerDayPanelPro
               />
             )}
             <WorkerStatistics worker={worker} day={day} nowMs={nowMs} />
-            <SectionLabel>{t('detail.route')}</SectionLabel>
+            <SectionLabel trailing={expandButton}>{t('detail.route')}</SectionLabel>
           </View>
         }
-        ListEmptyComponent={renderEmptyList()}
+        ListEmptyComponent={<StopListPlaceholder day={day} />}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  listHeader: { marginBottom: spacing.xs },
+  // Keeps the height of the label's line, and aligns the button's text with the badges below it.
+  expandButton: { marginVertical: -spacing.gap, marginRight: -spacing.gap },
+});

@@ -91,7 +91,9 @@ export const map = {
   },
   detail: {
     mapLabel: "Map of today's route",
-    showRoute: 'Show the whole route',
+    recenter: 'Centre on the route',
+    showEarlier: 'Show {{count}} done earlier',
+    hideEarlier: 'Hide earlier stops',
     staleMessage: 'The map shows the last position that the phone sent.',
     worked: 'Worked',
     distance: 'Distance',

@@ -96,7 +96,9 @@ export const map: typeof english = {
   },
   detail: {
     mapLabel: 'Mapa de la ruta de hoy',
-    showRoute: 'Mostrar toda la ruta',
+    recenter: 'Centrar en la ruta',
+    showEarlier: 'Ver {{count}} anteriores',
+    hideEarlier: 'Ocultar anteriores',
     staleMessage: 'El mapa muestra la última posición que envió el teléfono.',
     worked: 'Trabajado',
     distance: 'Distancia',

@@ -1,5 +1,5 @@
 import type { FeatureCollection } from 'geojson';
-import { Map as MapLibreMap, type LngLatBoundsLike } from 'maplibre-gl';
+import { LngLatBounds, Map as MapLibreMap, type LngLatBoundsLike } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 
 import { fontFamilies } from '@/constants/theme';
@@ -11,6 +11,8 @@ import { MapLibreContext } from './MapLibreContext';
 import { createStreetLayers, INLAND_SOURCE_ID, STREET_SOURCE_ID } from './streetStyle';
 
 const streets = require('./montevideo.gen.json') as FeatureCollection;
+
+const STREET_BOUNDS = new LngLatBounds([-56.235, -34.94, -56.11, -34.85]);
 
 /** `?map=unavailable` simulates tiles that fail to load. */
 const hasTiles = new URLSearchParams(location.search).get('map') !== 'unavailable';
@@ -41,6 +43,8 @@ export function PreviewMapView({ ref, insets, colors, children, ...props }: MapV
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibreMap>();
 
+  const [hasStreets, setHasStreets] = useState(true);
+
   const getProps = useEffectEvent(() => props);
   useEffect(() => {
     const newMap = new MapLibreMap({
@@ -69,6 +73,7 @@ export function PreviewMapView({ ref, insets, colors, children, ...props }: MapV
     newMap.on('movestart', () => setIsDrawing(true));
     newMap.on('idle', () => setIsDrawing(false));
     newMap.on('moveend', () => getProps().onBoundsChange(getPaddedBounds(newMap)));
+    newMap.on('moveend', () => setHasStreets(STREET_BOUNDS.contains(newMap.getCenter())));
     newMap.on('contextmenu', ({ lngLat }) => getProps().onLongPress?.({ lat: lngLat.lat, lon: lngLat.lng }));
     // The children remove their layers after this cleanup, and need the map's style for it.
     return () => queueMicrotask(() => newMap.remove());
@@ -103,7 +108,7 @@ export function PreviewMapView({ ref, insets, colors, children, ...props }: MapV
           color: colors.label,
         }}
       >
-        © OpenStreetMap contributors
+        {hasStreets ? '© OpenStreetMap contributors' : 'Preview map: Montevideo only · © OpenStreetMap contributors'}
       </span>
       {map && <MapLibreContext value={map}>{children}</MapLibreContext>}
     </div>

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, IconTile, Row, SkeletonRows } from '@/components/ui';
+import { useFeature } from '@/hooks/useAccount';
+import { useErrorText } from '@/hooks/useErrorText';
+import type { WorkerDay } from '@/hooks/useWorkerDay';
+
+/** Says why Worker detail lists no stops. */
+export function StopListPlaceholder({ day }: { day: WorkerDay }): ReactElement {
+  const { t } = useTranslation('map');
+  const navigation = useNavigation();
+  const getErrorText = useErrorText();
+
+  if (!useFeature('routes')) {
+    return (
+      <Row
+        title={t('detail.routesLocked')}
+        leading={<IconTile icon="lock-closed" />}
+        onPress={() => navigation.navigate('Plan')}
+      />
+    );
+  }
+  if (!day.stops)
+    return day.error ? <Banner tone="neutral" message={getErrorText(day.error)} /> : <SkeletonRows count={2} />;
+  return (
+    <Row
+      title={t('detail.noRoute')}
+      titleColor="textSecondary"
+      leading={<IconTile icon="git-branch" tone="neutral" />}
+    />
+  );
+}
