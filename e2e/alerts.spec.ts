@@ -69,3 +69,24 @@ test('a stop due at 10:00 is late at 10:11, with one alert', async ({ accounts, 
   await expect(page.getByRole('button', { name: /^Mateo is late, Farmacia Central · due 10:00/ })).toHaveCount(1);
   await expect.poll(() => listShownNotificationTypes(page)).toEqual(['late']);
 });
+
+test('a shift with no point for 3 hours ends automatically, with an alert', async ({
+  accounts,
+  clock,
+  openPhone,
+  server,
+}) => {
+  const admin = await accounts.createCompany('free');
+  const worker = await accounts.addMember(admin, 'Mateo Silva');
+  const shift = await startShift(worker);
+  await shift.uploadTrack([[clock.getNow(), DEPOT]]);
+  const page = await openPhone({ session: admin });
+  await page.getByRole('tab', { name: 'Alerts' }).click();
+  await expect(page.getByRole('button', { name: /^Mateo started work/ })).toBeVisible();
+
+  await clock.advanceBy(3 * 3_600_000 + 60_000);
+  await server.runJobs();
+
+  await expect(page.getByRole('button', { name: /^Mateo's workday ended.*no signal for 3 hours/ })).toHaveCount(1);
+  expect((await worker.get('/me/shift')).shift.state).toBe('autoEnded');
+});

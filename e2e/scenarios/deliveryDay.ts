@@ -64,7 +64,9 @@ export async function playDeliveryDay({
   const tomasShift = await startShift(await accounts.addMember(admin, 'Tomás Acosta'), getTimestamp('06:00'));
   await tomasShift.uploadTrack([
     [getTimestamp('06:00'), DEPOT],
-    [getTimestamp('07:50'), { lat: -34.885, lon: -56.19 }],
+    [getTimestamp('06:30'), { lat: -34.9063, lon: -56.1985 }],
+    [getTimestamp('07:10'), { lat: -34.9054, lon: -56.1848 }],
+    [getTimestamp('07:50'), { lat: -34.8925, lon: -56.1872 }],
   ]);
   await tomasShift.endShift(getTimestamp('07:50'));
 

@@ -20,10 +20,10 @@ const HEALTHY_DEVICE: DeviceStatus = {
 export const DEPOT: Coordinate = { lat: -34.9058, lon: -56.2052 };
 
 /** The worker is at `coordinate` at `time`. */
-export type Waypoint = [time: Date | string, coordinate: Coordinate];
+type Waypoint = [time: Date | string, coordinate: Coordinate];
 
 /** Acts as a worker's phone, through the API. An omitted time is the server's current time. */
-export interface ShiftClient {
+interface ShiftClient {
   id: string;
   /** Uploads a point at each waypoint, and one every 30 s on the straight line between them. */
   uploadTrack(waypoints: Waypoint[], deviceStatus?: Partial<DeviceStatus>): Promise<void>;

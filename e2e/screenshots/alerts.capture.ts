@@ -1,4 +1,5 @@
 import { playDeliveryDay } from '../scenarios/deliveryDay';
+import { captureWithText } from '../scenarios/pageActions';
 import { captureScreen, clearFaults, expect, injectFault, test } from '../support';
 
 test('Alerts', async ({ accounts, clock, openPhone, server, t }) => {
@@ -17,15 +18,13 @@ test('Alerts', async ({ accounts, clock, openPhone, server, t }) => {
   await expect(alertsTab).toBeVisible();
   await page.evaluate(() => window.previewNotifier.setPermission('denied'));
   await alertsTab.click();
-  await expect(page.getByText(t('common:connection.retrying'))).toBeVisible();
-  await captureScreen(page, 'alerts-offline-and-permission');
+  await captureWithText(page, t('common:connection.retrying'), 'alerts-offline-and-permission');
 });
 
 test('Alerts of a new company', async ({ accounts, openPhone, t }) => {
   const page = await openPhone({ session: await accounts.createCompany('free') });
   await page.getByRole('tab', { name: t('alerts:title') }).click();
-  await expect(page.getByText(t('alerts:empty.all.title'))).toBeVisible();
-  await captureScreen(page, 'alerts-empty');
+  await captureWithText(page, t('alerts:empty.all.title'), 'alerts-empty');
 
   await page.getByRole('radio', { name: t('alerts:filter.arrivals') }).click();
   await captureScreen(page, 'alerts-locked');
