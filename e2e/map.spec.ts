@@ -37,6 +37,51 @@ test('an uploaded point reaches the open map over the WebSocket', async ({ accou
   await expect(pin).toHaveText(/\d s$/);
 });
 
+test.describe('when a worker drives out of view', () => {
+  async function openMapWithWorker({ accounts, clock, openPhone }) {
+    const admin = await accounts.createCompany('free');
+    const shift = await startShift(await accounts.addMember(admin, 'Mateo Silva'));
+    await shift.uploadTrack([[clock.getNow(), DEPOT]]);
+    const page = await openPhone({ session: admin });
+    const pin = page.getByRole('button', { name: 'Position of Mateo Silva' });
+    const fitButton = page.getByRole('button', { name: 'Show everyone' });
+    await expect(pin).toBeInViewport();
+    await expect(fitButton).toBeHidden();
+
+    async function driveEast() {
+      await clock.advanceBy(120_000);
+      await expect(pin).toHaveText(/2 min$/);
+      await shift.uploadTrack([[clock.getNow(), offsetCoordinate(DEPOT, 0, 1500)]]);
+      await expect(page.getByText(/updated \d+ s ago/)).toBeVisible();
+      await clock.advanceBy(60_000);
+      await expect(page.getByText('updated 1 min ago')).toBeVisible();
+    }
+    return { page, pin, fitButton, driveEast };
+  }
+
+  test('the map follows', async ({ accounts, clock, openPhone }) => {
+    const { pin, driveEast } = await openMapWithWorker({ accounts, clock, openPhone });
+
+    await driveEast();
+
+    await expect(pin).toBeInViewport();
+  });
+
+  test('a map that the admin has moved stays', async ({ accounts, clock, openPhone }) => {
+    const { page, pin, fitButton, driveEast } = await openMapWithWorker({ accounts, clock, openPhone });
+    await page.mouse.move(60, 200);
+    await page.mouse.down();
+    await page.mouse.move(160, 200, { steps: 10 });
+    await page.mouse.up();
+    await expect(fitButton).toBeVisible();
+
+    await driveEast();
+
+    await expect(page.locator('[data-drawing]')).toHaveCount(0);
+    await expect(pin).not.toBeInViewport();
+  });
+});
+
 test('a distant stop is at risk before its due time', async ({ accounts, clock, openPhone, server }) => {
   const admin = await accounts.createCompany('pro');
   const worker = await accounts.addMember(admin, 'Mateo Silva');

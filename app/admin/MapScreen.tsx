@@ -10,6 +10,7 @@ import { MapTopBar } from '@/components/map/MapTopBar';
 import { WorkerPins } from '@/components/map/WorkerPins';
 import { Zones } from '@/components/map/Zones';
 import { PromotionBanner } from '@/components/plan/PromotionBanner';
+import { useBackPress } from '@/components/ui';
 import { WorkerGroupSheet } from '@/components/workers/WorkerGroupSheet';
 import { WorkerList } from '@/components/workers/WorkerList';
 import { useCompany } from '@/hooks/useAccount';
@@ -26,7 +27,8 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
   const { t } = useTranslation('map');
   const company = useCompany();
   const nowMs = useServerNow(FIX_AGE_INTERVAL_MS);
-  const mapQuery = useGetMapQuery(undefined, useIsFocused() ? MAP_POLLING_OPTIONS : undefined);
+  const isFocused = useIsFocused();
+  const mapQuery = useGetMapQuery(undefined, isFocused ? MAP_POLLING_OPTIONS : undefined);
   const workers = useWorkers();
   const filter = useWorkerFilter(workers, nowMs);
   const pinCoordinates = usePinCoordinates(filter.matchingWorkers);
@@ -47,6 +49,8 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
     filter.setQuery(isSearching ? undefined : '');
     drawerRef.current?.moveDrawer(isSearching ? 'default' : 'expanded');
   }
+
+  useBackPress(isFocused && isSearching, toggleSearch);
 
   function renderDrawer(): ReactElement {
     if (!snapshot) return <DrawerPlaceholder query={mapQuery} />;

@@ -78,7 +78,8 @@ export function RoutePlanner({ itinerary, banner, reloadItinerary }: RoutePlanne
       footer={(hasStops || draft.isDirty) && footer}
     >
       {hasStops ? (
-        <View style={[styles.content, isLocked && styles.locked]}>
+        // If the view were flattened, a change of pointerEvents would reattach and reload the Android map.
+        <View collapsable={false} style={[styles.content, isLocked && styles.locked]}>
           <RouteSummaryCard draft={draft} bestOrder={bestOrder} />
           <PlannedStopList
             draft={draft}
