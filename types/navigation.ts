@@ -14,7 +14,7 @@ export type AdminTabParams = {
 
 export type WorkerTabParams = {
   MyHours: undefined;
-  Today: undefined;
+  Today: { upcomingDate?: string } | undefined;
   Profile: undefined;
 };
 
