@@ -61,6 +61,7 @@ export function MapDrawer({ ref, heights, position, onPositionChange, children }
       index={initialIndex}
       snapPoints={POSITIONS.map((name) => heights[name])}
       enableDynamicSizing={false}
+      animateOnMount={false}
       animationConfigs={ANIMATION_CONFIG}
       // The default makes the drawer one element for VoiceOver, which hides its rows.
       accessible={false}

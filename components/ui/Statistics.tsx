@@ -18,6 +18,8 @@ export function Statistics({ items, variant = 'card' }: StatisticsProps): ReactE
     card: { backgroundColor: colors.surface, borderColor: colors.border, borderWidth: 1 },
     inset: { backgroundColor: colors.background },
   };
+  // In four columns on a small phone, larger labels break in the middle of a word.
+  const maxFontScale = items.length > 3 ? 1.1 : 1.3;
   return (
     <View style={[styles.container, variantStyles[variant]]}>
       {items.map(({ value, label }, index) => (
@@ -26,10 +28,16 @@ export function Statistics({ items, variant = 'card' }: StatisticsProps): ReactE
           accessible
           style={[styles.item, index > 0 && { borderLeftWidth: 1, borderColor: colors.border }]}
         >
-          <Text variant="statistic" align="center" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="statistic"
+            align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={maxFontScale}
+          >
             {value}
           </Text>
-          <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
+          <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={maxFontScale}>
             {label}
           </Text>
         </View>
