@@ -18,6 +18,10 @@ func (s *Shift) End(endedAt time.Time, reason api.ShiftEndReason) {
 // EndByWorker applies the worker's End and reports whether it did. The command replaces an auto-end, and shortens a
 // shift that ended only because another phone started the next one. Any other end is final.
 func (s *Shift) EndByWorker(endedAt time.Time) bool {
+	// An offline phone applies the inactivity rule too, and sends its result as an End. The shift stays auto-ended.
+	if s.HasEndReason(api.ShiftEndReasonInactivity) && endedAt.Equal(*s.EndedAt) {
+		return false
+	}
 	isApplied := s.IsActive() || s.IsAutoEnded() || s.HasEndReason(api.ShiftEndReasonReplaced) && endedAt.Before(*s.EndedAt)
 	if isApplied {
 		s.End(endedAt, api.ShiftEndReasonWorker)

@@ -183,3 +183,12 @@ func TestWorkerEndStopsAtNextShift(t *testing.T) {
 
 	assertEnd(t, firstPhone.EndShift("15:00"), "13:00", api.ShiftEndReasonWorker)
 }
+
+func TestWorkerEndAtTimeOfAutoEndKeepsAutoEnd(t *testing.T) {
+	t.Parallel()
+	day := startAutoEndedWorkday(t)
+
+	ended := day.EndShift("10:00")
+
+	assertEnd(t, ended, "10:00", api.ShiftEndReasonInactivity)
+}
