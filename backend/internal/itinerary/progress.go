@@ -79,7 +79,8 @@ func queryProgress(
 func GetStopTotalsByWorker(
 	ctx context.Context, db postgres.Querier, companyID uuid.UUID, fromDate, toDate time.Time, membershipID *uuid.UUID,
 ) (map[uuid.UUID]StopTotals, error) {
-	workerCondition, args := "", []any{companyID, fromDate, toDate}
+	// The best plan depends on the length of the range, and this mode never uses a generic plan.
+	workerCondition, args := "", []any{pgx.QueryExecModeCacheDescribe, companyID, fromDate, toDate}
 	if membershipID != nil {
 		workerCondition, args = `AND membership_id = $4`, append(args, *membershipID)
 	}

@@ -152,3 +152,13 @@ func TestAdminNeedsTimesheetsFeatureForMemberTimesheet(t *testing.T) {
 
 	day.Admin.Get(getMemberTimesheetPath(day)).RequireError(api.ErrorCodeFeatureLocked)
 }
+
+func TestTimesheetOmitsStopsOfFutureDates(t *testing.T) {
+	t.Parallel()
+	day := playDay(t)
+	const tomorrow = "2026-03-11"
+
+	day.PlanStops(tomorrow, day.CreatePlace("Depot", 900, 150, false), "34:00")
+
+	assert.Equal(t, 2, listRows(day.Admin, today, tomorrow)[0].StopCount)
+}
