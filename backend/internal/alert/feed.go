@@ -18,6 +18,7 @@ const (
 	pageSize = 50
 	// maxUnreadCount bounds the cost of counting in a company whose admins read no alerts.
 	maxUnreadCount = 100
+	markBatchSize  = 5000
 )
 
 // ListPage returns one page of a company's alerts, newest first. location is the company's time zone.
@@ -124,16 +125,26 @@ func CountUnread(ctx context.Context, db postgres.Querier, companyID uuid.UUID) 
 	return counts, nil
 }
 
-// MarkRead marks the selected alerts as read, for every admin of the company.
+// MarkRead marks the selected alerts as read, for every admin of the company. Each batch commits by itself, so a request
+// that times out still makes progress. It skips the alerts that another transaction is retracting or marking.
 func MarkRead(
 	ctx context.Context, db postgres.Querier, companyID uuid.UUID, selection api.AlertSelection, now time.Time,
 ) error {
-	sql, args := `UPDATE alerts SET read_at = $2 WHERE company_id = $1 AND read_at IS NULL`, []any{companyID, now}
+	condition, args := `company_id = $1 AND read_at IS NULL`, []any{companyID, now, markBatchSize}
 	if selection.AlertIds != nil {
-		sql, args = sql+` AND id = ANY($3)`, append(args, *selection.AlertIds)
+		condition, args = condition+` AND id = ANY($4)`, append(args, *selection.AlertIds)
 	}
-	if _, err := db.Exec(ctx, sql, args...); err != nil {
-		return fmt.Errorf("mark alerts read: %w", err)
+	for {
+		result, err := db.Exec(ctx, `
+			UPDATE alerts SET read_at = $2
+			WHERE company_id = $1
+			  AND id = ANY(ARRAY(SELECT id FROM alerts WHERE `+condition+` LIMIT $3 FOR NO KEY UPDATE SKIP LOCKED))`,
+			args...)
+		if err != nil {
+			return fmt.Errorf("mark alerts read: %w", err)
+		}
+		if result.RowsAffected() < markBatchSize {
+			return nil
+		}
 	}
-	return nil
 }
