@@ -20,10 +20,9 @@ const (
 	sessionIdleTimeout = 180 * 24 * time.Hour
 	// sessionRenewalInterval keeps the write that moves the expiry off nearly every request.
 	sessionRenewalInterval = 24 * time.Hour
-	lookupTimeout          = 10 * time.Second
 )
 
-var lookupOptions = batcher.Options{WorkerCount: 2, QueueSize: 8192, MaxGroupSize: 500, Timeout: lookupTimeout}
+var lookupOptions = batcher.Options{WorkerCount: 2, QueueSize: 8192, MaxGroupSize: 500, Timeout: 10 * time.Second}
 
 // Sessions issues session tokens and checks them against the database. Concurrent checks share one query.
 type Sessions struct {
@@ -56,8 +55,6 @@ func (s *Sessions) AuthenticateToken(ctx context.Context, token string) (Caller,
 
 // GetCaller returns the current state of a session's user, or an unauthenticated error if the session has ended.
 func (s *Sessions) GetCaller(ctx context.Context, sessionID uuid.UUID) (Caller, error) {
-	ctx, cancel := context.WithTimeout(ctx, lookupTimeout)
-	defer cancel()
 	caller, err := s.lookups.Submit(ctx, sessionID)
 	if err != nil {
 		return Caller{}, fmt.Errorf("look up session: %w", err)

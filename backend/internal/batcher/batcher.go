@@ -6,20 +6,19 @@ import (
 	"errors"
 	"fmt"
 	"runtime/debug"
-	"slices"
 	"sync"
 	"time"
 )
 
-// ErrUnavailable means that the call can be repeated later: the queue is full, or the batcher has stopped.
-var ErrUnavailable = errors.New("batcher queue is full or stopped")
+// ErrUnavailable means that the call can be repeated later: the queue is full or too slow, or the batcher has stopped.
+var ErrUnavailable = errors.New("batcher is overloaded or stopped")
 
 // Options bound a Batcher's concurrency, memory and time. Every field must be positive.
 type Options struct {
 	WorkerCount  int
 	QueueSize    int
 	MaxGroupSize int
-	// Timeout limits one call of the ProcessFunc.
+	// Timeout limits one call of the ProcessFunc. An input that has waited for longer is not processed.
 	Timeout time.Duration
 }
 
@@ -37,6 +36,7 @@ type Batcher[In, Out any] struct {
 
 type call[In, Out any] struct {
 	input    In
+	queuedAt time.Time
 	canceled <-chan struct{}
 	output   Out
 	err      error
@@ -75,7 +75,7 @@ func (b *Batcher[In, Out]) Run(ctx context.Context) {
 // Submit queues input and waits for its output. If ctx ends first, input may still be processed.
 func (b *Batcher[In, Out]) Submit(ctx context.Context, input In) (Out, error) {
 	var zero Out
-	submitted := &call[In, Out]{input: input, canceled: ctx.Done(), done: make(chan struct{})}
+	submitted := &call[In, Out]{input: input, queuedAt: time.Now(), canceled: ctx.Done(), done: make(chan struct{})}
 	select {
 	case b.queue <- submitted:
 	default:
@@ -107,7 +107,7 @@ func (b *Batcher[In, Out]) collectGroup(first *call[In, Out]) []*call[In, Out] {
 // completeGroup answers every call whose caller is still waiting. If the group fails, each call is retried alone, so
 // that one bad input fails only itself.
 func (b *Batcher[In, Out]) completeGroup(ctx context.Context, group []*call[In, Out]) {
-	group = slices.DeleteFunc(group, (*call[In, Out]).isCanceled)
+	group = b.rejectExpiredCalls(group)
 	if len(group) == 0 {
 		return
 	}
@@ -124,6 +124,20 @@ func (b *Batcher[In, Out]) completeGroup(ctx context.Context, group []*call[In, 
 			b.completeGroup(ctx, []*call[In, Out]{current})
 		}
 	}
+}
+
+// rejectExpiredCalls returns the calls that are neither canceled nor older than Timeout.
+func (b *Batcher[In, Out]) rejectExpiredCalls(group []*call[In, Out]) []*call[In, Out] {
+	remaining := make([]*call[In, Out], 0, len(group))
+	for _, current := range group {
+		if time.Since(current.queuedAt) >= b.options.Timeout {
+			current.err = ErrUnavailable
+			close(current.done)
+		} else if !current.isCanceled() {
+			remaining = append(remaining, current)
+		}
+	}
+	return remaining
 }
 
 func (b *Batcher[In, Out]) processGroup(ctx context.Context, group []*call[In, Out]) (outputs []Out, err error) {

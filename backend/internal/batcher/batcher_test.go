@@ -151,3 +151,16 @@ func TestSubmitReturnsPanicAsError(t *testing.T) {
 
 	require.ErrorContains(t, err, "nil map")
 }
+
+func TestSubmitFailsAfterWaitingForTimeout(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		subject := batcher.New(options, doubleInputs)
+		results := submitInputs(t.Context(), subject, 1)
+		time.Sleep(options.Timeout)
+
+		go subject.Run(t.Context())
+		synctest.Wait()
+
+		require.ErrorIs(t, results[0].err, batcher.ErrUnavailable)
+	})
+}

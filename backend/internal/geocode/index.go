@@ -173,7 +173,9 @@ func (b *indexBuilder) addLocality(key locality) uint32 {
 
 func (b *indexBuilder) buildIndex() *index {
 	built := b.index
-	built.text = b.text.String()
+	// The copies have no spare capacity.
+	built.text, built.houseData = strings.Clone(b.text.String()), slices.Clone(built.houseData)
+	built.entries, built.postings = slices.Clone(built.entries), slices.Clone(built.postings)
 	slices.SortFunc(built.postings, func(left, right posting) int {
 		return strings.Compare(built.getText(left.word), built.getText(right.word))
 	})

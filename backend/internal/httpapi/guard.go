@@ -1,10 +1,10 @@
 package httpapi
 
 import (
-	"bytes"
 	"compress/gzip"
 	"context"
 	"io"
+	"net"
 	"net/http"
 	"strings"
 	"time"
@@ -85,15 +85,17 @@ func (g *guard) serveRequest(w http.ResponseWriter, r *http.Request, next http.H
 	}
 	defer releaseMemory()
 
-	ctx, cancel := context.WithTimeout(r.Context(), handlerTimeout)
-	defer cancel()
-	r = r.WithContext(ctx)
-	r.Body = io.NopCloser(bytes.NewReader(body))
+	// Unlike bytes.Reader, net.Buffers drops what has been read, so a queued upload does not retain its JSON.
+	r.Body = io.NopCloser(&net.Buffers{body})
 	if operation.isHotPath {
-		// The handler validates the body, and the response is too small to compress.
+		// The handler validates the body and has its own timeout, and the response is too small to compress.
 		next.ServeHTTP(w, r)
 		return nil
 	}
+
+	ctx, cancel := context.WithTimeout(r.Context(), handlerTimeout)
+	defer cancel()
+	r = r.WithContext(ctx)
 	if err := validateRequest(r, body, operation); err != nil {
 		return err
 	}

@@ -10,6 +10,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"jornada/internal/geo"
+	"jornada/internal/postgres"
 )
 
 // VisitScope selects the stops that the points of one upload can arrive at or leave.
@@ -53,17 +54,12 @@ func QueueListVisitableStops(batch *pgx.Batch, scopes []VisitScope) [][]Visitabl
 	if len(scopes) == 0 {
 		return nil
 	}
-	// pgx encodes [16]byte directly, and uuid.UUID through its text form.
-	var companyIDs, membershipIDs [][16]byte
-	var fromDates, toDates, sinceTimes []time.Time
-	var souths, wests, norths, easts []float64
-	for _, scope := range scopes {
-		companyIDs, membershipIDs = append(companyIDs, scope.CompanyID), append(membershipIDs, scope.MembershipID)
-		fromDates, toDates = append(fromDates, scope.FromDate), append(toDates, scope.ToDate)
-		sinceTimes = append(sinceTimes, scope.Since)
-		souths, wests = append(souths, scope.Bounds.South), append(wests, scope.Bounds.West)
-		norths, easts = append(norths, scope.Bounds.North), append(easts, scope.Bounds.East)
-	}
+	scopeColumns := postgres.BuildColumns(scopes, func(s VisitScope) []any {
+		return []any{
+			s.CompanyID, s.MembershipID, s.FromDate, s.ToDate, s.Since,
+			s.Bounds.South, s.Bounds.West, s.Bounds.North, s.Bounds.East,
+		}
+	})
 	stopsByScope := make([][]VisitableStop, len(scopes))
 	// LIMIT makes each place a lookup by key. With a join, outdated statistics can cause a scan of the company's places.
 	batch.Queue(`
@@ -80,7 +76,7 @@ func QueueListVisitableStops(batch *pgx.Batch, scopes []VisitScope) [][]Visitabl
 			  AND p.south <= scope.north AND p.north >= scope.south AND p.west <= scope.east AND p.east >= scope.west
 			ORDER BY s.due_at, s.seq
 		) stop`,
-		companyIDs, membershipIDs, fromDates, toDates, sinceTimes, souths, wests, norths, easts,
+		scopeColumns...,
 	).Query(func(rows pgx.Rows) error {
 		var scopeIndex int
 		var s VisitableStop

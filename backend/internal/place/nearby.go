@@ -6,6 +6,7 @@ import (
 
 	"jornada/api"
 	"jornada/internal/geo"
+	"jornada/internal/postgres"
 )
 
 // maxBoundsHeight exceeds north minus south of every place, in degrees. It gives the index scan its lower limit.
@@ -23,14 +24,9 @@ func QueueListNearby(batch *pgx.Batch, areas []Area) [][]api.Place {
 	if len(areas) == 0 {
 		return nil
 	}
-	// pgx encodes [16]byte directly, and uuid.UUID through its text form.
-	var companyIDs [][16]byte
-	var souths, wests, norths, easts []float64
-	for _, area := range areas {
-		companyIDs = append(companyIDs, area.CompanyID)
-		souths, wests = append(souths, area.Bounds.South), append(wests, area.Bounds.West)
-		norths, easts = append(norths, area.Bounds.North), append(easts, area.Bounds.East)
-	}
+	areaColumns := postgres.BuildColumns(areas, func(area Area) []any {
+		return []any{area.CompanyID, area.Bounds.South, area.Bounds.West, area.Bounds.North, area.Bounds.East}
+	})
 	placesByArea := make([][]api.Place, len(areas))
 	// ORDER BY makes the planner use places_with_alert_by_bounds for each area, also before the table is analyzed.
 	batch.Queue(`
@@ -44,7 +40,7 @@ func QueueListNearby(batch *pgx.Batch, areas []Area) [][]api.Place {
 			  AND west <= area.east AND east >= area.west
 			ORDER BY south
 		) p`,
-		companyIDs, souths, wests, norths, easts, maxBoundsHeight,
+		append(areaColumns, maxBoundsHeight)...,
 	).Query(func(rows pgx.Rows) error {
 		var place api.Place
 		var areaIndex int

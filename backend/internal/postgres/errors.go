@@ -13,8 +13,8 @@ import (
 const uniqueViolationCode = "23505"
 
 // The SQLSTATE classes for connection exception, transaction rollback (deadlock), insufficient resources and operator
-// intervention, and the codes for a read-only server during a failover and for an idle transaction's timeout.
-var transientCodePrefixes = []string{"08", "40", "53", "57", "25006", "25P03"}
+// intervention, and the codes for a read-only server during a failover and for the idle and lock timeouts.
+var transientCodePrefixes = []string{"08", "40", "53", "57", "25006", "25P03", "55P03"}
 
 // IsUniqueViolation reports whether err violates the unique constraint or index named constraintName.
 func IsUniqueViolation(err error, constraintName string) bool {

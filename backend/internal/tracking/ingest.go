@@ -123,6 +123,8 @@ func loadUploads(ctx context.Context, tx pgx.Tx, uploads []*upload) ([]*loadedUp
 	}
 
 	batch := postgres.NewLookupBatch()
+	// One shift that stays locked must not hold up the other uploads of its group for long.
+	batch.Queue(`SET LOCAL lock_timeout = '2s'`)
 	shiftsByKey := shift.QueueLock(batch, keys)
 	places := place.QueueListNearby(batch, areas)
 	stops := itinerary.QueueListVisitableStops(batch, scopes)

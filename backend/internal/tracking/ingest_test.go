@@ -198,3 +198,15 @@ func TestIngestPointBatchRejectsShiftAtPointLimit(t *testing.T) {
 
 	assert.Equal(t, new(shift.MaxPointCount), problem.Limit)
 }
+
+func TestIngestPointBatchFailsRetryablyWhileShiftStaysLocked(t *testing.T) {
+	t.Parallel()
+	day := startWorkday(t)
+	tx, err := day.Pool.Begin(t.Context())
+	require.NoError(t, err)
+	defer func() { assert.NoError(t, tx.Rollback(t.Context())) }()
+	_, err = shift.Lock(t.Context(), tx, shift.Key{CompanyID: day.Admin.CompanyID, ID: day.ShiftID})
+	require.NoError(t, err)
+
+	day.PostPoints(newPoint("09:00:30", 0)).RequireError(api.ErrorCodeServiceUnavailable)
+}
