@@ -7,7 +7,7 @@ const NAME_PARTICLES = ['da', 'de', 'del', 'dos', 'la', 'las', 'los', 'van', 'vo
 /** Returns "MS" for "Mateo Silva Rocha", and "MÁ" for "María de los Ángeles". */
 export function getInitials(name: string): string {
   return splitWords(name)
-    .filter((word, index) => index === 0 || !NAME_PARTICLES.includes(word.toLowerCase()))
+    .filter((word, index) => index === 0 || !NAME_PARTICLES.includes(word))
     .slice(0, 2)
     .map(([firstCharacter]) => firstCharacter)
     .join('')
