@@ -1,5 +1,5 @@
-import { createPlace, getItinerary, planItinerary } from './scenarios/planning';
 import { test } from './scenarios/headlessTest';
+import { createPlace, getItinerary, planItinerary } from './scenarios/planning';
 import { getPosition, getPositionIndex, playRandomWorkdays } from './scenarios/randomWorkdays';
 import { expect, TEST_DATE } from './support';
 

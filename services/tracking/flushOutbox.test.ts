@@ -5,6 +5,7 @@ import { defineRoute, ProblemError } from '@/dev/api/route';
 import { shiftRoutes } from '@/dev/api/shiftRoutes';
 import {
   advanceClock,
+  buildFix,
   createPhoneOnShift,
   createWorkerPhone,
   driveNorth,
@@ -41,6 +42,17 @@ it('uploads each point at once while online', async () => {
   await driveNorth(phone, 3);
 
   expect(getBatchSizes(phone)).toEqual([1, 1, 1]);
+});
+
+it('sends the points of the 12 s after an upload in one request', async () => {
+  const phone = await createPhoneOnShift();
+
+  for (const northM of [0, 60, 120, 180]) {
+    await phone.location.emitFixes([buildFix(northM)]);
+    await jest.advanceTimersByTimeAsync(3000);
+  }
+
+  expect(getBatchSizes(phone)).toEqual([1, 3]);
 });
 
 it('uploads 450 queued points, and one added meanwhile, in one pass of batches of at most 200', async () => {

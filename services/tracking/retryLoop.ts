@@ -50,6 +50,13 @@ export class RetryLoop {
     return this.activeRun;
   }
 
+  /** Replaces the scheduled pass. While offline there is none, because reconnecting runs one. */
+  scheduleRun(delayMs: number): void {
+    clearTimeout(this.timer);
+    if (this.isStopped || !this.dependencies.connectivity.isOnline()) return;
+    this.timer = setTimeout(() => void this.runNow(), delayMs);
+  }
+
   stop(): void {
     this.isStopped = true;
     clearTimeout(this.timer);
@@ -76,10 +83,5 @@ export class RetryLoop {
       this.scheduleRun(delayMs);
     }
     this.activeRun = null;
-  }
-
-  private scheduleRun(delayMs: number): void {
-    if (this.isStopped || !this.dependencies.connectivity.isOnline()) return;
-    this.timer = setTimeout(() => void this.runNow(), delayMs);
   }
 }

@@ -16,6 +16,7 @@ interface ThrottleValues {
   photoBackoff: Backoff;
   /** The last response that confirmed both the membership and the clock. */
   verifiedAtMs: number;
+  pointsSentAtMs: number;
   statusSentAtMs: number;
   statusSignature: string;
   notificationsPolledAtMs: number;
@@ -25,6 +26,7 @@ const initialValues: ThrottleValues = {
   outboxBackoff: NO_BACKOFF,
   photoBackoff: NO_BACKOFF,
   verifiedAtMs: 0,
+  pointsSentAtMs: 0,
   statusSentAtMs: 0,
   statusSignature: '',
   notificationsPolledAtMs: 0,

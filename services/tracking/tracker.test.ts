@@ -12,7 +12,6 @@ import {
   reconnectPhone,
   restartPhone,
   SHIFT_START_MS,
-  waitUntilIdle,
 } from '@/dev/testing/testPhone';
 import { createTestAdapters } from '@/dev/testing/testServices';
 

@@ -15,10 +15,10 @@ import type {
   StopNoteUpdate,
 } from '@/types/api.gen';
 
-import type { ApiClient, ApiRequest } from '../api/apiClient';
-import { ApiError } from '../api/apiError';
 import type { ShiftCommand, StopCommand } from './outboxEntry';
 import type { SampledPoint } from './sampleFixes';
+import type { ApiClient, ApiRequest } from '../api/apiClient';
+import { ApiError } from '../api/apiError';
 
 const PHOTO_TIMEOUT_MS = 120_000;
 

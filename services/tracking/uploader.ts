@@ -18,6 +18,9 @@ import { ApiError } from '../api/apiError';
 
 const STATUS_REPORT_INTERVAL_MS = 60_000;
 
+// A request costs about 1,400 bytes and a point 100, and a moving phone records a point every few seconds.
+const MIN_POINT_UPLOAD_INTERVAL_MS = 12_000;
+
 interface UploaderDependencies extends Pick<TrackerDependencies, 'connectivity' | 'crashReporter' | 'serverClock'> {
   api: TrackingApi;
   log: WorkdayLog;
@@ -50,6 +53,17 @@ export class Uploader {
   get isBlocked(): boolean {
     const { shift } = this.dependencies.log.state;
     return this.hasRequestFailed || (shift !== null && this.blockedSubjectIds.has(shift.id));
+  }
+
+  /** Runs a pass, unless the backoff is in effect or points have only just been sent. Never rejects. */
+  async uploadIfDue(): Promise<void> {
+    const { log, throttles } = this.dependencies;
+    const { pointsSentAtMs } = throttles.values;
+    if (log.outbox.isEmpty || this.hasRequestFailed || hasElapsed(pointsSentAtMs, MIN_POINT_UPLOAD_INTERVAL_MS)) {
+      await this.retryLoop.runIfDue();
+    } else {
+      this.retryLoop.scheduleRun(pointsSentAtMs + MIN_POINT_UPLOAD_INTERVAL_MS - Date.now());
+    }
   }
 
   /** Reads the member's latest shift, which also synchronizes the clock. Does nothing while offline. */
@@ -144,7 +158,9 @@ export class Uploader {
     const { api, serverClock, throttles } = this.dependencies;
     const statusSignature = this.getStatusSignature();
     const shift = await api.sendPoints(shiftId, points, status);
-    await throttles.updateValues({ verifiedAtMs: Date.now(), statusSentAtMs: Date.now(), statusSignature });
+    const nowMs = Date.now();
+    const pointsSentAtMs = points.length > 0 ? nowMs : throttles.values.pointsSentAtMs;
+    await throttles.updateValues({ verifiedAtMs: nowMs, pointsSentAtMs, statusSentAtMs: nowMs, statusSignature });
     await this.reconcileShift(shift, points);
     if (points.length > 0) this.lastPointSentAtMs = serverClock.getNowMs();
     return shift;

@@ -118,7 +118,7 @@ export class Workday {
     if (lastFix) await this.enforceLimits(lastFix.recordedAtMs);
     // The task never starts updates: Android refuses that in the background.
     if (!isRecording(log.state.shift)) await locationUpdates.synchronize();
-    await uploader.retryLoop.runIfDue();
+    await uploader.uploadIfDue();
     if (isRecording(log.state.shift)) await notifications.pollServerNotifications();
     await this.uploadPhotosIfDue();
   }
@@ -128,7 +128,7 @@ export class Workday {
     await this.enforceLimits();
     await this.components.locationUpdates.synchronize();
     this.options.onChange();
-    await this.components.uploader.retryLoop.runIfDue();
+    await this.components.uploader.uploadIfDue();
     await this.uploadPhotosIfDue();
   }
 
