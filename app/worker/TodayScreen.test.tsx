@@ -36,14 +36,6 @@ describe('off shift', () => {
     expect(await screen.findByText('No stops today')).toBeOnTheScreen();
   });
 
-  it("lists tomorrow's stops below an empty day", async () => {
-    const itineraries = [buildItinerary({ date: addDaysToDate(getCompanyToday(), 1), stops: buildStops() })];
-    await renderWorkerApp([], { data: { itineraries } });
-
-    expect(await screen.findByText('2 stops tomorrow')).toBeOnTheScreen();
-    expect(screen.getByText('No stops today')).toBeOnTheScreen();
-  });
-
   it('offers Start workday when the stops fail to load', async () => {
     const services = createTestServices();
     services.api.failRoute('get', '/itineraries/{membershipId}/{date}', new ProblemError(500, 'internalError'));
@@ -187,6 +179,17 @@ describe('the next stop', () => {
     expect(await screen.findByText('3 boxes')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['shows a future', 600_000, 1],
+    ['omits a past', -600_000, 0],
+  ])('%s arrival estimate', async (_, offsetMs, expectedCount) => {
+    const estimatedArrivalAt = new Date(Date.now() + offsetMs).toISOString();
+    const { services } = await renderOnShift({ stops: [buildStop({ estimatedArrivalAt })] });
+    await act(() => services.location.emitFixes([buildFix(0)]));
+
+    expect(screen.queryAllByText(/ETA/)).toHaveLength(expectedCount);
+  });
+
   it('is replaced by a notice after the last one', async () => {
     const { user } = await renderOnShift({ stops: [buildStop()] });
     await user.press(await findButton('Mark done'));
@@ -237,5 +240,32 @@ describe('the next stop', () => {
     await restartApp(app);
 
     expect(await findButton(/At risk.*Av. Uruguay 1120.*arrives about 09:29/)).toBeOnTheScreen();
+  });
+});
+
+describe('coming days', () => {
+  function renderWithRoute(dayOffset, options = {}) {
+    const itineraries = [buildItinerary({ date: addDaysToDate(getCompanyToday(), dayOffset), stops: buildStops() })];
+    return renderWorkerApp([], { data: { itineraries }, ...options });
+  }
+
+  it("lists tomorrow's stops", async () => {
+    const { user } = await renderWithRoute(1);
+    await user.press(await findButton(/2 stops tomorrow/));
+
+    expect(await screen.findByText('Panadería del Sol')).toBeOnTheScreen();
+  });
+
+  it('steps to a later date', async () => {
+    const { user } = await renderWithRoute(2);
+    await user.press(await findButton('Coming days'));
+    await user.press(await findButton('Next day'));
+
+    expect(await screen.findByText('Panadería del Sol')).toBeOnTheScreen();
+  });
+
+  it('opens the date of the upcomingDate parameter', async () => {
+    await renderWithRoute(3, { screen: 'Today', params: { upcomingDate: addDaysToDate(getCompanyToday(), 3) } });
+    expect(await screen.findByText('Panadería del Sol')).toBeOnTheScreen();
   });
 });

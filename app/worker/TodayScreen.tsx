@@ -8,7 +8,8 @@ import { NextStopCard } from '@/components/workday/NextStopCard';
 import { selectNextStop } from '@/components/workday/selectNextStop';
 import { SharingFacts } from '@/components/workday/SharingFacts';
 import { TodayHeader } from '@/components/workday/TodayHeader';
-import { useTomorrowStops } from '@/components/workday/useTomorrowStops';
+import { UpcomingStopsLink } from '@/components/workday/UpcomingStopsLink';
+import { UpcomingStopsSheet } from '@/components/workday/UpcomingStopsSheet';
 import { WorkdayPanel } from '@/components/workday/WorkdayPanel';
 import { useFeature } from '@/hooks/useAccount';
 import { useErrorText } from '@/hooks/useErrorText';
@@ -20,7 +21,7 @@ import { useWorkerStops } from '@/hooks/useWorkerStops';
 import type { Stop } from '@/types/api.gen';
 import type { ScreenProps } from '@/types/navigation';
 
-export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement {
+export function TodayScreen({ navigation, route }: ScreenProps<'Today'>): ReactElement {
   const { t } = useTranslation('workday');
   const getErrorText = useErrorText();
   const { tracker } = useServices();
@@ -31,17 +32,14 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement 
   const refreshProps = usePullToRefresh(() => Promise.all([query.refetch(), tracker.synchronizeWithServer()]));
   const stops = loadedStops ?? [];
   const nextStop = hasShift ? selectNextStop(stops) : undefined;
-  const tomorrowStops = useTomorrowStops({ skip: nextStop !== undefined });
+  const upcomingDate = route.params?.upcomingDate ?? date;
 
   function openStop(stop: Stop): void {
     navigation.navigate('StopDetail', { stopId: stop.id, date });
   }
 
-  function renderStop(stop: Stop): ReactElement {
-    if (tomorrowStops.includes(stop)) return <StopRow stop={stop} number={stop.seq} variant="address" />;
-    return (
-      <StopRow stop={stop} number={stop.seq} variant={hasShift ? 'status' : 'address'} onPress={() => openStop(stop)} />
-    );
+  function setUpcomingDate(newDate: string | undefined): void {
+    navigation.setParams({ upcomingDate: newDate });
   }
 
   function renderWithoutStops(): ReactElement {
@@ -64,12 +62,16 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement 
     <Screen header={<TodayHeader />} scroll={false}>
       <GroupedList
         {...refreshProps}
-        sections={[
-          { key: 'today', title: t('stops.count', { count: stops.length }), data: stops },
-          { key: 'tomorrow', title: t('stops.tomorrowCount', { count: tomorrowStops.length }), data: tomorrowStops },
-        ]}
+        sections={[{ key: date, title: t('stops.count', { count: stops.length }), data: stops }]}
         getKey={({ id }) => id}
-        renderRow={renderStop}
+        renderRow={(stop) => (
+          <StopRow
+            stop={stop}
+            number={stop.seq}
+            variant={hasShift ? 'status' : 'address'}
+            onPress={() => openStop(stop)}
+          />
+        )}
         header={
           <>
             <WorkdayPanel stops={stops} />
@@ -78,11 +80,18 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement 
               <Banner tone="success" title={t('stops.allFinishedTitle')} message={t('stops.allFinishedMessage')} />
             )}
             <ConnectionBanner query={query} />
-            {stops.length === 0 && tomorrowStops.length > 0 && renderWithoutStops()}
           </>
         }
         empty={renderWithoutStops()}
+        footer={hasRoutes && <UpcomingStopsLink onOpen={setUpcomingDate} />}
       />
+      {upcomingDate > date && (
+        <UpcomingStopsSheet
+          date={upcomingDate}
+          onDateChange={setUpcomingDate}
+          onDismiss={() => setUpcomingDate(undefined)}
+        />
+      )}
     </Screen>
   );
 }

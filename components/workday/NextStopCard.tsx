@@ -6,38 +6,37 @@ import { useStopCaption } from '@/components/stops/useStopCaption';
 import { Badge, Button, ButtonRow, Icon, Row, SectionLabel, Text } from '@/components/ui';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useTrackerSelector } from '@/hooks/useTrackerSelector';
 import type { Stop } from '@/types/api.gen';
 import { joinCaption } from '@/utils/format';
-import { calculateDistanceM } from '@/utils/geo';
 import { getStopStatus } from '@/utils/stops';
 
 import { StopCard } from './StopCard';
 import { useStopActions } from './useStopActions';
+import { useTravelCaption } from './useTravelCaption';
 
 const DOUBLE_TAP_INTERVAL_MS = 600;
 
 export function NextStopCard({ stop, onOpen }: { stop: Stop; onOpen: () => void }): ReactElement {
   const { t } = useTranslation('workday');
-  const { formatDistance, formatTime } = useFormatters();
+  const { formatTime } = useFormatters();
   const { completeStop, openDirections } = useStopActions(stop);
   const scheduleCaption = useStopCaption(stop);
-  const position = useTrackerSelector(({ shift }) => shift?.lastPoint);
-  const distance = position ? formatDistance(calculateDistanceM(position, stop.place)) : undefined;
+  const travelCaption = useTravelCaption(stop);
   const status = getStopStatus(stop);
   const isOnSchedule = status === 'pending';
-  const estimate = stop.estimatedArrivalAt && t('stops.estimate', { time: formatTime(stop.estimatedArrivalAt) });
   const instructions = stop.instructions || stop.place.accessNotes;
   // The card advances as soon as a stop is done, so a double tap would also finish the following one.
   const hasJustAdvanced = useDebouncedValue(stop.id, DOUBLE_TAP_INTERVAL_MS) !== stop.id;
 
   return (
     <>
-      <SectionLabel>{t(status === 'arrived' ? 'stops.current' : 'stops.next')}</SectionLabel>
+      <SectionLabel>
+        {t(status === 'arrived' || status === 'leftUnfinished' ? `stops.${status}` : 'stops.next')}
+      </SectionLabel>
       <StopCard stop={stop}>
         <Row
           title={stop.place.name}
-          caption={joinCaption(stop.place.address, distance, isOnSchedule && estimate)}
+          caption={joinCaption(stop.place.address, travelCaption)}
           onPress={onOpen}
           showChevron={false}
           titleAccessory={

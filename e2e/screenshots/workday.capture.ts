@@ -91,13 +91,16 @@ test('Today at the last stop', async ({ accounts, clock, openPhone, server, t })
   await captureWithText(page, t('routes:stopStatus.late'), 'today-late');
 
   await driveTo(page, clock, places[0], 6);
-  await captureWithText(page, t('workday:stops.current'), 'today-arrived');
+  await captureWithText(page, t('workday:stops.arrived'), 'today-arrived');
   await pressButton(page, t('workday:stop.markDone'));
   await clock.advanceBy(TOAST_DURATION_MS);
   await captureWithText(page, t('workday:stops.allFinishedTitle'), 'today-all-finished');
   await endWorkday(page, t);
-  await page.getByText(places[2].name).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'today-tomorrow');
+  await captureWithText(page, t('workday:upcoming.tomorrowCount', { count: 4 }), 'today-ended');
+  await pressButton(page, t('workday:upcoming.title'));
+  await captureWithText(page, places[1].name, 'coming-days');
+  await pressButton(page, t('workday:upcoming.nextDay'));
+  await captureWithText(page, t('workday:upcoming.emptyTitle'), 'coming-days-empty');
 });
 
 test('Full storage', async ({ accounts, openPhone, t }) => {
