@@ -60,7 +60,7 @@ test('Today through a workday', async ({ accounts, clock, openPhone, t }) => {
 
   await updateDevice(page, { isOnline: false });
   await driveTo(page, clock, offsetCoordinate(places[1], 200, -300), 8);
-  await captureWithText(page, t('workday:status.offlinePoints', { count: 8 }), 'today-offline');
+  await captureWithText(page, t('common:connection.retrying'), 'today-offline');
   await updateDevice(page, { isOnline: true, permission: 'whileInUse' });
   await captureWithText(page, t('workday:whileInUse.title'), 'today-while-in-use');
   await updateDevice(page, { permission: 'always', isPrecise: false });

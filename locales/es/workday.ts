@@ -180,7 +180,7 @@ export const workday: typeof english = {
     photoLabel: 'Foto tomada en {{name}}',
     photoUnavailable: 'No se pudo cargar la foto',
     photoFailed: 'No se pudo guardar la foto. Revisa el espacio libre y vuelve a intentarlo.',
-    cameraDenied: 'Permite la cámara a Jornada para tomar fotos.',
+    cameraDenied: 'Permite usar la cámara para tomar fotos.',
   },
   failureReasons: {
     recipientAbsent: 'No había nadie',
