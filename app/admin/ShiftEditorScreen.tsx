@@ -27,6 +27,7 @@ import { useWorkers } from '@/hooks/useWorkers';
 import { useAddShiftMutation, useCorrectShiftMutation } from '@/store/timesheetsApi';
 import type { ScreenProps } from '@/types/navigation';
 import { addDaysToDate } from '@/utils/dates';
+import { capitalizeFirstLetter } from '@/utils/format';
 import { type LocalShiftTimes, resolveShiftTimes } from '@/utils/shiftTimes';
 
 const DEFAULT_TIMES = { startTime: '08:00', endTime: '16:00' };
@@ -93,7 +94,7 @@ export function ShiftEditorScreen({ navigation, route }: ScreenProps<'ShiftEdito
       <SelectField
         icon="calendar-outline"
         label={t('editor.date')}
-        value={formatDate(date, 'long')}
+        value={capitalizeFirstLetter(formatDate(date, 'long'))}
         onPress={() => setIsPickingDate(true)}
       />
       <View style={styles.times}>
