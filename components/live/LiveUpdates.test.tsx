@@ -103,4 +103,12 @@ describe('notifications', () => {
 
     expect(navigation.getCurrentRoute().name).toBe(expectedName);
   });
+
+  it("of a route pass its date to Today on a worker's tap", async () => {
+    const { navigation, services } = await renderApp({ role: 'worker' });
+
+    await act(() => services.notifier.openNotification({ type: 'route', date: '2027-01-13' }));
+
+    expect(navigation.getCurrentRoute().params).toEqual({ upcomingDate: '2027-01-13' });
+  });
 });

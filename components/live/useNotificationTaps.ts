@@ -10,9 +10,11 @@ export function useNotificationTaps(): void {
   const { role } = useMembership();
   const navigation = useNavigation();
 
-  const openTarget = useEffectEvent(({ type, membershipId }: NotificationTarget) => {
-    if (role === 'worker') {
-      navigation.navigate('WorkerTabs', { screen: type === 'shiftCorrected' ? 'MyHours' : 'Today' }, { pop: true });
+  const openTarget = useEffectEvent(({ type, membershipId, date }: NotificationTarget) => {
+    if (role === 'worker' && type === 'shiftCorrected') {
+      navigation.navigate('WorkerTabs', { screen: 'MyHours' }, { pop: true });
+    } else if (role === 'worker') {
+      navigation.navigate('WorkerTabs', { screen: 'Today', params: { upcomingDate: date } }, { pop: true });
     } else if (membershipId) {
       navigation.navigate('WorkerDetail', { membershipId });
     }
