@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { WORKER_MEMBERSHIP_ID } from '@/dev/api/accountFixtures';
+import { buildMembership, WORKER_MEMBERSHIP_ID } from '@/dev/api/accountFixtures';
 import { buildItinerary, buildStop } from '@/dev/api/planningFixtures';
 import { renderApp } from '@/dev/testing/renderApp';
 import { addDaysToDate, getLocalDate } from '@/utils/dates';
@@ -26,6 +26,19 @@ it.each([
   await renderRoutes(states);
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it('lists a late itinerary before the others', async () => {
+  const members = ['Ana', 'Zoe'].map((name) => buildMembership({ id: name, displayName: name }));
+  const itineraries = [
+    buildItinerary({ membershipId: 'Ana', date: today, stops: [buildStop()] }),
+    buildItinerary({ membershipId: 'Zoe', date: today, stops: [buildStop({ state: 'late' })] }),
+  ];
+  await renderApp({ screen: 'Routes', data: { members, itineraries } });
+
+  const names = await screen.findAllByText(/^(Ana|Zoe)$/);
+
+  expect(names.map(({ props }) => props.children)).toEqual(['Zoe', 'Ana']);
 });
 
 it('opens the planner for the worker and the chosen date', async () => {

@@ -22,10 +22,17 @@ import { useCompany, useFeature } from '@/hooks/useAccount';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useToday } from '@/hooks/useToday';
 import { useListItinerariesQuery } from '@/store/itinerariesApi';
+import type { ItinerarySummary } from '@/types/api.gen';
 import type { ScreenProps } from '@/types/navigation';
 import { matchesQuery } from '@/utils/names';
 
 const MAX_WORKER_COUNT_WITHOUT_SEARCH = 12;
+
+/** Ranks the itineraries that an admin can still help: late ones, then those at risk. */
+function getUrgency({ progress }: ItinerarySummary): number {
+  if (progress?.lateCount) return 2;
+  return progress?.predictedDelaySeconds === undefined ? 0 : 1;
+}
 
 export function RoutesScreen(props: ScreenProps<'Routes'>): ReactElement {
   const { t } = useTranslation('routes');
@@ -107,7 +114,13 @@ function ItineraryBrowser({ navigation }: ScreenProps<'Routes'>): ReactElement {
           </>
         }
         sections={[
-          { key: 'planned', title: t('list.planned'), data: matches.filter(({ progress }) => progress) },
+          {
+            key: 'planned',
+            title: t('list.planned'),
+            data: matches
+              .filter(({ progress }) => progress)
+              .sort((first, second) => getUrgency(second) - getUrgency(first)),
+          },
           { key: 'unplanned', title: t('list.unplanned'), data: matches.filter(({ progress }) => !progress) },
         ]}
         getKey={({ membershipId }) => membershipId}

@@ -89,14 +89,14 @@ it('explains why a worker is stale', async () => {
 it('requests no itinerary on Free', async () => {
   const { api } = await renderWorkerDetail({ plan: 'free' });
 
-  expect(await screen.findByText('Plan stops and get late alerts with Pro')).toBeOnTheScreen();
+  expect(await screen.findByText('Routes come with Pro')).toBeOnTheScreen();
   expect(api.getRequests('get', '/itineraries/{membershipId}/{date}')).toEqual([]);
 });
 
 it('leads from the locked route to Plan', async () => {
   const { navigation, user } = await renderWorkerDetail({ plan: 'free' });
 
-  await user.press(await screen.findByText('Plan stops and get late alerts with Pro'));
+  await user.press(await screen.findByText('Routes come with Pro'));
 
   expect(navigation.getCurrentRoute().name).toBe('Plan');
 });

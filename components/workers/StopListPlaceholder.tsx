@@ -17,6 +17,7 @@ export function StopListPlaceholder({ day }: { day: WorkerDay }): ReactElement {
     return (
       <Row
         title={t('detail.routesLocked')}
+        caption={t('detail.routesLockedCaption')}
         leading={<IconTile icon="lock-closed" />}
         onPress={() => navigation.navigate('Plan')}
       />

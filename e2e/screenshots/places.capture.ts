@@ -51,7 +51,7 @@ test('place editor', async ({ accounts, openPhone, t }) => {
   await pressButton(page, t('places:editor.save'));
   await captureScreen(page, 'place-editor-field-errors');
 
-  await page.getByRole('searchbox', { name: t('places:location.search') }).fill('colonia 168');
+  await page.getByRole('searchbox', { name: t('places:location.search') }).fill('colonia 1680');
   await expect(page.getByRole('button', { name: /^Colonia 16/ }).first()).toBeVisible();
   await captureScreen(page, 'place-editor-search');
 
