@@ -93,6 +93,7 @@ test('Worker detail without a route', async ({ accounts, clock, openPhone, t }) 
   await injectFault(page, '/', 'unreachable');
   await page.reload();
   await pressButton(page, /^Mateo Silva/);
+  await expect(page.getByRole('heading', { name: 'Mateo Silva' })).toBeInViewport();
   await captureWithText(page, t('common:connection.retrying'), 'worker-detail-offline');
 
   await clearFaults(page);
