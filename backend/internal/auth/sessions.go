@@ -3,6 +3,8 @@ package auth
 import (
 	"context"
 	"fmt"
+	"sync"
+	"sync/atomic"
 	"time"
 
 	"github.com/google/uuid"
@@ -30,6 +32,9 @@ type Sessions struct {
 	clock   clock.Clock
 	secret  []byte
 	lookups *batcher.Batcher[uuid.UUID, *Caller]
+
+	claimsByToken      sync.Map
+	verifiedTokenCount atomic.Int64
 }
 
 // NewSessions returns a service whose lookups wait until Run is called.

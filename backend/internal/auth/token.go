@@ -10,6 +10,8 @@ import (
 	"jornada/internal/apperror"
 )
 
+const maxCachedTokenCount = 20_000
+
 var tokenParser = jwt.NewParser(jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithStrictDecoding())
 
 // Claims is the content of a session token. It has no expiry, because the session's row has one that moves with use.
@@ -19,8 +21,24 @@ type Claims struct {
 	Subject string
 }
 
-// ParseToken verifies the signature of a session token without reading the database.
+// ParseToken verifies the signature of a session token without reading the database. It caches valid tokens, whose
+// claims never change; whether the session has ended is checked by GetCaller on every request.
 func (s *Sessions) ParseToken(token string) (Claims, error) {
+	if claims, isCached := s.claimsByToken.Load(token); isCached {
+		return claims.(Claims), nil
+	}
+	claims, err := s.verifyToken(token)
+	if err != nil {
+		return Claims{}, err
+	}
+	if s.verifiedTokenCount.Add(1)%maxCachedTokenCount == 0 {
+		s.claimsByToken.Clear()
+	}
+	s.claimsByToken.Store(token, claims)
+	return claims, nil
+}
+
+func (s *Sessions) verifyToken(token string) (Claims, error) {
 	var claims jwt.RegisteredClaims
 	_, err := tokenParser.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.secret, nil })
 	if err != nil {
