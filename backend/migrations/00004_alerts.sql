@@ -53,7 +53,9 @@ CREATE TABLE notifications (
 );
 
 CREATE INDEX notifications_undelivered ON notifications (company_id, recipient_membership_id, created_at)
-    WHERE delivered_at IS NULL;
+    WHERE delivered_at IS NULL AND type <> 'arrival';
+CREATE INDEX notifications_undelivered_arrivals ON notifications (company_id, recipient_membership_id, created_at)
+    WHERE delivered_at IS NULL AND type = 'arrival';
 CREATE INDEX notifications_to_send ON notifications (next_attempt_at) WHERE next_attempt_at IS NOT NULL;
 CREATE INDEX notifications_to_email ON notifications (email_due_at) WHERE email_due_at IS NOT NULL;
 CREATE INDEX notifications_by_alert ON notifications (company_id, alert_id);

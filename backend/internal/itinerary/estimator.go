@@ -81,9 +81,10 @@ func LoadEstimator(
 		placeIDs[index] = stop.PlaceID
 	}
 	rows, _ := db.Query(ctx, `
-		SELECT e.pace, e.default_service_time, t.place_id, t.service_time
+		SELECT e.pace, e.default_service_time, p.id,
+		       (SELECT service_time FROM service_times WHERE company_id = $1 AND place_id = p.id)
 		FROM estimators e
-		LEFT JOIN service_times t ON t.company_id = e.company_id AND t.place_id = ANY($2)
+		LEFT JOIN unnest($2::uuid[]) AS p (id) ON true
 		WHERE e.company_id = $1`,
 		companyID, placeIDs)
 	estimator := routing.NewDefaultEstimator()
@@ -92,7 +93,7 @@ func LoadEstimator(
 	var serviceTime *time.Duration
 	targets := []any{(*time.Duration)(&estimator.Pace), &estimator.DefaultServiceTime, &placeID, &serviceTime}
 	_, err := pgx.ForEachRow(rows, targets, func() error {
-		if placeID != nil {
+		if serviceTime != nil {
 			estimator.ServiceTimes[*placeID] = *serviceTime
 		}
 		return nil

@@ -17,6 +17,7 @@ import (
 )
 
 const (
+	// LIMIT makes each place a lookup by key. With a join, a few hundred stops cause a scan of every place.
 	selectStops = `
 		SELECT s.company_id, s.membership_id, s.date, s.assigned_membership_ids, s.is_recurring, s.is_removed,
 		       s.id, s.place_id, s.seq, s.due_at, s.state, s.arrived_at, s.left_at, s.done_at, s.is_on_time,
@@ -24,8 +25,7 @@ const (
 		       (SELECT id FROM itineraries WHERE (company_id, membership_id, date) = (s.company_id, s.membership_id, s.date)),
 		       (SELECT true FROM stop_photos WHERE company_id = s.company_id AND stop_id = s.id) IS TRUE,
 		       p.name, p.address, p.lat, p.lon, p.radius_m, p.alert_on_arrival, p.contact_phone, p.access_notes
-		FROM stops s
-		JOIN places p ON p.company_id = s.company_id AND p.id = s.place_id`
+		FROM stops s, LATERAL (SELECT * FROM places WHERE company_id = s.company_id AND id = s.place_id LIMIT 1) p`
 
 	// isAssignedStop selects stop $2 of company $1 if it is or was assigned to worker $3.
 	isAssignedStop = ` s.company_id = $1 AND s.id = $2 AND $3 = ANY(s.assigned_membership_ids) `

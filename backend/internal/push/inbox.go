@@ -30,11 +30,16 @@ const (
 func ListUndelivered(
 	ctx context.Context, db postgres.Querier, now time.Time, companyID, membershipID uuid.UUID,
 ) ([]api.Notification, error) {
+	// The subquery hides LIMIT from the planner, which would otherwise read through every old arrival in time order.
 	rows, _ := db.Query(ctx, `
 		SELECT id, type, title, body, membership_id, date, created_at
-		FROM notifications n
-		WHERE company_id = $1 AND recipient_membership_id = $2 AND delivered_at IS NULL AND `+isStillAccurate+`
-		  AND (type <> 'arrival' OR created_at >= $4)
+		FROM (
+			SELECT * FROM notifications
+			WHERE company_id = $1 AND recipient_membership_id = $2 AND delivered_at IS NULL
+			  AND (type <> 'arrival' OR type = 'arrival' AND created_at >= $4)
+			ORDER BY created_at, id
+		) n
+		WHERE `+isStillAccurate+`
 		ORDER BY created_at, id
 		LIMIT $3`,
 		companyID, membershipID, maxPageSize, now.Add(-MaxEventAge))
