@@ -80,13 +80,14 @@ func LoadEstimator(
 	for index, stop := range stops {
 		placeIDs[index] = stop.PlaceID
 	}
+	// A plan that was cached while service_times was empty would scan that table once for each place.
 	rows, _ := db.Query(ctx, `
 		SELECT e.pace, e.default_service_time, p.id,
 		       (SELECT service_time FROM service_times WHERE company_id = $1 AND place_id = p.id)
 		FROM estimators e
 		LEFT JOIN unnest($2::uuid[]) AS p (id) ON true
 		WHERE e.company_id = $1`,
-		companyID, placeIDs)
+		pgx.QueryExecModeCacheDescribe, companyID, placeIDs)
 	estimator := routing.NewDefaultEstimator()
 	estimator.ServiceTimes = map[uuid.UUID]time.Duration{}
 	var placeID *uuid.UUID
