@@ -330,3 +330,17 @@ describe('reuse', () => {
     await waitFor(() => expect(screen.getByRole('button', { name: /Copy route/ })).toBeEnabled());
   });
 });
+
+describe('at midnight', () => {
+  beforeEach(() => jest.useFakeTimers({ now: Date.parse(`${tomorrow}T23:59:30-03:00`) }));
+  afterEach(() => jest.useRealTimers());
+
+  it('keeps the planner of the ending day open', async () => {
+    await renderPlanner();
+    await expectSchedule(['Farmacia: 10:00', 'Panadería: 11:00']);
+
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+    await expectSchedule(['Farmacia: 10:00', 'Panadería: 11:00']);
+  });
+});

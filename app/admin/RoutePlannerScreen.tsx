@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
 import { QueryPlaceholder } from '@/components/connection/QueryPlaceholder';
@@ -16,13 +16,14 @@ import type { ScreenProps } from '@/types/navigation';
 
 export function RoutePlannerScreen({ route }: ScreenProps<'RoutePlanner'>): ReactElement {
   const { membershipId, date } = route.params;
-  const today = useToday();
+  // Fixed at mount, so that midnight does not replace the planner and discard its draft.
+  const [openingDate] = useState(useToday());
   const isUnlocked = useFeature('routes');
   const query = useGetItineraryQuery(isUnlocked ? { membershipId, date } : skipToken);
   const itinerary = query.currentData;
   const banner = <ConnectionBanner query={query} />;
 
-  if (itinerary && date < today) {
+  if (itinerary && date < openingDate) {
     return <PastRoute itinerary={itinerary} banner={banner} />;
   }
   if (itinerary) {
