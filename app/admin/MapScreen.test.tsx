@@ -186,6 +186,16 @@ describe('drawer', () => {
     expect(await screen.findByText("Can't reach server, retrying")).toBeOnTheScreen();
     expect(screen.getByText('Mateo Silva')).toBeOnTheScreen();
   });
+
+  it('does not say Live while the map fails to load over an open socket', async () => {
+    const services = createTestServices();
+    services.api.isReachable = false;
+
+    await renderMap([], { services });
+
+    expect(await screen.findByText('Connecting')).toBeOnTheScreen();
+    expect(services.events.isConnected()).toBe(true);
+  });
 });
 
 it.each(['History', 'Timesheets', 'Plan', 'Settings'])('opens %s from the menu', async (name) => {

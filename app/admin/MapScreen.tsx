@@ -86,7 +86,14 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
         focus={pinCoordinates.length > 0 ? pinCoordinates : (snapshot?.places ?? [])}
         focusKey={`${filter.status} ${filter.query ?? ''} ${pinCoordinates.length > 0}`}
         fitLabel={t('showEveryone')}
-        topBar={<MapTopBar counts={filter.counts} isSearching={isSearching} onToggleSearch={toggleSearch} />}
+        topBar={
+          <MapTopBar
+            counts={filter.counts}
+            hasLoadFailed={Boolean(mapQuery.error)}
+            isSearching={isSearching}
+            onToggleSearch={toggleSearch}
+          />
+        }
         overlays={
           <>
             {snapshot && <Zones places={snapshot.places} hasMorePlaces={snapshot.hasMorePlaces} />}

@@ -14,16 +14,17 @@ import { MapMenu } from './MapMenu';
 
 interface MapTopBarProps {
   counts: WorkerFilter['counts'];
+  hasLoadFailed: boolean;
   isSearching: boolean;
   onToggleSearch: () => void;
 }
 
-export function MapTopBar({ counts, isSearching, onToggleSearch }: MapTopBarProps): ReactElement {
+export function MapTopBar({ counts, hasLoadFailed, isSearching, onToggleSearch }: MapTopBarProps): ReactElement {
   const { t } = useTranslation('map');
   const { colors, shadows } = useTheme();
   const { events } = useServices();
   const company = useCompany();
-  const isConnected = useSyncExternalStore(events.subscribe, events.isConnected);
+  const isLive = useSyncExternalStore(events.subscribe, events.isConnected) && !hasLoadFailed;
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const hasWorkers = counts.all > 0;
 
@@ -40,7 +41,7 @@ export function MapTopBar({ counts, isSearching, onToggleSearch }: MapTopBarProp
             {company.name}
           </Text>
           <View style={styles.status}>
-            <View style={[styles.dot, { backgroundColor: isConnected ? colors.success : colors.warning }]} />
+            <View style={[styles.dot, { backgroundColor: isLive ? colors.success : colors.warning }]} />
             <Text
               variant="caption"
               color="textSecondary"
@@ -49,10 +50,8 @@ export function MapTopBar({ counts, isSearching, onToggleSearch }: MapTopBarProp
               style={styles.texts}
             >
               {joinCaption(
-                t(isConnected ? 'connection.live' : 'connection.connecting'),
-                isConnected &&
-                  hasWorkers &&
-                  t('workingCount', { working: counts.all - counts.offShift, total: counts.all }),
+                t(isLive ? 'connection.live' : 'connection.connecting'),
+                isLive && hasWorkers && t('workingCount', { working: counts.all - counts.offShift, total: counts.all }),
               )}
             </Text>
           </View>
