@@ -34,7 +34,8 @@ export function buildDevServer(): void {
 }
 
 export function getChromiumLaunchOptions(): LaunchOptions {
-  const executablePath = process.env.CHROMIUM_PATH ?? findExecutable('chromium', { nothrow: true });
-  if (!executablePath) throw new Error('`chromium` is not on PATH: set CHROMIUM_PATH to a Chromium or Chrome binary');
+  const command = String(process.env.CHROMIUM_PATH ?? 'chromium');
+  const executablePath = findExecutable(command, { nothrow: true });
+  if (!executablePath) throw new Error(`${command} was not found: set CHROMIUM_PATH to a Chromium or Chrome binary`);
   return { executablePath, args: ['--disable-background-networking', '--disable-component-update', '--disable-quic'] };
 }

@@ -45,7 +45,7 @@ export async function launchApp(context: BrowserContext, apiUrl: string, options
   await seedStorage(page, options);
   await options.prepare?.(page);
 
-  const url = new URL(options.path ?? '/', process.env.PREVIEW_URL);
+  const url = new URL(options.path ?? '/', String(process.env.PREVIEW_URL));
   url.searchParams.set('apiUrl', apiUrl);
   await page.goto(url.href);
   return page;
