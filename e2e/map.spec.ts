@@ -37,6 +37,21 @@ test('an uploaded point reaches the open map over the WebSocket', async ({ accou
   await expect(pin).toHaveText(/\d s$/);
 });
 
+test('the drawer is on screen after each return from Worker detail', async ({ accounts, openPhone }) => {
+  const admin = await accounts.createCompany('free');
+  await accounts.addMember(admin, 'Mateo Silva');
+  const page = await openPhone({ session: admin });
+  const workerRow = page.getByRole('button', { name: /^Mateo Silva/ });
+
+  // The drawer's position must not depend on the order of its layout events, which differs between returns.
+  for (let visitCount = 0; visitCount < 4; visitCount++) {
+    await workerRow.click();
+    await page.getByRole('button', { name: 'Back' }).click();
+
+    await expect(workerRow).toBeInViewport();
+  }
+});
+
 test.describe('when a worker drives out of view', () => {
   async function openMapWithWorker({ accounts, clock, openPhone }) {
     const admin = await accounts.createCompany('free');

@@ -40,21 +40,6 @@ export function MapDrawer({ ref, heights, position, onPositionChange, children }
   useImperativeHandle(ref, () => ({ moveDrawer }), [moveDrawer]);
   useBackPress(isFocused && position === 'expanded', () => moveDrawer('default'));
 
-  const renderHandle = useCallback(
-    () => (
-      <Touchable
-        aria-label={t('drawerHandle')}
-        aria-expanded={position === 'expanded'}
-        hitSlop={spacing.gap}
-        style={styles.handle}
-        onPress={() => moveDrawer(position === 'default' ? 'expanded' : 'default')}
-      >
-        <View style={[styles.handleBar, { backgroundColor: colors.border }]} />
-      </Touchable>
-    ),
-    [t, colors, position, moveDrawer],
-  );
-
   return (
     <BottomSheet
       ref={sheetRef}
@@ -70,7 +55,8 @@ export function MapDrawer({ ref, heights, position, onPositionChange, children }
       // Leaves horizontal drags to the chips and the slider.
       activeOffsetY={[-8, 8]}
       failOffsetX={[-12, 12]}
-      handleComponent={renderHandle}
+      // Without animateOnMount the library leaves the sheet off screen if it measures the container before its handle.
+      handleComponent={null}
       backgroundComponent={null}
       style={[
         styles.drawer,
@@ -78,6 +64,15 @@ export function MapDrawer({ ref, heights, position, onPositionChange, children }
       ]}
       onChange={(index) => index >= 0 && onPositionChange(POSITIONS[index])}
     >
+      <Touchable
+        aria-label={t('drawerHandle')}
+        aria-expanded={position === 'expanded'}
+        hitSlop={spacing.gap}
+        style={styles.handle}
+        onPress={() => moveDrawer(position === 'default' ? 'expanded' : 'default')}
+      >
+        <View style={[styles.handleBar, { backgroundColor: colors.border }]} />
+      </Touchable>
       {children}
     </BottomSheet>
   );
