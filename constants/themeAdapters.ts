@@ -35,7 +35,7 @@ export function createPaperTheme({ isDark, colors }: Theme, isMotionReduced: boo
       primary: colors.accent,
       onPrimary: colors.onPrimary,
       primaryContainer: getTint(colors.accent),
-      onPrimaryContainer: colors.accent,
+      onPrimaryContainer: colors.text,
       secondary: colors.accent,
       onSecondary: colors.onPrimary,
       secondaryContainer: getTint(colors.accent),
