@@ -148,6 +148,10 @@ test('route reuse', async ({ accounts, clock, openPhone, server, t }) => {
 
   await clock.advanceTo(getTimestamp('09:00', '2027-01-13'));
   await server.runJobs();
+  await page.reload();
+  await page.getByRole('tab', { name: t('common:tabs.routes') }).click();
+  await pressButton(page, t('routes:list.previousDay'));
+  await pressButton(page, 'Mateo Silva');
   await expect(page.getByText(t('routes:stopStatus.missed'), { exact: true }).first()).toBeVisible();
   await captureScreen(page, 'planner-past');
 });
