@@ -18,6 +18,11 @@ var (
 	freeAdmin  = person{"Paula Núñez", "free@jornada.test"}
 )
 
+// ListTestLogins returns the email addresses of the test logins.
+func ListTestLogins() []string {
+	return []string{proAdmin.email, testWorker.email, freeAdmin.email}
+}
+
 // opening is the state of a simulated worker when the demo starts.
 type opening struct {
 	situation situation

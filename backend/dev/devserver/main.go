@@ -9,6 +9,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"strings"
 	"syscall"
 
 	"golang.org/x/sync/errgroup"
@@ -64,6 +65,7 @@ func runServer(ctx context.Context) (err error) {
 	}
 	fmt.Printf("Dev server listening on http://%s\n", address)
 	if fleet != nil {
+		fmt.Println("Test logins:", strings.Join(demo.ListTestLogins(), ", "))
 		fleet.Run(ctx, logger)
 	}
 	return group.Wait()
