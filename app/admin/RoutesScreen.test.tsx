@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildMembership, WORKER_MEMBERSHIP_ID } from '@/dev/api/accountFixtures';
+import { buildAccount, buildMembership, WORKER_MEMBERSHIP_ID } from '@/dev/api/accountFixtures';
 import { buildItinerary, buildStop } from '@/dev/api/planningFixtures';
 import { renderApp } from '@/dev/testing/renderApp';
 import { addDaysToDate, getLocalDate } from '@/utils/dates';
@@ -26,6 +26,17 @@ it.each([
   await renderRoutes(states);
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it('names a later date once in Spanish', async () => {
+  const account = buildAccount({ role: 'admin' });
+  account.user.language = 'es';
+  const { user } = await renderApp({ screen: 'Routes', data: { account } });
+
+  await user.press(await screen.findByLabelText('Día siguiente'));
+  await user.press(screen.getByLabelText('Día siguiente'));
+
+  expect(screen.getByText(/^\S+ \d+ \S+$/)).toBeOnTheScreen();
 });
 
 it('lists a late itinerary before the others', async () => {

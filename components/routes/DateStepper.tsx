@@ -5,6 +5,7 @@ import { DatePicker, Stepper } from '@/components/ui';
 import { useDayLabel } from '@/hooks/useDayLabel';
 import { useFormatters } from '@/hooks/useFormatters';
 import { addDaysToDate } from '@/utils/dates';
+import { capitalizeFirstLetter } from '@/utils/format';
 
 interface DateStepperProps {
   date: string;
@@ -22,7 +23,7 @@ export function DateStepper({ date, onChange }: DateStepperProps): ReactElement 
   return (
     <>
       <Stepper
-        label={dayLabel === dateLabel ? dateLabel : `${dayLabel} · ${dateLabel}`}
+        label={dayLabel === capitalizeFirstLetter(dateLabel) ? dayLabel : `${dayLabel} · ${dateLabel}`}
         previousLabel={t('list.previousDay')}
         nextLabel={t('list.nextDay')}
         onPrevious={() => onChange(addDaysToDate(date, -1))}
