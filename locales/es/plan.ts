@@ -45,14 +45,14 @@ export const plan: typeof english = {
       message: 'Los lugares y las zonas requieren Pro o Enterprise.',
       first: 'Guarda clientes, depósitos y zonas',
       second: 'Recibe una alerta en cada llegada',
-      third: 'Importa tu lista desde una hoja de cálculo',
+      third: 'Importa tu planilla de clientes',
     },
     routes: {
       title: 'Planifica el día de todos',
       message: 'Las rutas requieren Pro o Enterprise.',
-      first: 'Asigna paradas y horarios a cada uno',
-      second: 'Encuentra el mejor orden con un toque',
-      third: 'Recibe un aviso antes de un retraso',
+      first: 'Asigna paradas y horarios',
+      second: 'Ordénalas con un toque',
+      third: 'Anticípate a los retrasos',
     },
     timesheets: {
       title: 'Horas listas para la nómina',
