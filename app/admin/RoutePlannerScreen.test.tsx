@@ -331,16 +331,11 @@ describe('reuse', () => {
   });
 });
 
-describe('at midnight', () => {
-  beforeEach(() => jest.useFakeTimers({ now: Date.parse(`${tomorrow}T23:59:30-03:00`) }));
-  afterEach(() => jest.useRealTimers());
+it('keeps the planner open when its date ends', async () => {
+  const { services } = await renderPlanner();
+  await expectSchedule(['Farmacia: 10:00', 'Panadería: 11:00']);
 
-  it('keeps the planner of the ending day open', async () => {
-    await renderPlanner();
-    await expectSchedule(['Farmacia: 10:00', 'Panadería: 11:00']);
+  await act(() => services.serverClock.synchronize(`${addDaysToDate(tomorrow, 1)}T00:01:00-03:00`));
 
-    await act(() => jest.advanceTimersByTimeAsync(60_000));
-
-    await expectSchedule(['Farmacia: 10:00', 'Panadería: 11:00']);
-  });
+  await expectSchedule(['Farmacia: 10:00', 'Panadería: 11:00']);
 });
