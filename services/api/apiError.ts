@@ -25,6 +25,9 @@ const RETRYABLE_CODES: readonly (string | undefined)[] = [
   'serviceUnavailable',
 ] satisfies ApiErrorCode[];
 
+/** These codes refuse the caller, whatever the request contains. */
+const AUTHORIZATION_CODES: readonly ApiErrorCode[] = ['unauthenticated', 'membershipRequired', 'roleForbidden'];
+
 export class ApiError extends Error implements ApiFailure {
   override readonly name = 'ApiError';
   readonly code: ApiErrorCode;
@@ -52,4 +55,9 @@ export function getErrorCode(error: unknown): ApiErrorCode | undefined {
 /** Whether the same request can succeed later. `unauthenticated` is not retryable: it needs a sign-in first. */
 export function isRetryableError(error: unknown): boolean {
   return RETRYABLE_CODES.includes(getErrorCode(error));
+}
+
+/** Whether the server refused the request's content, so that repeating it is useless. */
+export function isPermanentRejection(error: unknown): error is ApiError {
+  return error instanceof ApiError && !isRetryableError(error) && !AUTHORIZATION_CODES.includes(error.code);
 }

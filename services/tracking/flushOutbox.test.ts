@@ -204,6 +204,21 @@ describe('a command that repeatedly gets HTTP 500', () => {
     expect(phone.api.data.points.size).toBe(1);
   });
 
+  it('does not block points when each task runs in a new runtime', async () => {
+    let phone = await createPhoneOnShift();
+    phone.api.failRoute('post', '/stops/{stopId}/complete', INTERNAL_ERROR);
+    await phone.tracker.getWorkday().recordStopAction({ type: 'completeStop', stopId: 'stop-1' });
+
+    for (let index = 0; index < 10; index += 1) {
+      await waitUntilIdle();
+      phone = restartPhone(phone);
+      phone.api.failRoute('post', '/stops/{stopId}/complete', INTERNAL_ERROR);
+      await driveNorth(phone, 1);
+    }
+
+    expect(getStoredTimesMs(phone)).toEqual(getDrivingTimesMs(10));
+  });
+
   it('is reported once', async () => {
     const { phone } = await deferCompletion();
     expect(phone.crashReporter.reports).toMatchObject([{ context: 'flushOutbox', error: { code: 'internalError' } }]);

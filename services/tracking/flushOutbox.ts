@@ -1,9 +1,9 @@
-import { ApiError, getErrorCode, isRetryableError } from '../api/apiError';
+import { type ApiError, getErrorCode, isPermanentRejection } from '../api/apiError';
 import type { CrashReporter } from '../crashReporter';
 import type { Outbox } from './outbox';
 import type { OutboxEntry } from './outboxEntry';
 import { MAX_RETRY_DELAY_MS } from './retryLoop';
-import { hasElapsed } from './throttles';
+import { hasElapsed, type Throttles } from './throttles';
 
 const MAX_BATCH_SIZE = 200;
 const MAX_BLOCKING_FAILURE_COUNT = 3;
@@ -11,18 +11,9 @@ const MAX_BLOCKING_FAILURE_COUNT = 3;
 // This many deferred batches show that the server fails, not a point, so the shift's later entries wait for them.
 const MAX_DEFERRED_BATCH_COUNT = 3;
 
-/** The HTTP 500 responses to one request. */
-export interface RequestFailure {
-  count: number;
-  failedAtMs: number;
-  /** The request is repeated with at most this many entries, so that newer points do not join a failing batch. */
-  entryCount: number;
-}
-
 interface FlushOptions {
   outbox: Outbox;
-  /** By the sequence of the request's first entry. Carried from one call to the next. */
-  failures: Map<number, RequestFailure>;
+  throttles: Throttles;
   /**
    * Sends one command, or points of one shift, and resolves after a valid response. `isAfterAutoEnd` says that the
    * server ignored them because it has no activity in the 3 hours before them.
@@ -39,30 +30,26 @@ export interface FlushResult {
   blockedSubjectIds: Set<string>;
 }
 
-/** Whether the server refused the request's content, so that repeating it is useless. */
-export function isPermanentRejection(error: unknown): error is ApiError {
-  const concernsCaller = ['unauthenticated', 'membershipRequired', 'roleForbidden'].includes(getErrorCode(error) ?? '');
-  return error instanceof ApiError && !isRetryableError(error) && !concernsCaller;
-}
-
 /** Returns the next command alone, or the next consecutive points of one shift. */
-async function readRequestEntries({ outbox, failures }: FlushOptions, afterSequence: number): Promise<OutboxEntry[]> {
+async function readRequestEntries({ outbox, throttles }: FlushOptions, afterSequence: number): Promise<OutboxEntry[]> {
   const entries = await outbox.readEntries(afterSequence, MAX_BATCH_SIZE);
   const first = entries.at(0);
   if (first?.type !== 'point') return entries.slice(0, 1);
 
   const endIndex = entries.findIndex((entry) => entry.type !== 'point' || entry.shiftId !== first.shiftId);
   const points = endIndex === -1 ? entries : entries.slice(0, endIndex);
-  return points.slice(0, failures.get(first.sequence)?.entryCount);
+  return points.slice(0, throttles.values.requestFailures[first.sequence]?.entryCount);
 }
 
 /** Counts an HTTP 500, and rethrows it until the request has failed often enough to be deferred. */
-function recordServerError({ failures, crashReporter }: FlushOptions, entries: OutboxEntry[], error: unknown): void {
-  const count = (failures.get(entries[0].sequence)?.count ?? 0) + 1;
+async function recordServerError(options: FlushOptions, entries: OutboxEntry[], error: unknown): Promise<void> {
+  const { throttles, crashReporter } = options;
+  const [{ sequence }] = entries;
+  const count = (throttles.values.requestFailures[sequence]?.count ?? 0) + 1;
   const isDeferred = count >= MAX_BLOCKING_FAILURE_COUNT;
   // Halving a deferred batch isolates the point that causes the error.
   const entryCount = isDeferred ? Math.ceil(entries.length / 2) : entries.length;
-  failures.set(entries[0].sequence, { count, entryCount, failedAtMs: Date.now() });
+  await throttles.saveRequestFailure(sequence, { count, entryCount, failedAtMs: Date.now() });
   if (!isDeferred) throw error;
   if (count === MAX_BLOCKING_FAILURE_COUNT) crashReporter.recordError(error, 'flushOutbox');
 }
@@ -73,10 +60,10 @@ async function deliverEntries(
   entries: OutboxEntry[],
   followsDeferredPoints: boolean,
 ): Promise<'removed' | 'deferred' | 'blocking'> {
-  const { outbox, failures, sendEntries, handleRejection, crashReporter } = options;
+  const { outbox, throttles, sendEntries, handleRejection, crashReporter } = options;
   const [first] = entries;
   const failureResult = first.type === 'point' ? 'deferred' : 'blocking';
-  const { count = 0, failedAtMs = 0 } = failures.get(first.sequence) ?? {};
+  const { count = 0, failedAtMs = 0 } = throttles.values.requestFailures[first.sequence] ?? {};
   if (count >= MAX_BLOCKING_FAILURE_COUNT && !hasElapsed(failedAtMs, MAX_RETRY_DELAY_MS)) return failureResult;
 
   try {
@@ -84,14 +71,14 @@ async function deliverEntries(
     if (isAfterAutoEnd && followsDeferredPoints) return 'blocking';
   } catch (error) {
     if (getErrorCode(error) === 'internalError') {
-      recordServerError(options, entries, error);
+      await recordServerError(options, entries, error);
       return failureResult;
     }
     if (!isPermanentRejection(error)) throw error;
     crashReporter.recordError(error, 'flushOutbox');
     await handleRejection(first, error);
   }
-  failures.delete(first.sequence);
+  await throttles.deleteRequestFailure(first.sequence);
   await outbox.removeEntries(entries);
   return 'removed';
 }

@@ -81,18 +81,34 @@ it('keeps only the latest queued photo of a stop', async () => {
   expect([...phone.camera.files.keys()]).toEqual(['photo-2.jpg']);
 });
 
-it('uploads the other photos while one gets HTTP 500', async () => {
-  const { phone, stops } = await createPhoneWithStops();
-  const failFirstStop = ({ params }) => {
+describe('a photo that gets HTTP 500', () => {
+  const failingRoute = defineRoute('put', '/stops/{stopId}/photo', ({ params }) => {
     if (params.stopId === 'stop-1') throw new ProblemError(500, 'internalError');
-    return stops[1];
-  };
-  phone.api.overrideRoute(defineRoute('put', '/stops/{stopId}/photo', failFirstStop));
-  await takePhoto(phone, 'stop-1');
-  await takePhoto(phone, 'stop-2');
-  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    return buildStop({ id: params.stopId });
+  });
 
-  expect(phone.tracker.getSnapshot().queuedPhotos).toMatchObject([{ stopId: 'stop-1' }]);
+  it('does not block the other photos', async () => {
+    const { phone } = await createPhoneWithStops();
+    phone.api.overrideRoute(failingRoute);
+    await takePhoto(phone, 'stop-1');
+    await takePhoto(phone, 'stop-2');
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(phone.tracker.getSnapshot().queuedPhotos).toMatchObject([{ stopId: 'stop-1' }]);
+  });
+
+  it('does not block the other photos in the next runtime', async () => {
+    const { phone: firstRun } = await createPhoneWithStops();
+    firstRun.api.overrideRoute(failingRoute);
+    await takePhoto(firstRun, 'stop-1');
+    await takePhoto(firstRun, 'stop-2');
+
+    const phone = restartPhone(firstRun);
+    phone.api.overrideRoute(failingRoute);
+    await driveNorth(phone, 1);
+
+    expect(phone.tracker.getSnapshot().queuedPhotos).toMatchObject([{ stopId: 'stop-1' }]);
+  });
 });
 
 it('removes a photo that the server rejects permanently', async () => {

@@ -1,11 +1,10 @@
 import type { Stop } from '@/types/api.gen';
 
-import { getErrorCode } from '../api/apiError';
+import { getErrorCode, isPermanentRejection } from '../api/apiError';
 import type { Camera } from '../camera';
 import type { Connectivity } from '../connectivity';
 import type { CrashReporter } from '../crashReporter';
 import type { DocumentStore } from './documentStore';
-import { isPermanentRejection } from './flushOutbox';
 import { RetryLoop } from './retryLoop';
 import type { Throttles } from './throttles';
 import type { TrackingApi } from './trackingApi';
@@ -77,7 +76,7 @@ export class PhotoQueue {
     } catch (error) {
       // After HTTP 500 the photo moves to the end of the queue, where it cannot block the others.
       if (getErrorCode(error) === 'internalError' && this.photos.includes(photo)) {
-        this.photos = [...this.photos.filter((other) => other !== photo), photo];
+        await this.setPhotos([...this.photos.filter((other) => other !== photo), photo]);
       }
       if (!isPermanentRejection(error)) throw error;
       crashReporter.recordError(error, 'uploadPhoto');

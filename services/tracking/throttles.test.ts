@@ -4,6 +4,8 @@ import {
   buildFix,
   createPhoneOnShift,
   driveNorth,
+  getDrivingTimesMs,
+  getStoredTimesMs,
   restartPhone,
   SHIFT_START_MS,
   waitUntilIdle,
@@ -42,4 +44,16 @@ describe('a task in a new runtime, 3 s after the previous one,', () => {
 
     expect(phone.api.getRequests('post', '/points/batch')).toEqual([]);
   });
+});
+
+it('uses the initial value of a field that the stored document lacks', async () => {
+  const firstRun = await createPhoneOnShift();
+  const { items } = firstRun.keyValueStorage;
+  const throttlesKey = [...items.keys()].find((key) => key.endsWith('/throttles'));
+  items.set(throttlesKey, JSON.stringify({ ...JSON.parse(items.get(throttlesKey)), requestFailures: undefined }));
+
+  const phone = restartPhone(firstRun);
+  await driveNorth(phone, 1);
+
+  expect(getStoredTimesMs(phone)).toEqual(getDrivingTimesMs(1));
 });

@@ -10,10 +10,20 @@ interface Backoff {
 
 export const NO_BACKOFF: Backoff = { failureCount: 0, failedAtMs: 0, delayMs: 0 };
 
+/** The HTTP 500 responses to one request. */
+interface RequestFailure {
+  count: number;
+  failedAtMs: number;
+  /** The request is repeated with at most this many entries, so that newer points do not join a failing batch. */
+  entryCount: number;
+}
+
 /** Times are the device's. */
 interface ThrottleValues {
   outboxBackoff: Backoff;
   photoBackoff: Backoff;
+  /** By the sequence of the request's first outbox entry. */
+  requestFailures: Partial<Record<number, RequestFailure>>;
   /** The last response that confirmed both the membership and the clock. */
   verifiedAtMs: number;
   pointsSentAtMs: number;
@@ -25,6 +35,7 @@ interface ThrottleValues {
 const initialValues: ThrottleValues = {
   outboxBackoff: NO_BACKOFF,
   photoBackoff: NO_BACKOFF,
+  requestFailures: {},
   verifiedAtMs: 0,
   pointsSentAtMs: 0,
   statusSentAtMs: 0,
@@ -45,11 +56,21 @@ export class Throttles {
   ) {}
 
   static async open(store: DocumentStore): Promise<Throttles> {
-    return new Throttles(store, (await store.readDocument<ThrottleValues>(THROTTLES_DOCUMENT_NAME)) ?? initialValues);
+    const storedValues = await store.readDocument<Partial<ThrottleValues>>(THROTTLES_DOCUMENT_NAME);
+    return new Throttles(store, { ...initialValues, ...storedValues });
   }
 
   updateValues(changes: Partial<ThrottleValues>): Promise<void> {
     this.values = { ...this.values, ...changes };
     return this.store.writeDocument(THROTTLES_DOCUMENT_NAME, this.values);
+  }
+
+  saveRequestFailure(sequence: number, failure: RequestFailure): Promise<void> {
+    return this.updateValues({ requestFailures: { ...this.values.requestFailures, [sequence]: failure } });
+  }
+
+  async deleteRequestFailure(sequence: number): Promise<void> {
+    const { [sequence]: failure, ...requestFailures } = this.values.requestFailures;
+    if (failure) await this.updateValues({ requestFailures });
   }
 }

@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { DeviceStatus, Shift } from '@/types/api.gen';
 
 import { MAX_FUTURE_TIME_MS } from './clockJump';
-import { flushOutbox, type FlushResult, type RequestFailure } from './flushOutbox';
+import { flushOutbox, type FlushResult } from './flushOutbox';
 import type { LocationUpdates } from './locationUpdates';
 import type { OutboxEntry, PointEntry, ShiftCommand } from './outboxEntry';
 import { RetryLoop } from './retryLoop';
@@ -42,7 +42,6 @@ export class Uploader {
 
   /** Requests run one at a time, so an older answer about a shift is never applied after a newer one. */
   private readonly mutex = new Mutex();
-  private readonly failures = new Map<number, RequestFailure>();
   private blockedSubjectIds = new Set<string>();
 
   constructor(private readonly dependencies: UploaderDependencies) {
@@ -106,11 +105,11 @@ export class Uploader {
   }
 
   private async runPass(): Promise<FlushResult> {
-    const { log, crashReporter } = this.dependencies;
+    const { log, throttles, crashReporter } = this.dependencies;
     await this.verifyOutbox();
     const result = await flushOutbox({
       outbox: log.outbox,
-      failures: this.failures,
+      throttles,
       sendEntries: (entries) => this.sendEntries(entries),
       handleRejection: (entry, error) => this.handleRejection(entry, error),
       crashReporter,
