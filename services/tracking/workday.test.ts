@@ -225,6 +225,14 @@ describe('a break', () => {
     await waitUntilIdle();
   }
 
+  function startNewShiftOnResume(phone) {
+    const startNewShift = ({ data, body }) => {
+      data.shifts.push(buildShift({ id: 'new-shift', startedAt: body.resumedAt }));
+      return data.shifts.at(-1);
+    };
+    phone.api.overrideRoute(defineRoute('post', '/shifts/{shiftId}/resume', startNewShift));
+  }
+
   it('stops location updates', async () => {
     const phone = await createPhoneOnShift();
     await phone.tracker.getWorkday().pauseShift();
@@ -253,11 +261,7 @@ describe('a break', () => {
 
   it('continues in the new shift that the server starts after auto-ending it', async () => {
     const phone = await createPhoneOnShift();
-    const startNewShift = ({ data, body }) => {
-      data.shifts.push(buildShift({ id: 'new-shift', startedAt: body.resumedAt }));
-      return data.shifts.at(-1);
-    };
-    phone.api.overrideRoute(defineRoute('post', '/shifts/{shiftId}/resume', startNewShift));
+    startNewShiftOnResume(phone);
     const [{ id: firstShiftId }] = phone.api.data.shifts;
 
     await queuePointsOffline(phone, 1);
@@ -268,6 +272,15 @@ describe('a break', () => {
 
     const shiftIds = [...phone.api.data.points.values()].map(({ shiftId }) => shiftId);
     expect(shiftIds).toEqual([firstShiftId, 'new-shift', 'new-shift']);
+  });
+
+  it('moves the reminder to 10 hours after the resume when the server starts a new shift', async () => {
+    const phone = await createPhoneOnShift();
+    startNewShiftOnResume(phone);
+
+    await takeBreak(phone, 4 * HOUR_MS);
+
+    expect([...phone.notifier.scheduledNotifications.values()]).toMatchObject([{ delayMs: 10 * HOUR_MS }]);
   });
 });
 

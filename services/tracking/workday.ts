@@ -10,13 +10,14 @@ export type DetachReason = 'signedOut' | 'memberRemoved';
 
 /** One member's workday on this phone. A command resolves once it is stored, and never waits for the network. */
 export class Workday {
-  private observedShiftId: string | undefined;
+  /** Changes with the shift, and also when the server or a clock correction moves its start. */
+  private observedStartedAtMs: number | undefined;
 
   private constructor(
     private readonly options: WorkdayOptions,
     private readonly components: WorkdayComponents,
   ) {
-    this.observedShiftId = components.log.state.shift?.id;
+    this.observedStartedAtMs = components.log.state.shift?.startedAtMs;
     components.log.subscribe(() => this.handleStateChange());
   }
 
@@ -223,9 +224,9 @@ export class Workday {
     const { log, locationUpdates, notifications } = this.components;
     const { shift, endedShift } = log.state;
     this.options.onChange();
-    if (shift?.id === this.observedShiftId) return;
+    if (shift?.startedAtMs === this.observedStartedAtMs) return;
 
-    this.observedShiftId = shift?.id;
+    this.observedStartedAtMs = shift?.startedAtMs;
     void notifications.updateReminder(shift);
     if (!shift && endedShift && endedShift.reason !== 'endedHere') {
       void locationUpdates.synchronize();
