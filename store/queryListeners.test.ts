@@ -16,7 +16,7 @@ async function startFailingQuery(failure = { code: 'serverUnreachable' }) {
   stopListeners = startQueryListeners(store, services.connectivity);
   await store.dispatch(billingApi.endpoints.listPlans.initiate());
   sendRequest.mockClear();
-  return { connectivity: services.connectivity, sendRequest };
+  return { connectivity: services.connectivity, sendRequest, store };
 }
 
 beforeEach(() => {
@@ -79,4 +79,16 @@ it('does not retry in the background', async () => {
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(sendRequest).not.toHaveBeenCalled();
+});
+
+it('retries again after Android destroyed the screens in the background and recreated them', async () => {
+  const { connectivity, sendRequest, store } = await startFailingQuery();
+  await setAppState('background');
+  stopListeners();
+  await setAppState('active');
+
+  stopListeners = startQueryListeners(store, connectivity);
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(sendRequest.mock.calls.length).toBeGreaterThan(1);
 });

@@ -26,6 +26,8 @@ export function startQueryListeners(store: AppStore, connectivity: Connectivity)
     });
     const unsubscribeConnectivity = connectivity.subscribe((isOnline) => dispatch(isOnline ? onOnline() : onOffline()));
     const stopRetries = startRetries(store, () => dispatch(onOnline()));
+    // Android recreates the screens around the same store, and reports `active` before they have subscribed.
+    if (!store.getState().api.config.focused) dispatch(onFocus());
 
     return () => {
       appStateSubscription.remove();
