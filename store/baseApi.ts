@@ -19,7 +19,6 @@ export const TAG_TYPES = [
   'Member',
   'Place',
   'Plan',
-  'Shift',
   'Timesheet',
 ] as const;
 

@@ -3,14 +3,13 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PositionEvent } from '@/types/api.gen';
 
 import { baseApi } from './baseApi';
-import { rootReducer, type RootState } from './rootReducer';
 
 /** The newest position event by membership ID. It is separate from the map snapshot, whose readers it leaves alone. */
 type Positions = Partial<Record<string, PositionEvent>>;
 
 const initialState: Positions = {};
 
-const positionsSlice = createSlice({
+export const positionsSlice = createSlice({
   name: 'positions',
   initialState,
   reducers: {
@@ -23,10 +22,8 @@ const positionsSlice = createSlice({
     },
   },
   extraReducers: (builder) => builder.addCase(baseApi.util.resetApiState, () => initialState),
-}).injectInto(rootReducer);
+  selectors: { selectPositions: (positions) => positions },
+});
 
 export const { positionsReceived } = positionsSlice.actions;
-
-export function selectPositions(state: RootState & { positions?: Positions }): Positions {
-  return positionsSlice.selectSlice(state);
-}
+export const { selectPositions } = positionsSlice.selectors;

@@ -21,7 +21,7 @@ function getOutdatedTags({ type, membershipId: id }: ChangeEvent): readonly TagD
     case 'companyChanged':
       return TAG_TYPES;
     case 'workerChanged':
-      return ['Shift', ...getWorkerTags('History', 'Timesheet', 'Itinerary')];
+      return getWorkerTags('History', 'Timesheet', 'Itinerary');
     case 'itineraryChanged':
       return getWorkerTags('History', 'Itinerary');
     case 'alertsChanged':

@@ -3,10 +3,11 @@ import { combineSlices, type ThunkAction, type ThunkDispatch, type UnknownAction
 import type { Services } from '@/services/services';
 
 import { baseApi } from './baseApi';
+import { positionsSlice } from './positionsSlice';
 import { sessionSlice } from './sessionSlice';
 
-/** A feature's slice adds itself with `injectInto`, and resets on `baseApi.util.resetApiState`. */
-export const rootReducer = combineSlices(baseApi, sessionSlice);
+/** A slice that holds a membership's data must reset on `baseApi.util.resetApiState`. */
+export const rootReducer = combineSlices(baseApi, positionsSlice, sessionSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 
