@@ -49,7 +49,7 @@ export interface MapMarkerProps {
   /** Must change whenever `children` look different; the bitmap is redrawn only then. */
   contentKey: string;
   zIndex?: number;
-  /** react-native-maps passes no label to a screen reader, so every map needs a list of what it shows. */
+  /** The text that a screen reader announces. */
   label: string;
   onPress?: () => void;
   children: ReactNode;

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { PixelRatio, Platform, Text } from 'react-native';
+import { AccessibilityInfo, PixelRatio, Platform, Text } from 'react-native';
 
 import { darkTheme } from '@/constants/theme';
 import { offsetCoordinate } from '@/utils/geo';
@@ -47,6 +47,7 @@ async function renderMapView({ hasIosGoogleMapsKey = true } = {}) {
   const buildView = () => (
     <MapView {...props} initialBounds={bounds} insets={{ top: 100, bottom: 300 }} colors={colors} isDark isInteractive>
       <map.Circle center={coordinate} radiusM={150} />
+      {buildMarker()}
     </MapView>
   );
 
@@ -168,6 +169,18 @@ describe('Marker', () => {
       anchor: { x: 0.5, y: 0.25 },
       centerOffset: { x: 0, y: 20 },
     });
+  });
+
+  it.each([
+    ['has its label as its title while a screen reader runs', true, 'Mateo'],
+    ['has no title, and so no callout, without a screen reader', false, undefined],
+  ])('%s', async (_, isScreenReaderEnabled, expectedTitle) => {
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(isScreenReaderEnabled);
+    const { nativeView } = await renderMapView();
+
+    await fireEvent(nativeView, 'mapReady');
+
+    expect(screen.getByTestId('Marker').props.title).toBe(expectedTitle);
   });
 
   it('does not track view changes', async () => {

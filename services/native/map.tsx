@@ -1,5 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Fragment, memo, useEffect, useImperativeHandle, useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  createContext,
+  memo,
+  use,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import MapView, {
   Circle,
@@ -16,9 +26,12 @@ import type { Coordinate } from '@/types/api.gen';
 import { calculatePathLengthM, getBoundsCenter, type Bounds } from '@/utils/geo';
 
 import { createGoogleMapStyle } from './googleMapStyle';
+import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 
 const DASH_LENGTH = 5;
 const DASH_COUNT = 60;
+
+const ScreenReaderContext = createContext(false);
 
 function toLatLng({ lat, lon }: Coordinate): LatLng {
   return { latitude: lat, longitude: lon };
@@ -58,10 +71,12 @@ function NativeMarker({
   anchorY = height / 2,
   contentKey,
   zIndex,
+  label,
   onPress,
   children,
 }: MapMarkerProps): ReactElement {
   const markerRef = useRef<MapMarker>(null);
+  const isScreenReaderEnabled = use(ScreenReaderContext);
 
   useEffect(() => {
     // The bitmap is taken from the native children, which are mounted by the next frame.
@@ -78,6 +93,8 @@ function NativeMarker({
       centerOffset={{ x: 0, y: height / 2 - anchorY }}
       tracksViewChanges={false}
       zIndex={zIndex}
+      // The native maps ignore accessibilityLabel and read out the title, which also opens a callout on each tap.
+      title={isScreenReaderEnabled ? label : undefined}
       onPress={() => onPress?.()}
     >
       <View collapsable={false} style={{ width, height }}>
@@ -126,6 +143,7 @@ export function createNativeMap({ hasIosGoogleMapsKey }: { hasIosGoogleMapsKey: 
   }: MapViewProps): ReactElement {
     const mapRef = useRef<MapView>(null);
     const refocusCount = useRefocusCount();
+    const isScreenReaderEnabled = useIsScreenReaderEnabled();
     const [readyCount, setReadyCount] = useState(0);
     const [lastBounds, setLastBounds] = useState(initialBounds);
     const mapStyle = useMemo(() => createGoogleMapStyle(colors), [colors]);
@@ -171,7 +189,11 @@ export function createNativeMap({ hasIosGoogleMapsKey }: { hasIosGoogleMapsKey: 
         }
       >
         {/* Android restores the circles and lines of a reattached map with their first props, so they are remounted. */}
-        {readyCount > 0 && <Fragment key={readyCount}>{children}</Fragment>}
+        {readyCount > 0 && (
+          <ScreenReaderContext key={readyCount} value={isScreenReaderEnabled}>
+            {children}
+          </ScreenReaderContext>
+        )}
       </MapView>
     );
   }
