@@ -249,15 +249,21 @@ it.each([
   expect(system.prompts).toEqual(expectedPrompts);
 });
 
-it('starts with "While using" and reports that permission with the battery level', async () => {
+it('records with "While using" and reports that permission', async () => {
   system.answer = 'whileInUse';
   const phone = await startWorkday();
   await moveNorth(0, 3000);
 
   expect(getUploadedBatches(phone).at(-1)).toMatchObject({
     points: [{ lat: 40 }],
-    deviceStatus: { permission: 'whileInUse', batteryPercent: 72 },
+    deviceStatus: { permission: 'whileInUse' },
   });
+});
+
+it('reports the battery level as a whole percentage', async () => {
+  const phone = await startWorkday();
+
+  expect(getUploadedBatches(phone).at(-1).deviceStatus.batteryPercent).toBe(72);
 });
 
 it('reports the device status when the task receives an error instead of fixes', async () => {

@@ -74,6 +74,13 @@ describe('start and end', () => {
 });
 
 describe('limits', () => {
+  function buildUndeliveredFixes(fixCount) {
+    return Array.from({ length: fixCount }, () => {
+      advanceClock(30_000);
+      return buildDrivingFix();
+    });
+  }
+
   it('stops at 14 hours while offline', async () => {
     const phone = await createPhoneOnShift();
     await queuePointsOffline(phone, 14 * 120 + 10);
@@ -118,14 +125,20 @@ describe('limits', () => {
   it('records 4 hours of events that the system delivers late, one after another', async () => {
     const phone = await createPhoneOnShift();
     phone.connectivity.setOnline(false);
-    const fixes = Array.from({ length: 480 }, () => {
-      advanceClock(30_000);
-      return buildDrivingFix();
-    });
 
-    for (const fix of fixes) await phone.location.emitFixes([fix]);
+    for (const fix of buildUndeliveredFixes(480)) await phone.location.emitFixes([fix]);
 
     expect(phone.tracker.getSnapshot().queuedPointCount).toBe(480);
+  });
+
+  it('keeps the shift when 4 hours of events arrive at once while the app opens', async () => {
+    const phone = restartPhone(await createPhoneOnShift());
+    phone.connectivity.setOnline(false);
+
+    const tasks = buildUndeliveredFixes(480).map((fix) => phone.location.emitFixes([fix]));
+    await Promise.all([...tasks, phone.tracker.attachMember(WORKER_MEMBERSHIP_ID)]);
+
+    expect(phone.tracker.getSnapshot()).toMatchObject({ queuedPointCount: 480, endedShift: null });
   });
 
   it('keeps tracking when the server auto-ended a shift that was only offline from 10:00 to 13:30', async () => {
