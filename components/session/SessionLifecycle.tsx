@@ -5,6 +5,7 @@ import { LiveUpdates } from '@/components/live/LiveUpdates';
 import { TrackingLifecycle } from '@/components/tracking/TrackingLifecycle';
 import { useToast } from '@/components/ui';
 import { useMembership } from '@/hooks/useAccount';
+import { usePreloadedTabs } from '@/hooks/usePreloadedTabs';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useGetAccountQuery } from '@/store/accountApi';
 import { pendingInviteChanged } from '@/store/sessionSlice';
@@ -26,6 +27,7 @@ function MemberLifecycle(): ReactElement {
   const showToast = useToast();
   const { role } = useMembership();
   const pendingInviteCode = useAppSelector((state) => state.session.pendingInviteCode);
+  usePreloadedTabs();
 
   useEffect(() => {
     if (!pendingInviteCode) return;
