@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BulletList } from '@/components/account/BulletList';
 import { useAccountDeletion } from '@/components/account/useAccountDeletion';
-import { Banner, Button, Card, Header, IconTile, Screen, Text } from '@/components/ui';
+import { Banner, BulletList, Button, Card, Header, IconTile, Screen, Text } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import type { ScreenProps } from '@/types/navigation';
 

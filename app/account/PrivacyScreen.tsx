@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Introduction } from '@/components/account/Introduction';
 import { LegalLinks } from '@/components/account/LegalLinks';
-import { Header, type IconName, IconTile, Row, RowGroup, Screen, SectionLabel } from '@/components/ui';
+import { Header, type IconName, IconTile, Introduction, Row, RowGroup, Screen, SectionLabel } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
 import type { ScreenProps } from '@/types/navigation';

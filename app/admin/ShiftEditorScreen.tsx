@@ -3,13 +3,13 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FormTimeField } from '@/components/timesheets/FormTimeField';
 import { useTimesheetLabels } from '@/components/timesheets/useTimesheetLabels';
 import {
   Button,
   DatePicker,
   FieldError,
   FormTextField,
+  FormTimeField,
   Header,
   Screen,
   SelectField,

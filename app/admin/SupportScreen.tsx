@@ -3,10 +3,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner, Button, FormTextField, Header, Screen, Text, useDiscardGuard, useToast } from '@/components/ui';
+import { ErrorBanner } from '@/components/connection/ErrorBanner';
+import { Button, FormTextField, Header, Screen, Text, useDiscardGuard, useToast } from '@/components/ui';
 import { inputLimits } from '@/constants/inputLimits.gen';
 import { useAccount } from '@/hooks/useAccount';
-import { useErrorText } from '@/hooks/useErrorText';
 import { useTextRules } from '@/hooks/useTextRules';
 import { useCreateSupportTicketMutation } from '@/store/billingApi';
 import type { ScreenProps } from '@/types/navigation';
@@ -15,7 +15,6 @@ export function SupportScreen({ navigation }: ScreenProps<'Support'>): ReactElem
   const { t } = useTranslation('plan', { keyPrefix: 'support' });
   const { company, user } = useAccount();
   const showToast = useToast();
-  const getErrorText = useErrorText();
   const buildTextRules = useTextRules();
   const [createSupportTicket, { error, isLoading }] = useCreateSupportTicketMutation();
   const { control, formState, handleSubmit } = useForm({ defaultValues: { subject: '', body: '' } });
@@ -32,7 +31,7 @@ export function SupportScreen({ navigation }: ScreenProps<'Support'>): ReactElem
   return (
     <Screen
       header={<Header overline={company?.name} title={t('title')} onBack={() => navigation.goBack()} />}
-      banner={error && <Banner tone="danger" message={getErrorText(error)} />}
+      banner={<ErrorBanner error={error} />}
       footer={<Button icon="send" label={t('send')} loading={isLoading} onPress={() => void submitForm()} />}
     >
       <Text color="textSecondary">{t('introduction', { email: user.email })}</Text>

@@ -2,28 +2,17 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
+import { QueryPlaceholder } from '@/components/connection/QueryPlaceholder';
 import { PromotionBanner } from '@/components/plan/PromotionBanner';
 import { InviteForm } from '@/components/team/InviteForm';
 import { InviteSheet } from '@/components/team/InviteSheet';
 import { MemberRow } from '@/components/team/MemberRow';
 import { MemberSheet } from '@/components/team/MemberSheet';
 import { TeamSummary } from '@/components/team/TeamSummary';
-import {
-  EmptyState,
-  ErrorState,
-  GroupedList,
-  Header,
-  IconTile,
-  Row,
-  RowGroup,
-  Screen,
-  SearchField,
-  SkeletonRows,
-} from '@/components/ui';
+import { EmptyState, GroupedList, Header, IconTile, Row, RowGroup, Screen, SearchField } from '@/components/ui';
 import { inputLimits } from '@/constants/inputLimits.gen';
 import { useCompany, useMembership } from '@/hooks/useAccount';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { useErrorText } from '@/hooks/useErrorText';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useListMembersInfiniteQuery } from '@/store/membersApi';
@@ -42,7 +31,6 @@ export function TeamScreen({ navigation, route }: ScreenProps<'Team'>): ReactEle
   const { t } = useTranslation('team');
   const company = useCompany();
   const ownMembership = useMembership();
-  const getErrorText = useErrorText();
   const nowMs = useServerNow(60_000);
   const [searchText, setSearchText] = useState('');
   const [selectedMember, setSelectedMember] = useState<Membership>();
@@ -88,8 +76,7 @@ export function TeamScreen({ navigation, route }: ScreenProps<'Team'>): ReactEle
 
   function renderPlaceholder(): ReactElement {
     if (data) return <EmptyState icon="search" title={t('noMatchTitle')} message={t('noMatchMessage')} />;
-    if (!membersQuery.error) return <SkeletonRows count={4} />;
-    return <ErrorState message={getErrorText(membersQuery.error)} onRetry={() => void membersQuery.refetch()} />;
+    return <QueryPlaceholder query={membersQuery} />;
   }
 
   return (

@@ -2,14 +2,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
+import { QueryPlaceholder } from '@/components/connection/QueryPlaceholder';
 import { LockedFeature } from '@/components/plan/LockedFeature';
 import { ExportSheet } from '@/components/timesheets/ExportSheet';
 import { PeriodPicker } from '@/components/timesheets/PeriodPicker';
 import { TeamTotals } from '@/components/timesheets/TeamTotals';
 import { WorkerTotalsRow } from '@/components/timesheets/WorkerTotalsRow';
-import { EmptyState, ErrorState, GroupedList, Header, type HeaderAction, Screen, SkeletonRows } from '@/components/ui';
+import { EmptyState, GroupedList, Header, type HeaderAction, Screen } from '@/components/ui';
 import { useCompany, useFeature } from '@/hooks/useAccount';
-import { useErrorText } from '@/hooks/useErrorText';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useToday } from '@/hooks/useToday';
 import { useListTimesheetsQuery } from '@/store/timesheetsApi';
@@ -18,7 +18,6 @@ import { getWeekPeriod } from '@/utils/periods';
 
 export function TimesheetsScreen({ navigation }: ScreenProps<'Timesheets'>): ReactElement {
   const { t } = useTranslation('timesheets');
-  const getErrorText = useErrorText();
   const company = useCompany();
   const today = useToday();
   const isUnlocked = useFeature('timesheets');
@@ -43,19 +42,16 @@ export function TimesheetsScreen({ navigation }: ScreenProps<'Timesheets'>): Rea
   );
 
   function renderWithoutRows(): ReactElement {
-    if (query.currentData) {
-      const inviteWorker = (): void => navigation.popTo('AdminTabs', { screen: 'Team', params: { isInviting: true } });
-      return (
-        <EmptyState
-          icon="people-outline"
-          title={t('noWorkersTitle')}
-          message={t('noWorkersMessage')}
-          action={{ label: t('invite'), icon: 'person-add', onPress: inviteWorker }}
-        />
-      );
-    }
-    if (query.error) return <ErrorState message={getErrorText(query.error)} onRetry={() => void query.refetch()} />;
-    return <SkeletonRows count={5} />;
+    if (!query.currentData) return <QueryPlaceholder query={query} />;
+    const inviteWorker = (): void => navigation.popTo('AdminTabs', { screen: 'Team', params: { isInviting: true } });
+    return (
+      <EmptyState
+        icon="people-outline"
+        title={t('noWorkersTitle')}
+        message={t('noWorkersMessage')}
+        action={{ label: t('invite'), icon: 'person-add', onPress: inviteWorker }}
+      />
+    );
   }
 
   if (!isUnlocked) {

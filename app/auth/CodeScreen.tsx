@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Introduction } from '@/components/account/Introduction';
 import { ResendCodeButton } from '@/components/auth/ResendCodeButton';
-import { Button, CODE_LENGTH, CodeInput, Header, Screen } from '@/components/ui';
+import { Button, CODE_LENGTH, CodeInput, Header, Introduction, Screen } from '@/components/ui';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useAppDispatch } from '@/hooks/useStore';
 import { isRetryableError } from '@/services/api/apiError';

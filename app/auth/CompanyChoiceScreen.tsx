@@ -1,9 +1,8 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Introduction } from '@/components/account/Introduction';
 import { SessionNoticeBanner } from '@/components/auth/SessionNoticeBanner';
-import { Button, Header, IconTile, Row, RowGroup, Screen, Text } from '@/components/ui';
+import { Button, Header, IconTile, Introduction, Row, RowGroup, Screen, Text } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { pendingInviteChanged } from '@/store/sessionSlice';

@@ -3,10 +3,10 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { TimeZoneSheet } from '@/components/account/TimeZoneSheet';
+import { ErrorBanner } from '@/components/connection/ErrorBanner';
 import { Banner, Button, FormTextField, Header, Screen, SelectField, useDiscardGuard } from '@/components/ui';
 import { inputLimits } from '@/constants/inputLimits.gen';
 import { useAccount } from '@/hooks/useAccount';
-import { useErrorText } from '@/hooks/useErrorText';
 import { useServices } from '@/hooks/useServices';
 import { useTextRules } from '@/hooks/useTextRules';
 import { useCreateCompanyMutation } from '@/store/companyApi';
@@ -17,7 +17,6 @@ export function CompanySetupScreen({ navigation }: ScreenProps<'CompanySetup'>):
   const { t } = useTranslation(['auth', 'common']);
   const { config } = useServices();
   const { user } = useAccount();
-  const getErrorText = useErrorText();
   const buildTextRules = useTextRules();
   const [createCompany, { error, isLoading }] = useCreateCompanyMutation();
   const [isChoosingTimeZone, setIsChoosingTimeZone] = useState(false);
@@ -36,7 +35,7 @@ export function CompanySetupScreen({ navigation }: ScreenProps<'CompanySetup'>):
   return (
     <Screen
       header={<Header overline={t('common:appName')} title={t('setup.title')} onBack={() => navigation.goBack()} />}
-      banner={error && <Banner tone="danger" message={getErrorText(error)} />}
+      banner={<ErrorBanner error={error} />}
       footer={<Button label={t('setup.submit')} loading={isLoading} onPress={() => void submitForm()} />}
     >
       <FormTextField

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Introduction } from '@/components/account/Introduction';
-import { Banner, Button, CODE_LENGTH, CodeInput, Header, Screen } from '@/components/ui';
+import { Banner, Button, CODE_LENGTH, CodeInput, Header, Introduction, Screen } from '@/components/ui';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useJoinCompanyMutation } from '@/store/companyApi';
 import type { ScreenProps } from '@/types/navigation';

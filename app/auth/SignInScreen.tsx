@@ -3,11 +3,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Introduction } from '@/components/account/Introduction';
 import { LegalLinks } from '@/components/account/LegalLinks';
 import { ProviderButtons } from '@/components/auth/ProviderButtons';
 import { SessionNoticeBanner } from '@/components/auth/SessionNoticeBanner';
-import { Button, FormTextField, Header, Screen } from '@/components/ui';
+import { Button, FormTextField, Header, Introduction, Screen } from '@/components/ui';
 import { inputLimits } from '@/constants/inputLimits.gen';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useTextRules } from '@/hooks/useTextRules';

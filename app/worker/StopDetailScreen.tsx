@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
-import { EmptyState, ErrorState, Header, Screen, Skeleton, SkeletonRows } from '@/components/ui';
+import { QueryPlaceholder } from '@/components/connection/QueryPlaceholder';
+import { EmptyState, Header, Screen, Skeleton, SkeletonRows } from '@/components/ui';
 import { NotSharingBanner } from '@/components/workday/NotSharingBanner';
 import { ProofOfDelivery } from '@/components/workday/ProofOfDelivery';
 import { StopInformation } from '@/components/workday/StopInformation';
 import { StopOutcomeButtons } from '@/components/workday/StopOutcomeButtons';
 import { radii } from '@/constants/theme';
-import { useErrorText } from '@/hooks/useErrorText';
 import { useTrackerSelector } from '@/hooks/useTrackerSelector';
 import { useWorkerStops } from '@/hooks/useWorkerStops';
 import type { ScreenProps } from '@/types/navigation';
@@ -16,7 +16,6 @@ import { isStopOpen } from '@/utils/stops';
 
 export function StopDetailScreen({ navigation, route }: ScreenProps<'StopDetail'>): ReactElement {
   const { t } = useTranslation('workday', { keyPrefix: 'stop' });
-  const getErrorText = useErrorText();
   const isTrackerLoaded = useTrackerSelector(({ isLoaded }) => isLoaded);
   const { stops, query } = useWorkerStops(route.params.date);
   const stop = stops?.find(({ id }) => id === route.params.stopId);
@@ -29,15 +28,13 @@ export function StopDetailScreen({ navigation, route }: ScreenProps<'StopDetail'
         <EmptyState icon="swap-horizontal" title={t('missingTitle')} message={t('missingMessage')} action={action} />
       );
     }
-    if (!stops && query.error) {
-      return <ErrorState message={getErrorText(query.error)} onRetry={() => void query.refetch()} />;
-    }
-    return (
+    const skeleton = (
       <>
         <Skeleton height={280} radius={radii.card} />
         <SkeletonRows count={2} />
       </>
     );
+    return stops ? skeleton : <QueryPlaceholder query={query} skeleton={skeleton} />;
   }
 
   if (!stop || !isTrackerLoaded) {

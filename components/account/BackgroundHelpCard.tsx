@@ -2,11 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { Button, Card, ChipGroup, IconTile, Text } from '@/components/ui';
+import { BulletList, Button, Card, ChipGroup, IconTile, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
-
-import { BulletList } from './BulletList';
 
 const PHONE_TYPES = ['android', 'ios'] as const;
 const STEPS = ['location', 'battery', 'system'] as const;

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Pin } from '@/components/map/Pin';
 import { StopMarkers } from '@/components/map/StopMarkers';
 import { Track } from '@/components/map/Track';
+import { TrackEnds } from '@/components/map/TrackEnds';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { History } from '@/types/api.gen';
 import { getReplayFrame } from '@/utils/track';
-
-import { TrackEnds } from './TrackEnds';
 
 function ReplayOverlays({ history, timeMs }: { history: History; timeMs: number }): ReactElement {
   const { t } = useTranslation('history');

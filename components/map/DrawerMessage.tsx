@@ -29,7 +29,7 @@ export function DrawerPlaceholder({ query }: { query: { error?: unknown; refetch
   if (!query.error) {
     return (
       <View style={drawerStyles.list}>
-        <SkeletonRows count={3} />
+        <SkeletonRows variant="plain" count={3} />
       </View>
     );
   }

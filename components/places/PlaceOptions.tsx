@@ -4,7 +4,16 @@ import { FlatList } from 'react-native';
 
 import { QueryPlaceholder } from '@/components/connection/QueryPlaceholder';
 import { StopNumber } from '@/components/stops/StopNumber';
-import { Banner, EmptyState, Icon, IconTile, OptionRow, SearchField, SectionLabel } from '@/components/ui';
+import {
+  Banner,
+  EmptyState,
+  Icon,
+  IconTile,
+  OptionRow,
+  SearchField,
+  SectionLabel,
+  SkeletonRows,
+} from '@/components/ui';
 import { inputLimits } from '@/constants/inputLimits.gen';
 import { useCompany } from '@/hooks/useAccount';
 import { useAddressSearch } from '@/hooks/useAddressSearch';
@@ -68,7 +77,9 @@ export function PlaceOptions({
   }
 
   function renderEmptyList(): ReactElement | undefined {
-    if (totalCount === undefined) return <QueryPlaceholder query={result} />;
+    if (totalCount === undefined) {
+      return <QueryPlaceholder query={result} skeleton={<SkeletonRows variant="plain" />} />;
+    }
     if (newAddresses.length > 0) return undefined;
     return (
       <EmptyState icon="search" title={t(query ? 'noMatchTitle' : 'emptyTitle')} message={t('picker.emptyMessage')} />

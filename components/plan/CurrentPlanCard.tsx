@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BulletList } from '@/components/account/BulletList';
-import { Badge, Banner, Card, Text } from '@/components/ui';
+import { Badge, Banner, BulletList, Card, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useCompany } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';

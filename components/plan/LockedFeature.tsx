@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BulletList } from '@/components/account/BulletList';
-import { Button, EmptyState, Icon, Text } from '@/components/ui';
+import { BulletList, Button, EmptyState, Icon, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 
 import { PlanGradientCard } from './PlanGradientCard';

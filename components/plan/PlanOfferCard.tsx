@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BulletList } from '@/components/account/BulletList';
-import { Button, Text } from '@/components/ui';
+import { BulletList, Button, Text } from '@/components/ui';
 import { useAccount, useCompany } from '@/hooks/useAccount';
 import type { PaidPlan } from '@/services/billing';
 import type { PlanLimits } from '@/types/api.gen';

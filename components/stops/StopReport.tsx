@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, Sheet, Text } from '@/components/ui';
-import { StopPhoto } from '@/components/workday/StopPhoto';
 import { spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { Stop } from '@/types/api.gen';
+
+import { StopPhoto } from './StopPhoto';
 
 interface StopReportProps {
   stop: Stop;

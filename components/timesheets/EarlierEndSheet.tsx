@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Sheet, useConfirm, useToast } from '@/components/ui';
+import { Button, FormTimeField, Sheet, useConfirm, useToast } from '@/components/ui';
 import { useDayLabel } from '@/hooks/useDayLabel';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -13,7 +13,6 @@ import { toEpochMs } from '@/utils/dates';
 import { joinCaption } from '@/utils/format';
 import { resolveEndTime } from '@/utils/shiftTimes';
 
-import { FormTimeField } from './FormTimeField';
 import { useTimesheetLabels } from './useTimesheetLabels';
 
 /** Lets a worker who forgot to end `shift` move its end earlier, which deletes the points after it. */

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
-import { type Action, ErrorState, GroupedList, Skeleton, SkeletonRows } from '@/components/ui';
+import { QueryPlaceholder } from '@/components/connection/QueryPlaceholder';
+import { type Action, GroupedList, Skeleton, SkeletonRows } from '@/components/ui';
 import { radii, spacing } from '@/constants/theme';
-import { useErrorText } from '@/hooks/useErrorText';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { MemberTimesheet, Shift, ShiftCorrection } from '@/types/api.gen';
 import type { Period } from '@/utils/periods';
@@ -35,7 +35,6 @@ export function ShiftList({
   footer,
 }: ShiftListProps): ReactElement {
   const { t } = useTranslation('timesheets');
-  const getErrorText = useErrorText();
   const refreshProps = usePullToRefresh(query.refetch);
   const [selectedShiftId, setSelectedShiftId] = useState<string>();
   const timesheet = query.currentData;
@@ -65,13 +64,13 @@ export function ShiftList({
 
   function renderWithoutShifts(): ReactElement {
     if (timesheet) return empty;
-    if (query.error) return <ErrorState message={getErrorText(query.error)} onRetry={() => void query.refetch()} />;
-    return (
+    const skeleton = (
       <View style={styles.skeletons}>
         <Skeleton height={240} radius={radii.card} />
         <SkeletonRows count={3} />
       </View>
     );
+    return <QueryPlaceholder query={query} skeleton={skeleton} />;
   }
 
   return (

@@ -30,22 +30,27 @@ export function Skeleton({ width = '100%', height, radius = radii.badge }: Skele
   );
 }
 
+interface SkeletonRowsProps {
+  count?: number;
+  /** `plain` is for the lists of drawers and sheets, which have no card. */
+  variant?: 'card' | 'plain';
+}
+
 /** The first-load state of a list. */
-export function SkeletonRows({ count = 5 }: { count?: number }): ReactElement {
+export function SkeletonRows({ count = 5, variant = 'card' }: SkeletonRowsProps): ReactElement {
   const { t } = useTranslation('ui');
+  const rows = Array.from({ length: count }, (_, index) => (
+    <View key={index} style={styles.row}>
+      <Skeleton width={40} height={40} radius={variant === 'card' ? radii.input : 20} />
+      <View style={styles.lines}>
+        <Skeleton width={index % 2 === 0 ? '62%' : '48%'} height={14} />
+        <Skeleton width={index % 2 === 0 ? '40%' : '70%'} height={10} />
+      </View>
+    </View>
+  ));
   return (
     <View accessible role="progressbar" aria-label={t('loading')}>
-      <RowGroup>
-        {Array.from({ length: count }, (_, index) => (
-          <View key={index} style={styles.row}>
-            <Skeleton width={40} height={40} radius={radii.input} />
-            <View style={styles.lines}>
-              <Skeleton width={index % 2 === 0 ? '62%' : '48%'} height={14} />
-              <Skeleton width={index % 2 === 0 ? '40%' : '70%'} height={10} />
-            </View>
-          </View>
-        ))}
-      </RowGroup>
+      {variant === 'card' ? <RowGroup>{rows}</RowGroup> : rows}
     </View>
   );
 }

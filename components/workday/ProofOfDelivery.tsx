@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StopPhoto } from '@/components/stops/StopPhoto';
 import { IconTile, Row, RowGroup, SectionLabel, useToast } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
@@ -8,7 +9,6 @@ import { useTrackerSelector } from '@/hooks/useTrackerSelector';
 import type { Stop } from '@/types/api.gen';
 
 import { NoteSheet } from './NoteSheet';
-import { StopPhoto } from './StopPhoto';
 
 /** The worker's note and photo of `stop`. */
 export function ProofOfDelivery({ stop }: { stop: Stop }): ReactElement {

@@ -4,11 +4,11 @@ import { FlatList } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
+import { QueryPlaceholder } from '@/components/connection/QueryPlaceholder';
 import { StopRow } from '@/components/stops/StopRow';
-import { EmptyState, ErrorState, Sheet, SkeletonRows, Stepper } from '@/components/ui';
+import { EmptyState, Sheet, SkeletonRows, Stepper } from '@/components/ui';
 import { useMembership } from '@/hooks/useAccount';
 import { useDayLabel } from '@/hooks/useDayLabel';
-import { useErrorText } from '@/hooks/useErrorText';
 import { useToday } from '@/hooks/useToday';
 import { useGetItineraryQuery } from '@/store/itinerariesApi';
 import { addDaysToDate } from '@/utils/dates';
@@ -23,17 +23,14 @@ interface UpcomingStopsSheetProps {
 export function UpcomingStopsSheet({ date, onDateChange, onDismiss }: UpcomingStopsSheetProps): ReactElement {
   const { t } = useTranslation('workday', { keyPrefix: 'upcoming' });
   const getDayLabel = useDayLabel('long');
-  const getErrorText = useErrorText();
   const today = useToday();
   const membershipId = useMembership().id;
   const query = useGetItineraryQuery({ membershipId, date });
   const previousDate = addDaysToDate(date, -1);
 
   function renderWithoutStops(): ReactElement {
-    if (query.currentData)
-      return <EmptyState icon="calendar-outline" title={t('emptyTitle')} message={t('emptyMessage')} />;
-    if (query.error) return <ErrorState message={getErrorText(query.error)} onRetry={() => void query.refetch()} />;
-    return <SkeletonRows count={4} />;
+    if (!query.currentData) return <QueryPlaceholder query={query} skeleton={<SkeletonRows variant="plain" />} />;
+    return <EmptyState icon="calendar-outline" title={t('emptyTitle')} message={t('emptyMessage')} />;
   }
 
   return (

@@ -23,8 +23,8 @@ export function StopListPlaceholder({ day }: { day: WorkerDay }): ReactElement {
       />
     );
   }
-  if (!day.stops)
-    return day.error ? <Banner tone="neutral" message={getErrorText(day.error)} /> : <SkeletonRows count={2} />;
+  if (!day.stops && day.error) return <Banner tone="neutral" message={getErrorText(day.error)} />;
+  if (!day.stops) return <SkeletonRows variant="plain" count={2} />;
   return (
     <Row
       title={t('detail.noRoute')}

@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 
-import { TrackEnds } from '@/components/history/TrackEnds';
 import { Pin } from '@/components/map/Pin';
 import { PlannedLegs } from '@/components/map/PlannedLegs';
 import { StopMarkers } from '@/components/map/StopMarkers';
 import { Track } from '@/components/map/Track';
+import { TrackEnds } from '@/components/map/TrackEnds';
 import { Zone } from '@/components/map/Zone';
 import type { WorkerDay } from '@/hooks/useWorkerDay';
 import type { MapWorker } from '@/types/api.gen';

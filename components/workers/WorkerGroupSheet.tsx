@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Sheet } from '@/components/ui';
 import type { MapWorker } from '@/types/api.gen';
@@ -29,7 +29,7 @@ export function WorkerGroupSheet({ workers, nowMs, onPressWorker, onDismiss }: W
   return (
     <Sheet visible title={t('workerGroup', { count: workers.length })} scroll={isShortList} onDismiss={onDismiss}>
       {isShortList ? (
-        workers.map(renderWorker)
+        <View>{workers.map(renderWorker)}</View>
       ) : (
         <FlatList
           data={workers}

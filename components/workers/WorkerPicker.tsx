@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Avatar, EmptyState, OptionRow, SearchField, Sheet } from '@/components/ui';
 import { useWorkers } from '@/hooks/useWorkers';
@@ -12,7 +12,6 @@ const MAX_SHORT_LIST_LENGTH = 8;
 
 interface WorkerPickerProps {
   visible: boolean;
-  title?: string;
   selectedId?: string;
   excludedId?: string;
   onSelect: (worker: Pick<MapWorker, 'membershipId' | 'displayName'>) => void;
@@ -21,7 +20,6 @@ interface WorkerPickerProps {
 
 export function WorkerPicker({
   visible,
-  title,
   selectedId,
   excludedId,
   onSelect,
@@ -48,10 +46,10 @@ export function WorkerPicker({
   }
 
   return (
-    <Sheet visible={visible} title={title ?? t('picker.title')} scroll={isShortList} onDismiss={onDismiss}>
+    <Sheet visible={visible} title={t('picker.title')} scroll={isShortList} onDismiss={onDismiss}>
       {workers.length === 0 && <EmptyState icon="people" title={t('picker.empty')} />}
       {isShortList ? (
-        workers.map(renderWorker)
+        <View>{workers.map(renderWorker)}</View>
       ) : (
         <>
           <SearchField value={query} onChangeText={setQuery} placeholder={t('search.placeholder')} />

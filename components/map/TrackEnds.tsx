@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconMarker } from '@/components/map/IconMarker';
 import type { History } from '@/types/api.gen';
+
+import { IconMarker } from './IconMarker';
 
 interface TrackEndsProps {
   history: History;

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text } from '@/components/ui';
+import { Icon } from './Icon';
+import { Text } from './Text';
 
 const VARIANTS = {
   check: { icon: 'checkmark-circle', iconColor: 'success', textColor: 'text' },
@@ -9,13 +10,12 @@ const VARIANTS = {
   cross: { icon: 'close-circle', iconColor: 'danger', textColor: 'text' },
 } as const;
 
-export function BulletList({
-  items,
-  variant = 'check',
-}: {
+interface BulletListProps {
   items: string[];
   variant?: keyof typeof VARIANTS;
-}): ReactElement {
+}
+
+export function BulletList({ items, variant = 'check' }: BulletListProps): ReactElement {
   const { icon, iconColor, textColor } = VARIANTS[variant];
   return (
     <View style={styles.list}>
