@@ -3,7 +3,12 @@ import { defineRoute } from '@/dev/api/route';
 import {
   advanceClock,
   createPhoneOnShift,
+  createWorkerPhone,
+  getDrivingTimesMs,
+  getStoredTimesMs,
   MINUTE_MS,
+  queuePointsOffline,
+  reconnectPhone,
   restartPhone,
   SHIFT_START_MS,
   waitUntilIdle,
@@ -14,6 +19,34 @@ const TAP_TIME = '2027-01-12T09:01:00.000Z';
 beforeEach(() => jest.useFakeTimers({ now: SHIFT_START_MS }));
 afterEach(() => jest.useRealTimers());
 
+function restartWithoutOutbox(phone) {
+  const storedItems = [...phone.keyValueStorage.items].filter(([key]) => !key.includes('/outbox/'));
+  return restartPhone(phone, new Map(storedItems));
+}
+
+describe('a start that was lost with its chunk', () => {
+  async function driveAfterLostStart() {
+    const firstRun = await createWorkerPhone();
+    firstRun.connectivity.setOnline(false);
+    await firstRun.tracker.getWorkday().startShift();
+
+    const phone = restartWithoutOutbox(firstRun);
+    await queuePointsOffline(phone, 20);
+    await reconnectPhone(phone);
+    return phone;
+  }
+
+  it('is sent again with its tap time', async () => {
+    const phone = await driveAfterLostStart();
+    expect(phone.api.data.shifts).toMatchObject([{ state: 'active', startedAt: '2027-01-12T09:00:00.000Z' }]);
+  });
+
+  it('loses none of the points after it', async () => {
+    const phone = await driveAfterLostStart();
+    expect(getStoredTimesMs(phone)).toEqual(getDrivingTimesMs(20));
+  });
+});
+
 describe('a tap that was lost with its chunk', () => {
   /** Returns the server's shift after the next launch. */
   async function loseCommand(firstRun, command) {
@@ -23,8 +56,7 @@ describe('a tap that was lost with its chunk', () => {
     await firstRun.tracker.getWorkday()[command]();
     advanceClock(MINUTE_MS);
 
-    const storedItems = [...firstRun.keyValueStorage.items].filter(([key]) => !key.includes('/outbox/'));
-    const phone = restartPhone(firstRun, new Map(storedItems));
+    const phone = restartWithoutOutbox(firstRun);
     phone.connectivity.setOnline(true);
     await phone.tracker.attachMember(WORKER_MEMBERSHIP_ID);
     await waitUntilIdle();

@@ -14,7 +14,7 @@ import type { TrackerDependencies } from './trackerDependencies';
 import type { TrackingApi } from './trackingApi';
 import type { WorkdayLog } from './workdayLog';
 import { endShift, isRecording } from './workdayState';
-import { ApiError } from '../api/apiError';
+import { ApiError, getErrorCode } from '../api/apiError';
 
 const STATUS_REPORT_INTERVAL_MS = 60_000;
 
@@ -137,11 +137,24 @@ export class Uploader {
       await acknowledgedOutcomes.saveOutcome(await api.sendStopCommand(entry));
       return { isAfterAutoEnd: false };
     }
-    const { endReason, endedAt = '' } =
+    const sendRequest = async (): Promise<Shift> =>
       entry.type === 'point'
-        ? await this.sendPoints(entry.shiftId, entries as PointEntry[], await locationUpdates.readDeviceStatus())
-        : await this.sendShiftCommand(entry);
+        ? this.sendPoints(entry.shiftId, entries as PointEntry[], await locationUpdates.readDeviceStatus())
+        : this.sendShiftCommand(entry);
+    const { endReason, endedAt = '' } = await sendRequest().catch(async (error) => {
+      if (getErrorCode(error) !== 'notFound') throw error;
+      await this.resendStart(entry);
+      return sendRequest();
+    });
     return { isAfterAutoEnd: endReason === 'inactivity' && entry.recordedAtMs > Date.parse(endedAt) };
+  }
+
+  /** The server lacks a shift when its start was lost with an unsaved or corrupt chunk. */
+  private async resendStart({ shiftId, recordedAtMs }: PointEntry | ShiftCommand): Promise<void> {
+    const { api, log } = this.dependencies;
+    const { shift } = log.state;
+    const startedAtMs = shift?.id === shiftId ? shift.startedAtMs : recordedAtMs;
+    await api.sendShiftCommand({ type: 'startShift', shiftId, recordedAtMs: startedAtMs });
   }
 
   private async sendShiftCommand(command: ShiftCommand & OutboxEntry): Promise<Shift> {
