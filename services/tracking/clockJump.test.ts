@@ -113,6 +113,21 @@ describe('a clock that is set forward', () => {
     expect(getStoredTimesMs(phone)).toEqual(getDrivingTimesMs(252));
   });
 
+  it('twice while offline does not move the earlier points out of the shift', async () => {
+    const phone = await createPhoneOnShift();
+    phone.connectivity.setOnline(false);
+    await emitStationaryFixes(phone, 4);
+    changeDeviceClock(phone, HOUR_MS);
+    await emitStationaryFixes(phone, 4);
+    changeDeviceClock(phone, 30 * MINUTE_MS);
+    await emitStationaryFixes(phone, 4);
+    await reconnectPhone(phone);
+
+    // Only the sum of the changes is known, so the points between them can be off by one sampling interval.
+    const errorsMs = getDrivingTimesMs(12).map((timeMs, index) => Math.abs(getStoredTimesMs(phone)[index] - timeMs));
+    expect(Math.max(...errorsMs)).toBeLessThanOrEqual(30_000);
+  });
+
   it('before an offline shift keeps its true start and end, also after a restart', async () => {
     const firstRun = await createWorkerPhone();
     firstRun.connectivity.setOnline(false);

@@ -26,7 +26,7 @@ export class WorkdayLog {
   ) {}
 
   static async open(store: DocumentStore, serverClock: ServerClock): Promise<WorkdayLog> {
-    const storedState = (await store.readDocument<WorkdayState>(STATE_DOCUMENT_NAME)) ?? initialWorkdayState;
+    const storedState = { ...initialWorkdayState, ...(await store.readDocument<WorkdayState>(STATE_DOCUMENT_NAME)) };
     const outbox = await Outbox.open(store);
     const log = new WorkdayLog(store, serverClock, outbox, storedState);
     const newerEntries = await outbox.readEntries(storedState.sequence);
@@ -43,7 +43,11 @@ export class WorkdayLog {
   /** Queues `events` and applies them to `state`, which is the current state or a change of it. */
   async recordEvents(events: OutboxEvent[], state = this.currentState): Promise<void> {
     const entries = events.map((event, index) => ({ ...event, sequence: state.sequence + 1 + index }));
-    const nextState = entries.reduce(applyEntry, { ...state, clockOffsetMs: this.serverClock.getOffsetMs() });
+    const nextState = entries.reduce(applyEntry, {
+      ...state,
+      clockOffsetMs: this.serverClock.getOffsetMs(),
+      lastSentTimeMs: this.outbox.isEmpty ? state.latestRecordedAtMs : state.lastSentTimeMs,
+    });
     await Promise.all([this.outbox.appendEntries(entries), this.setState(nextState)]);
   }
 
@@ -86,7 +90,7 @@ export class WorkdayLog {
     if (!hasFutureTimes(state, nowMs)) return;
 
     const leadMs = Math.max(state.clockOffsetMs - serverClock.getOffsetMs(), state.latestRecordedAtMs - nowMs);
-    const correctTime = createJumpCorrection(queuedTimesMs, leadMs, nowMs);
+    const correctTime = createJumpCorrection(queuedTimesMs, { lastSentTimeMs: state.lastSentTimeMs, leadMs, nowMs });
     await Promise.all([
       outbox.updateEntries((entry) => ({ ...entry, recordedAtMs: correctTime(entry.recordedAtMs) })),
       this.setState(correctStateTimes(state, correctTime)),

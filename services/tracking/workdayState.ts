@@ -42,6 +42,8 @@ export interface WorkdayState {
   /** The last outbox entry that this state includes. */
   sequence: number;
   latestRecordedAtMs: number;
+  /** `latestRecordedAtMs` when the outbox was last empty. */
+  lastSentTimeMs: number;
   /** The offset of the server clock when the last entry was recorded. */
   clockOffsetMs: number;
   shift: LocalShift | null;
@@ -52,6 +54,7 @@ export interface WorkdayState {
 export const initialWorkdayState: WorkdayState = {
   sequence: 0,
   latestRecordedAtMs: 0,
+  lastSentTimeMs: 0,
   clockOffsetMs: 0,
   shift: null,
   endedShift: null,
