@@ -919,7 +919,9 @@ paths:
       tags: [routes]
       x-access: admin
       x-feature: routes
-      description: Lists every active worker with the progress of their itinerary on `date`.
+      description: >-
+        Lists every active worker, and each removed worker who has open stops on `date`, with the progress of their
+        itinerary on that date.
       parameters:
         - name: date
           in: query
@@ -1033,7 +1035,7 @@ paths:
       x-feature: routes
       description: >-
         Moves open stops to another worker's itinerary on the same date, notifies both, and returns the source
-        itinerary.
+        itinerary, which may be that of a removed worker.
       parameters:
         - $ref: '#/components/parameters/MembershipId'
         - $ref: '#/components/parameters/ItineraryDate'
@@ -2118,6 +2120,9 @@ components:
         membershipId: { $ref: '#/components/schemas/Id' }
         displayName: { type: string }
         progress: { $ref: '#/components/schemas/ItineraryProgress' }
+        isRemoved:
+          type: boolean
+          description: Present for a removed worker, whose open stops can be transferred but not edited.
     ItinerarySummaryList:
       type: object
       required: [itineraries]

@@ -38,7 +38,7 @@ func (s *Service) CopyItinerary(
 		return 0, err
 	}
 	createdCount := 0
-	err = s.editItineraries(ctx, caller, keys, func(targets []*itinerary.Itinerary) ([]*itinerary.Itinerary, error) {
+	appendCopies := func(targets []*itinerary.Itinerary) ([]*itinerary.Itinerary, error) {
 		for _, target := range targets {
 			stops := itinerary.BuildStops(templates, places, target.Key.Date, caller.Location)
 			stops = itinerary.ExcludeDuplicates(stops, target.Stops)
@@ -48,7 +48,8 @@ func (s *Service) CopyItinerary(
 			createdCount += len(stops)
 		}
 		return filterChanged(targets), nil
-	})
+	}
+	err = s.editItineraries(ctx, caller, request.MembershipID, keys, appendCopies)
 	return createdCount, err
 }
 

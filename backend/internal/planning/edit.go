@@ -21,16 +21,17 @@ const (
 )
 
 // editItineraries runs edit on the locked itineraries of keys in one transaction, stores the ones that edit returns and
-// notifies their workers.
+// notifies their workers. assigneeID is the worker who may gain stops.
 func (s *Service) editItineraries(
 	ctx context.Context,
 	caller auth.Caller,
+	assigneeID uuid.UUID,
 	keys []itinerary.Key,
 	edit func(locked []*itinerary.Itinerary) (edited []*itinerary.Itinerary, err error),
 ) error {
 	var edited []*itinerary.Itinerary
 	err := pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
-		locked, err := lockItineraries(ctx, tx, caller, keys)
+		locked, err := lockItineraries(ctx, tx, caller, []uuid.UUID{assigneeID}, keys)
 		if err != nil {
 			return err
 		}
@@ -46,18 +47,16 @@ func (s *Service) editItineraries(
 	return nil
 }
 
-// lockItineraries checks that each key names an active worker and a supported date, and locks its itinerary.
+// lockItineraries locks the itineraries of keys. Their dates must be supported, and assigneeIDs must be active workers.
 func lockItineraries(
-	ctx context.Context, tx pgx.Tx, caller auth.Caller, keys []itinerary.Key,
+	ctx context.Context, tx pgx.Tx, caller auth.Caller, assigneeIDs []uuid.UUID, keys []itinerary.Key,
 ) ([]*itinerary.Itinerary, error) {
-	workerIDs := make([]uuid.UUID, len(keys))
-	for index, key := range keys {
+	for _, key := range keys {
 		if err := checkYear("date", key.Date); err != nil {
 			return nil, err
 		}
-		workerIDs[index] = key.MembershipID
 	}
-	if err := worker.LockActive(ctx, tx, caller.CompanyID, workerIDs...); err != nil {
+	if err := worker.LockActive(ctx, tx, caller.CompanyID, assigneeIDs...); err != nil {
 		return nil, err
 	}
 	return itinerary.Lock(ctx, tx, keys, caller.MembershipID)

@@ -2,6 +2,7 @@ package planning_test
 
 import (
 	"fmt"
+	"net/http"
 	"sync"
 	"testing"
 	"time"
@@ -72,9 +73,14 @@ func (f *fixture) listStopsOn(date string) []api.Stop {
 	return f.admin.GetItinerary(f.worker, date).Stops
 }
 
+func (f *fixture) listItineraries() []api.ItinerarySummary {
+	f.T.Helper()
+	return servertest.Decode[api.ItinerarySummaryList](f.admin.Get("/itineraries?date=" + today)).Itineraries
+}
+
 func (f *fixture) getProgress() *api.ItineraryProgress {
 	f.T.Helper()
-	return servertest.Decode[api.ItinerarySummaryList](f.admin.Get("/itineraries?date=" + today)).Itineraries[0].Progress
+	return f.listItineraries()[0].Progress
 }
 
 func (f *fixture) getItineraryPath(suffix string) string {
@@ -85,6 +91,11 @@ func (f *fixture) transferStop(stop api.Stop, target *servertest.Client) *server
 	f.T.Helper()
 	transfer := api.StopTransfer{MembershipID: target.MembershipID, StopIds: []api.ID{stop.ID}}
 	return f.admin.Post(f.getItineraryPath("/transfers"), transfer)
+}
+
+func (f *fixture) removeWorker(worker *servertest.Client) {
+	f.T.Helper()
+	f.admin.Delete("/members/" + worker.MembershipID.String()).RequireStatus(http.StatusNoContent)
 }
 
 func (f *fixture) failStop(stop api.Stop) api.Stop {

@@ -52,6 +52,7 @@ func (s *Service) AppendImportedStops(
 	ctx context.Context, tx pgx.Tx, caller auth.Caller, stopImport StopImport,
 ) (result StopImportResult, err error) {
 	stopsByKey := map[itinerary.Key][]*itinerary.Stop{}
+	var workerIDs []uuid.UUID
 	for _, imported := range stopImport.Stops {
 		stop := itinerary.NewStop(imported.Place, time.Time{}, imported.Instructions)
 		if imported.DueAt != nil {
@@ -59,8 +60,9 @@ func (s *Service) AppendImportedStops(
 		}
 		key := newKey(caller, imported.MembershipID, stopImport.Date.Time)
 		stopsByKey[key] = append(stopsByKey[key], stop)
+		workerIDs = append(workerIDs, imported.MembershipID)
 	}
-	targets, err := lockItineraries(ctx, tx, caller, slices.Collect(maps.Keys(stopsByKey)))
+	targets, err := lockItineraries(ctx, tx, caller, workerIDs, slices.Collect(maps.Keys(stopsByKey)))
 	if err != nil {
 		return result, err
 	}

@@ -2,7 +2,6 @@ package planning_test
 
 import (
 	"fmt"
-	"net/http"
 	"slices"
 	"testing"
 
@@ -97,7 +96,7 @@ func TestRemovedStopMakesNoLateAlert(t *testing.T) {
 func TestRemovedWorkerMakesNoLateAlert(t *testing.T) {
 	f := newFixture(t)
 	f.planStop("10:00")
-	f.admin.Delete("/members/" + f.worker.MembershipID.String()).RequireStatus(http.StatusNoContent)
+	f.removeWorker(f.worker)
 
 	f.runJobsAt("10:11")
 

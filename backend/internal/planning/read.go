@@ -15,20 +15,27 @@ import (
 	"jornada/internal/worker"
 )
 
-// ListItineraries returns every active worker, by name, with their progress on date.
+// ListItineraries returns the workers, by name, with their progress on date. It includes a removed worker only while
+// they have open stops to transfer.
 func (s *Service) ListItineraries(ctx context.Context, caller auth.Caller, date time.Time) ([]api.ItinerarySummary, error) {
 	progressByWorker, err := itinerary.GetProgressByWorker(ctx, s.Pool, caller.CompanyID, date)
 	if err != nil {
 		return nil, err
 	}
-	workers, err := worker.ListActive(ctx, s.Pool, caller.CompanyID)
+	workers, err := worker.ListAll(ctx, s.Pool, caller.CompanyID)
 	if err != nil {
 		return nil, err
 	}
-	summaries := make([]api.ItinerarySummary, len(workers))
-	for index, member := range workers {
-		summaries[index] = api.ItinerarySummary{
+	summaries := make([]api.ItinerarySummary, 0, len(workers))
+	for _, member := range workers {
+		summary := api.ItinerarySummary{
 			MembershipID: member.MembershipID, DisplayName: member.DisplayName, Progress: progressByWorker[member.MembershipID],
+		}
+		if !member.IsActive {
+			summary.IsRemoved = new(true)
+		}
+		if hasOpenStop := summary.Progress != nil && summary.Progress.NextDueAt != nil; member.IsActive || hasOpenStop {
+			summaries = append(summaries, summary)
 		}
 	}
 	return summaries, nil

@@ -55,12 +55,10 @@ func TestListItinerariesIncludesWorkersWithoutStops(t *testing.T) {
 	f := newFixture(t)
 	other := f.admin.AddWorker("Álvaro")
 
-	actual := servertest.Decode[api.ItinerarySummaryList](f.admin.Get("/itineraries?date=" + today))
-
 	assert.Equal(t, []api.ItinerarySummary{
 		{MembershipID: other.MembershipID, DisplayName: "Álvaro"},
 		{MembershipID: f.worker.MembershipID, DisplayName: "Ana"},
-	}, actual.Itineraries)
+	}, f.listItineraries())
 }
 
 func TestListItinerariesReportsProgress(t *testing.T) {
@@ -74,4 +72,24 @@ func TestListItinerariesReportsProgress(t *testing.T) {
 		StopCount: 4, DoneCount: 1, FailedCount: 1, LateCount: 1,
 		NextPlaceName: new("Bakery"), NextDueAt: new(servertest.GetLocalTime("09:30")),
 	}, f.getProgress())
+}
+
+func TestListItinerariesIncludesRemovedWorkerWithOpenStop(t *testing.T) {
+	f := newFixture(t)
+	f.planStop("10:00")
+	expected := f.listItineraries()
+	expected[0].IsRemoved = new(true)
+
+	f.removeWorker(f.worker)
+
+	assert.Equal(t, expected, f.listItineraries())
+}
+
+func TestListItinerariesOmitsRemovedWorkerWithoutOpenStop(t *testing.T) {
+	f := newFixture(t)
+	f.worker.CompleteStop(f.planStop("10:00").ID)
+
+	f.removeWorker(f.worker)
+
+	assert.Empty(t, f.listItineraries())
 }

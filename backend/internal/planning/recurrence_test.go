@@ -1,7 +1,6 @@
 package planning_test
 
 import (
-	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -173,7 +172,7 @@ func TestEndingRecurrenceBeyondHorizonKeepsOccurrencesUpToThatDate(t *testing.T)
 func TestRemovingWorkerEndsRecurrence(t *testing.T) {
 	f := newRecurrenceFixture(t)
 
-	f.admin.Delete("/members/" + f.worker.MembershipID.String()).RequireStatus(http.StatusNoContent)
+	f.removeWorker(f.worker)
 	f.runJobsOn(nextTuesday, "08:00")
 
 	assert.Zero(t, f.CountRows("stops WHERE date > $1 AND is_visible", today))

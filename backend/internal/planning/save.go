@@ -26,13 +26,13 @@ func (s *Service) SaveItinerary(
 		return api.Itinerary{}, err
 	}
 	keys := []itinerary.Key{newKey(caller, workerID, date)}
-	err = s.editItineraries(ctx, caller, keys, func(locked []*itinerary.Itinerary) ([]*itinerary.Itinerary, error) {
+	replaceStops := func(locked []*itinerary.Itinerary) ([]*itinerary.Itinerary, error) {
 		if version := locked[0].Version; input.Version != nil && *input.Version != version {
 			return nil, apperror.New(api.ErrorCodeVersionConflict, "version must be %d, got %d", version, *input.Version)
 		}
 		return locked, locked[0].ReplaceStops(input.Stops, places, caller.Location, s.Clock.Now())
-	})
-	if err != nil {
+	}
+	if err := s.editItineraries(ctx, caller, workerID, keys, replaceStops); err != nil {
 		return api.Itinerary{}, err
 	}
 	return s.GetItinerary(ctx, caller, workerID, date)

@@ -169,7 +169,7 @@ func TestSaveItineraryRejectsPlaceOfAnotherCompany(t *testing.T) {
 
 func TestSaveItineraryRejectsRemovedWorker(t *testing.T) {
 	f := newFixture(t)
-	f.admin.Delete("/members/" + f.worker.MembershipID.String()).RequireStatus(http.StatusNoContent)
+	f.removeWorker(f.worker)
 
 	f.putItinerary(nil, servertest.NewStopInput(f.place, "10:00")).RequireError(api.ErrorCodeNotFound)
 }

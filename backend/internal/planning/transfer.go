@@ -10,6 +10,7 @@ import (
 	"jornada/internal/apperror"
 	"jornada/internal/auth"
 	"jornada/internal/itinerary"
+	"jornada/internal/worker"
 )
 
 // TransferStops moves open stops to another worker's itinerary on the same date and returns the source itinerary.
@@ -19,12 +20,16 @@ func (s *Service) TransferStops(
 	if transfer.MembershipID == workerID {
 		return api.Itinerary{}, apperror.NewInvalid("membershipId", "membershipId must name another worker, got %s", workerID)
 	}
+	if _, err := worker.Get(ctx, s.Pool, caller.CompanyID, workerID); err != nil {
+		return api.Itinerary{}, err
+	}
+
 	keys := []itinerary.Key{newKey(caller, workerID, date), newKey(caller, transfer.MembershipID, date)}
-	err := s.editItineraries(ctx, caller, keys, func(locked []*itinerary.Itinerary) ([]*itinerary.Itinerary, error) {
+	moveStops := func(locked []*itinerary.Itinerary) ([]*itinerary.Itinerary, error) {
 		source, target := locked[0], locked[1]
 		return locked, source.TransferStops(transfer.StopIds, target, s.Clock.Now())
-	})
-	if err != nil {
+	}
+	if err := s.editItineraries(ctx, caller, transfer.MembershipID, keys, moveStops); err != nil {
 		return api.Itinerary{}, err
 	}
 	return s.GetItinerary(ctx, caller, workerID, date)

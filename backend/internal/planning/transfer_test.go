@@ -95,3 +95,29 @@ func TestTransferStopsRejectsWorkerOfAnotherCompany(t *testing.T) {
 
 	f.transferStop(f.planStop("10:00"), f.CreateCompany(api.PlanPro).AddWorker("Bruno")).RequireError(api.ErrorCodeNotFound)
 }
+
+func TestTransferStopsAcceptsRemovedSource(t *testing.T) {
+	f := newFixture(t)
+	stop, target := f.planStop("10:00"), f.admin.AddWorker("Bruno")
+	f.removeWorker(f.worker)
+
+	f.transferStop(stop, target).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, []string{"10:00"}, listDueTimes(target.GetItinerary(target, today).Stops))
+}
+
+func TestTransferStopsRejectsRemovedTarget(t *testing.T) {
+	f := newFixture(t)
+	target := f.admin.AddWorker("Bruno")
+	f.removeWorker(target)
+
+	f.transferStop(f.planStop("10:00"), target).RequireError(api.ErrorCodeNotFound)
+}
+
+func TestTransferStopsRejectsSourceOfAnotherCompany(t *testing.T) {
+	f := newFixture(t)
+	stop := f.planStop("10:00")
+	f.admin = f.CreateCompany(api.PlanPro)
+
+	f.transferStop(stop, f.admin.AddWorker("Bruno")).RequireError(api.ErrorCodeNotFound)
+}
