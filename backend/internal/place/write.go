@@ -78,9 +78,8 @@ func checkListedCount(ctx context.Context, tx pgx.Tx, companyID uuid.UUID) error
 func upsertPlaces(ctx context.Context, tx pgx.Tx, companyID uuid.UUID, places []api.Place, isListed bool) error {
 	records := make([]map[string]any, len(places))
 	for index, place := range places {
-		// The schema's pattern accepts Unicode spaces, which ApplyUpdate trims.
-		if place.Name == "" {
-			return apperror.NewInvalid("name", "name must contain a character other than white space")
+		if GetCenter(place) == (geo.Point{}) {
+			return apperror.NewInvalid("lat", "lat and lon of place %q must not both be 0, which means unknown", place.Name)
 		}
 		bounds := geo.Circle{Center: GetCenter(place), RadiusM: float64(place.RadiusM)}.Bounds()
 		records[index] = map[string]any{

@@ -55,6 +55,22 @@ func TestCreatePlaceRejectsMissingCoordinates(t *testing.T) {
 	response.RequireError(api.ErrorCodeInvalidRequest)
 }
 
+func TestCreatePlaceRejectsZeroCoordinates(t *testing.T) {
+	f := newFixture(t)
+
+	problem := f.admin.Post("/places", api.PlaceInput{Name: "Depot"}).RequireError(api.ErrorCodeInvalidRequest)
+
+	assert.Equal(t, new("lat"), problem.Field)
+}
+
+func TestUpdatePlaceRejectsZeroCoordinates(t *testing.T) {
+	f := newFixture(t)
+
+	response := f.admin.Patch(getPlacePath(f.place), api.PlaceUpdate{Lat: new(0.0), Lon: new(0.0)})
+
+	response.RequireError(api.ErrorCodeInvalidRequest)
+}
+
 func TestCreatePlaceRejectsRadiusOutOfRange(t *testing.T) {
 	f := newFixture(t)
 
@@ -78,7 +94,7 @@ func TestCreatePlaceCountsOnlyListedPlacesTowardLimit(t *testing.T) {
 	f.insertPlaces(5, false)
 	f.admin.CreatePlace("Last", 0)
 
-	problem := f.admin.Post("/places", api.PlaceInput{Name: "Excess"}).RequireError(api.ErrorCodePlaceLimitExceeded)
+	problem := f.admin.Post("/places", api.PlaceInput{Name: "Excess", Lat: 40, Lon: -3}).RequireError(api.ErrorCodePlaceLimitExceeded)
 
 	assert.Equal(t, new(20000), problem.Limit)
 	assert.Equal(t, 20000, f.listPlaces("").TotalCount)
