@@ -4,6 +4,7 @@ import (
 	"context"
 	"net/http"
 	"slices"
+	"strings"
 	"sync/atomic"
 	"time"
 
@@ -13,6 +14,9 @@ import (
 	"jornada/internal/apperror"
 	"jornada/internal/config"
 )
+
+// keyFetchErrorPrefix identifies a failure to fetch the provider's keys, which go-oidc reports only as text.
+const keyFetchErrorPrefix = "failed to verify signature: fetching keys"
 
 // go-oidc's default HTTP client has no timeout.
 var providerHTTPClient = &http.Client{Timeout: 10 * time.Second}
@@ -38,6 +42,9 @@ func (v *idTokenVerifier) verifyToken(ctx context.Context, rawToken, nonce strin
 		return identity{}, err
 	}
 	token, err := verifier.Verify(ctx, rawToken)
+	if err != nil && strings.HasPrefix(err.Error(), keyFetchErrorPrefix) {
+		return identity{}, apperror.NewUnavailable("provider "+v.provider.ID, err)
+	}
 	if err != nil {
 		return identity{}, newProviderTokenError("idToken is invalid: %.200s", err)
 	}

@@ -213,3 +213,17 @@ func TestProviderSignInReportsUnreachableIssuerAsRetryable(t *testing.T) {
 
 	f.postVerification(verification).RequireError(api.ErrorCodeServiceUnavailable)
 }
+
+func TestProviderSignInReportsUnreachableKeysAsRetryable(t *testing.T) {
+	t.Parallel()
+	f := newProviderFixture(t)
+	verification := f.buildVerification(nil)
+	// A malformed token makes the server read the discovery document, but not the keys.
+	malformed := verification
+	malformed.IDToken = "malformed"
+	f.postVerification(malformed).RequireError(api.ErrorCodeProviderTokenInvalid)
+
+	f.issuerServer.Close()
+
+	f.postVerification(verification).RequireError(api.ErrorCodeServiceUnavailable)
+}
