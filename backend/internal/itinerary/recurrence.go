@@ -18,6 +18,11 @@ const (
 
 	selectRecurrences = `
 		SELECT company_id, membership_id, weekday, source_date, stop_templates, next_date, created_by FROM recurrences`
+
+	// joinUngeneratedRecurrence pairs each itinerary key k with the recurrence r that has yet to add stops to it.
+	joinUngeneratedRecurrence = `
+		JOIN recurrences r USING (company_id, membership_id)
+		WHERE r.weekday = extract(isodow FROM k.date) AND r.next_date <= k.date`
 )
 
 // Recurrence repeats the stops of a worker's SourceDate on one weekday. The JSON names are the columns of its table.
@@ -80,6 +85,18 @@ func GetRepeatWeekdays(ctx context.Context, db postgres.Querier, key Key) ([]int
 	return weekdays, nil
 }
 
+// ListUngeneratedKeys returns a company's existing itineraries to which a recurrence will add stops.
+func ListUngeneratedKeys(ctx context.Context, db postgres.Querier, companyID uuid.UUID) ([]Key, error) {
+	rows, _ := db.Query(ctx, `
+		SELECT company_id, membership_id, k.date FROM itineraries k `+joinUngeneratedRecurrence+` AND company_id = $1`,
+		companyID)
+	keys, err := pgx.CollectRows(rows, pgx.RowToStructByPos[Key])
+	if err != nil {
+		return nil, fmt.Errorf("list itineraries with ungenerated occurrences: %w", err)
+	}
+	return keys, nil
+}
+
 // ListUngeneratedTemplates returns the stops that a recurrence will add to each of keys. It omits the other keys.
 func ListUngeneratedTemplates(ctx context.Context, db postgres.Querier, keys []Key) (map[Key][]StopTemplate, error) {
 	type occurrence struct {
@@ -87,9 +104,7 @@ func ListUngeneratedTemplates(ctx context.Context, db postgres.Querier, keys []K
 		StopTemplates []StopTemplate
 	}
 	rows, _ := db.Query(ctx, `
-		SELECT k.company_id, k.membership_id, k.date, r.stop_templates
-		FROM `+keysTable+` JOIN recurrences r USING (company_id, membership_id)
-		WHERE r.weekday = extract(isodow FROM k.date) AND r.next_date <= k.date`,
+		SELECT k.company_id, k.membership_id, k.date, r.stop_templates FROM `+keysTable+joinUngeneratedRecurrence,
 		getKeyColumns(keys)...)
 	occurrences, err := pgx.CollectRows(rows, pgx.RowToStructByPos[occurrence])
 	if err != nil {

@@ -67,7 +67,7 @@ func (s *Service) saveEdits(ctx context.Context, tx pgx.Tx, caller auth.Caller, 
 	if err := itinerary.Save(ctx, tx, edited); err != nil {
 		return err
 	}
-	if err := s.checkRecurrenceCapacity(ctx, tx, listKeys(edited), caller.Location); err != nil {
+	if err := checkRecurrenceCapacity(ctx, tx, listKeys(edited), caller.Location, s.Clock.Now()); err != nil {
 		return err
 	}
 	return s.notifyWorkers(ctx, tx, caller, edited)

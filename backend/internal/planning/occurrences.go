@@ -87,7 +87,7 @@ func (s *Service) generateOccurrences(
 	}
 	for _, occurrence := range occurrences {
 		stops := itinerary.BuildRecurringStops(templatesByKey[occurrence.Key], places, occurrence.Key.Date, location, now)
-		// checkRecurrenceCapacity prevents this error, unless a change of time zone has since separated duplicates. The
+		// checkRecurrenceCapacity prevents this error, unless an edit ran concurrently with a change of time zone. The
 		// date then keeps the stops that an admin planned and does not block later dates.
 		if err := occurrence.AppendStops(itinerary.ExcludeDuplicates(stops, occurrence.Stops)); err != nil {
 			s.Logger.WarnContext(ctx, "recurrence skipped a date", "error", err)
@@ -95,34 +95,6 @@ func (s *Service) generateOccurrences(
 	}
 	generated := filterChanged(occurrences)
 	return generated, itinerary.Save(ctx, tx, generated)
-}
-
-// checkRecurrenceCapacity returns a stopLimitExceeded error if one of keys, which belong to one company, cannot take the
-// stops that a recurrence will add to it. The job that adds them has no caller to report that to.
-func (s *Service) checkRecurrenceCapacity(
-	ctx context.Context, tx pgx.Tx, keys []itinerary.Key, location *time.Location,
-) error {
-	templatesByKey, err := itinerary.ListUngeneratedTemplates(ctx, tx, keys)
-	if err != nil || len(templatesByKey) == 0 {
-		return err
-	}
-	allTemplates := slices.Concat(slices.Collect(maps.Values(templatesByKey))...)
-	places, err := place.FindByIDs(ctx, tx, keys[0].CompanyID, itinerary.ListPlaceIDs(allTemplates))
-	if err != nil {
-		return err
-	}
-	stopsByKey, err := itinerary.ListStopsByKey(ctx, tx, slices.Collect(maps.Keys(templatesByKey)))
-	if err != nil {
-		return err
-	}
-	for key, templates := range templatesByKey {
-		added := itinerary.BuildRecurringStops(templates, places, key.Date, location, s.Clock.Now())
-		added = itinerary.ExcludeDuplicates(added, stopsByKey[key])
-		if err := itinerary.CheckCapacity(key, len(stopsByKey[key]), len(added)); err != nil {
-			return err
-		}
-	}
-	return nil
 }
 
 func getHorizonDate(now time.Time) time.Time {

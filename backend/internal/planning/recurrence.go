@@ -117,7 +117,7 @@ func (s *Service) startRecurrences(
 	if err != nil {
 		return nil, err
 	}
-	if err := s.checkRecurrenceCapacity(ctx, tx, plannedKeys, caller.Location); err != nil {
+	if err := checkRecurrenceCapacity(ctx, tx, plannedKeys, caller.Location, s.Clock.Now()); err != nil {
 		return nil, err
 	}
 	return s.generateOccurrences(ctx, tx, recurrences, caller.Location, getHorizonDate(s.Clock.Now()))

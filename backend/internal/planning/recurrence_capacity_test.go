@@ -40,3 +40,14 @@ func TestStopsThatRecurrenceRepeatsCountOnceTowardLimit(t *testing.T) {
 
 	assert.Len(t, f.listStopsOn(nextTuesday), 50)
 }
+
+func TestTimeZoneChangeCannotOverfillDateThatRecurrenceWillExtend(t *testing.T) {
+	f := newFixture(t)
+	f.fillItinerary(f.worker, today)
+	f.copyItinerary(f.worker, tuesdayBeyondHorizon).RequireStatus(http.StatusOK)
+	f.setRecurrence(today, tuesday)
+
+	response := f.admin.Patch("/company", api.CompanyUpdate{TimeZone: new("America/Lima")})
+
+	assert.Contains(t, response.RequireError(api.ErrorCodeStopLimitExceeded).Detail, tuesdayBeyondHorizon)
+}

@@ -16,6 +16,7 @@ import (
 	"jornada/internal/company"
 	"jornada/internal/entitlement"
 	"jornada/internal/membership"
+	"jornada/internal/planning"
 	"jornada/internal/realtime"
 	"jornada/internal/timezone"
 	"jornada/internal/user"
@@ -79,6 +80,9 @@ func (s *Service) UpdateCompany(
 		}
 		if update.TimeZone != nil {
 			if tenant.Location, err = loadTimeZone(*update.TimeZone); err != nil {
+				return err
+			}
+			if err := planning.CheckTimeZoneChange(ctx, tx, tenant, s.clock.Now()); err != nil {
 				return err
 			}
 		}
