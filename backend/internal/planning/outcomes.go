@@ -140,11 +140,18 @@ func (s *Service) updateStopAlerts(ctx context.Context, tx pgx.Tx, previous, sto
 	switch {
 	case stop.State == api.StopStateFailed:
 		events = append(events, newFailureEvent(stop))
-	case stop.State == api.StopStateLate && !stop.IsRemoved:
+	case stop.State == api.StopStateLate && !stop.IsRemoved && !mayHaveAlertOfOtherWorker(previous, stop):
 		events = append(events, newLateEvent(stop.Key, stop.ID, stop.PlaceID, stop.DueAt))
 	}
 	created, err := alert.Create(ctx, tx, s.Clock.Now(), events)
 	return append(retracted, created...), err
+}
+
+// mayHaveAlertOfOtherWorker reports whether a stop could have become late under another worker before its outcome was
+// undone. Deduplication keys are unique only within a worker's alerts, so they would let that alert repeat.
+func mayHaveAlertOfOtherWorker(finished, reopened *itinerary.Stop) bool {
+	isTransferred := len(reopened.AssignedMembershipIDs) > 1
+	return isTransferred && (finished.Key != reopened.Key || finished.IsOverdue(*finished.DoneAt))
 }
 
 func newFailureEvent(stop *itinerary.Stop) alert.Event {

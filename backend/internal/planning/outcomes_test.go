@@ -200,6 +200,42 @@ func TestReopenStopRepeatsNoLateAlert(t *testing.T) {
 	assert.Len(t, f.admin.ListAlerts(api.AlertTypeLate), 1)
 }
 
+func TestReopenStopRepeatsNoLateAlertOfPreviousWorker(t *testing.T) {
+	f := newFixture(t)
+	stop, target := f.planStop("10:00"), f.admin.AddWorker("Bruno")
+	f.runJobsAt("10:11")
+	f.transferStop(stop, target).RequireStatus(http.StatusOK)
+	target.CompleteStop(stop.ID)
+
+	target.Post(getStopPath(stop, "reopen"), nil).RequireStatus(http.StatusOK)
+
+	assert.Len(t, f.admin.ListAlerts(api.AlertTypeLate), 1)
+}
+
+func TestReopenStopRepeatsNoLateAlertForNextWorker(t *testing.T) {
+	f := newFixture(t)
+	stop := f.planStop("10:00")
+	f.runJobsAt("10:11")
+	f.transferStop(stop, f.admin.AddWorker("Bruno")).RequireStatus(http.StatusOK)
+	f.worker.Post(getStopPath(stop, "complete"), api.StopCompletion{DoneAt: &stop.DueAt}).RequireStatus(http.StatusOK)
+
+	f.reopenStop(stop)
+
+	assert.Len(t, f.admin.ListAlerts(api.AlertTypeLate), 1)
+}
+
+func TestReopenStopAlertsIfOnlyItsOutcomeKeptTransferredStopOnTime(t *testing.T) {
+	f := newFixture(t)
+	stop, target := f.planStop("10:00"), f.admin.AddWorker("Bruno")
+	f.transferStop(stop, target).RequireStatus(http.StatusOK)
+	target.CompleteStop(stop.ID)
+	f.runJobsAt("10:11")
+
+	target.Post(getStopPath(stop, "reopen"), nil).RequireStatus(http.StatusOK)
+
+	assert.Len(t, f.admin.ListAlerts(api.AlertTypeLate), 1)
+}
+
 func TestReopenStopRestoresRemoval(t *testing.T) {
 	f := newFixture(t)
 	stop := f.planStop("10:00")
