@@ -91,6 +91,16 @@ func TestDelayAfterRecoveryMakesSecondAlert(t *testing.T) {
 	assert.Len(t, f.admin.ListAlerts(api.AlertTypeLatePredicted), 2)
 }
 
+func TestDelayNotificationIsNotListedOnceStopIsReachedInTime(t *testing.T) {
+	f := newDelayFixture(t)
+	f.RunJobs()
+	f.setLocalTime("09:20")
+
+	f.recordTrack(0)
+
+	assert.Equal(t, []string{"Ana arrived"}, listTitles(f.admin.ListNotifications()))
+}
+
 func TestStalePositionMakesNoEstimateOrAlert(t *testing.T) {
 	f := newDelayFixture(t)
 

@@ -121,7 +121,7 @@ func (d *Dispatcher) sendMessages(ctx context.Context, messages []Message) error
 	batch := &pgx.Batch{}
 	for index, message := range messages {
 		if err := sendErrors[index]; err != nil {
-			d.logger.WarnContext(ctx, "notification was not sent", "notificationId", message.ID, "error", err)
+			d.logger.WarnContext(ctx, "notification was not sent", "notification_id", message.ID, "error", err)
 			continue
 		}
 		batch.Queue(`

@@ -18,8 +18,8 @@ const (
 	// retentionPeriod spans a long weekend, so a route that was planned on Friday is still announced on Tuesday.
 	retentionPeriod = 4 * 24 * time.Hour
 
-	// isStillAccurate excludes a late notification n once a backlog has shown that its stop was reached in time.
-	isStillAccurate = `(n.type <> 'late' OR (
+	// isStillAccurate excludes a late or latePredicted notification n once its stop is known to be on time.
+	isStillAccurate = `(n.type NOT IN ('late', 'latePredicted') OR (
 		SELECT s.is_on_time FROM alerts a
 		JOIN stops s ON s.company_id = a.company_id AND s.id = a.stop_id
 		WHERE a.company_id = n.company_id AND a.id = n.alert_id) IS NOT TRUE)`
