@@ -36,7 +36,7 @@ func Create(ctx context.Context, tx pgx.Tx, now time.Time, events []Event) ([]Ev
 	if len(events) == 0 {
 		return nil, nil
 	}
-	// Version 7 IDs ascend, which keeps simultaneous events in their given order in the feed.
+	// Version 7 IDs ascend, which MarkAllRead needs, and which keeps simultaneous events in their given order.
 	eventsByID := make(map[uuid.UUID]Event, len(events))
 	for _, event := range events {
 		eventsByID[uuid.Must(uuid.NewV7())] = event

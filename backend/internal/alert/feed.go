@@ -14,12 +14,7 @@ import (
 	"jornada/internal/timezone"
 )
 
-const (
-	pageSize = 50
-	// maxUnreadCount bounds the cost of counting in a company whose admins read no alerts.
-	maxUnreadCount = 100
-	markBatchSize  = 5000
-)
+const pageSize = 50
 
 // ListPage returns one page of a company's alerts, newest first. location is the company's time zone.
 func ListPage(
@@ -55,7 +50,7 @@ func queryAlerts(ctx context.Context, db postgres.Querier, conditions string, ar
 	// A stop's result describes an alert only while the stop has the alert's worker and due time. Otherwise a late alert
 	// would read as on time after an admin postponed or transferred its stop.
 	rows, _ := db.Query(ctx, `
-		SELECT a.id, a.company_id, a.membership_id, m.display_name, a.type, a.created_at, a.read_at,
+		SELECT a.id, a.company_id, a.membership_id, m.display_name, a.type, a.created_at, `+firstReadTime+`,
 		       a.place_id, p.name, a.stop_id, COALESCE(a.due_at, s.due_at),
 		       CASE WHEN s.is_on_time IS NOT NULL THEN LEAST(s.arrived_at, s.done_at) END, s.is_on_time,
 		       COALESCE(s.failure_reason, a.failure_reason), a.delay_seconds, a.interruption_cause,
@@ -109,42 +104,4 @@ func addPlannedStopCounts(ctx context.Context, db postgres.Querier, location *ti
 		shiftStarts[index].PlannedStopCount = count
 	}
 	return nil
-}
-
-// CountUnread counts a company's unread alerts, and those among them that report a problem.
-func CountUnread(ctx context.Context, db postgres.Querier, companyID uuid.UUID) (api.UnreadAlertCounts, error) {
-	const selectUnread = `SELECT FROM alerts WHERE company_id = $1 AND read_at IS NULL`
-	var counts api.UnreadAlertCounts
-	err := db.QueryRow(ctx, `
-		SELECT (SELECT count(*) FROM (`+selectUnread+` LIMIT $2) unread),
-		       (SELECT count(*) FROM (`+selectUnread+` AND category = 'problems' LIMIT $2) unread)`,
-		companyID, maxUnreadCount).Scan(&counts.UnreadCount, &counts.UnreadProblemCount)
-	if err != nil {
-		return counts, fmt.Errorf("count unread alerts: %w", err)
-	}
-	return counts, nil
-}
-
-// MarkRead marks the selected alerts as read, for every admin of the company. Each batch commits by itself, so a request
-// that times out still makes progress. It skips the alerts that another transaction is retracting or marking.
-func MarkRead(
-	ctx context.Context, db postgres.Querier, companyID uuid.UUID, selection api.AlertSelection, now time.Time,
-) error {
-	condition, args := `company_id = $1 AND read_at IS NULL`, []any{companyID, now, markBatchSize}
-	if selection.AlertIds != nil {
-		condition, args = condition+` AND id = ANY($4)`, append(args, *selection.AlertIds)
-	}
-	for {
-		result, err := db.Exec(ctx, `
-			UPDATE alerts SET read_at = $2
-			WHERE company_id = $1
-			  AND id = ANY(ARRAY(SELECT id FROM alerts WHERE `+condition+` LIMIT $3 FOR NO KEY UPDATE SKIP LOCKED))`,
-			args...)
-		if err != nil {
-			return fmt.Errorf("mark alerts read: %w", err)
-		}
-		if result.RowsAffected() < markBatchSize {
-			return nil
-		}
-	}
 }

@@ -22,11 +22,17 @@ func (s *Service) CountUnreadAlerts(ctx context.Context, caller auth.Caller) (ap
 	return alert.CountUnread(ctx, s.Pool, caller.CompanyID)
 }
 
-// MarkAlertsRead marks the selected alerts as read and returns the remaining counts.
+// MarkAlertsRead marks the selected alerts, or all of them, as read and returns the remaining counts.
 func (s *Service) MarkAlertsRead(
 	ctx context.Context, caller auth.Caller, selection api.AlertSelection,
 ) (api.UnreadAlertCounts, error) {
-	if err := alert.MarkRead(ctx, s.Pool, caller.CompanyID, selection, s.Clock.Now()); err != nil {
+	var err error
+	if selection.AlertIds == nil {
+		err = alert.MarkAllRead(ctx, s.Pool, caller.CompanyID, s.Clock.Now())
+	} else {
+		err = alert.MarkRead(ctx, s.Pool, caller.CompanyID, *selection.AlertIds, s.Clock.Now())
+	}
+	if err != nil {
 		return api.UnreadAlertCounts{}, err
 	}
 	s.Publisher.Publish(realtime.NewAlertsChanged(caller.CompanyID))

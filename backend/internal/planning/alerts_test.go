@@ -1,6 +1,7 @@
 package planning_test
 
 import (
+	"net/http"
 	"strconv"
 	"testing"
 
@@ -155,4 +156,41 @@ func TestMarkAlertsReadIgnoresAlertOfAnotherCompany(t *testing.T) {
 	markAlertsRead(f.CreateCompany(api.PlanPro), &[]api.ID{f.getAlertPage("").Alerts[0].ID})
 
 	assert.Equal(t, 1, f.countUnreadAlerts().UnreadCount)
+}
+
+func TestMarkAlertsReadWithoutSelectionIgnoresAnotherCompany(t *testing.T) {
+	f := newFixture(t)
+	f.createAlerts(api.AlertTypeLate, 1)
+	otherAdmin := f.CreateCompany(api.PlanPro)
+	otherAdmin.AddWorker("Bruno").Post("/shifts", nil).RequireStatus(http.StatusOK)
+
+	markAlertsRead(otherAdmin, nil)
+
+	assert.Equal(t, 1, f.countUnreadAlerts().UnreadCount)
+	assert.Nil(t, f.getAlertPage("").Alerts[0].ReadAt)
+}
+
+func TestAlertOfBacklogIsUnreadAfterLaterAlertsWereMarked(t *testing.T) {
+	f := newFixture(t)
+	f.createAlerts(api.AlertTypeArrival, 1)
+	markAlertsRead(f.admin, nil)
+
+	f.setLocalTime("08:00")
+	f.createAlerts(api.AlertTypeStopFailed, 1)
+
+	assert.Equal(t, api.UnreadAlertCounts{UnreadCount: 1, UnreadProblemCount: 1}, f.countUnreadAlerts())
+	assert.Nil(t, f.admin.ListAlerts(api.AlertTypeStopFailed)[0].ReadAt)
+}
+
+func TestMarkAlertsReadKeepsFirstReadTime(t *testing.T) {
+	f := newFixture(t)
+	f.createAlerts(api.AlertTypeLate, 1)
+	markAlertsRead(f.admin, nil)
+	f.setLocalTime("10:00")
+	f.createAlerts(api.AlertTypeArrival, 1)
+
+	markAlertsRead(f.admin, nil)
+	markAlertsRead(f.admin, &[]api.ID{f.admin.ListAlerts(api.AlertTypeLate)[0].ID})
+
+	assert.Equal(t, new(servertest.StartTime), f.admin.ListAlerts(api.AlertTypeLate)[0].ReadAt)
 }
