@@ -64,12 +64,13 @@ func SavePredictions(ctx context.Context, tx pgx.Tx, predictions []Prediction) e
 func ClearOtherPredictions(
 	ctx context.Context, db postgres.Querier, companyID uuid.UUID, keptKeys []Key,
 ) ([]Key, error) {
+	// NOT IN hashes keptKeys. With NOT EXISTS, outdated statistics cause a scan of keptKeys for each itinerary.
 	rows, _ := db.Query(ctx, `
 		UPDATE itineraries SET predicted_delay_seconds = NULL
 		WHERE (company_id, membership_id, date) IN (
-			SELECT company_id, membership_id, date FROM itineraries i
+			SELECT company_id, membership_id, date FROM itineraries
 			WHERE company_id = $4 AND predicted_delay_seconds IS NOT NULL
-			  AND NOT EXISTS (SELECT FROM `+keysTable+` WHERE k.membership_id = i.membership_id AND k.date = i.date)
+			  AND (membership_id, date) NOT IN (SELECT k.membership_id, k.date FROM `+keysTable+`)
 			FOR NO KEY UPDATE SKIP LOCKED)
 		RETURNING company_id, membership_id, date`,
 		append(getKeyColumns(keptKeys), companyID)...)

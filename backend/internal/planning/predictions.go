@@ -98,7 +98,8 @@ func (s *Service) predictBatch(
 			return err
 		}
 		allStops := slices.Concat(slices.Collect(maps.Values(stopsByKey))...)
-		estimator, err := itinerary.LoadEstimator(ctx, tx, keys[0].CompanyID, allStops)
+		unfinishedStops := slices.DeleteFunc(allStops, (*itinerary.Stop).IsFinished)
+		estimator, err := itinerary.LoadEstimator(ctx, tx, keys[0].CompanyID, unfinishedStops)
 		if err != nil {
 			return err
 		}
