@@ -101,12 +101,12 @@ func TestStalledUploadsDoNotLockOutSignIn(t *testing.T) {
 func TestRequestRateLimitCoversEverySessionOfOneAccount(t *testing.T) {
 	t.Parallel()
 	s := servertest.New(t, func(dependencies *server.Dependencies) { dependencies.Settings.MaxAccountRequestsPerMinute = 5 })
-	client := s.SignIn(signInEmail)
+	client, secondSession := s.SignIn(signInEmail), s.SignIn(signInEmail)
 	for range 5 {
 		client.Get("/me").RequireStatus(http.StatusOK)
 	}
 
-	s.SignIn(signInEmail).Get("/me").RequireError(api.ErrorCodeRateLimited)
+	secondSession.Get("/me").RequireError(api.ErrorCodeRateLimited)
 	s.SignIn("other@example.com").Get("/me").RequireStatus(http.StatusOK)
 }
 

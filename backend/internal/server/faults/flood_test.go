@@ -13,8 +13,9 @@ import (
 )
 
 const (
-	// floodRequestCount exceeds the 256 concurrent requests that one account may have.
-	floodRequestCount            = 260
+	// floodRequestCount exceeds the 256 concurrent requests that one account may have, also if the first ones time out
+	// before the last ones are sent.
+	floodRequestCount            = 300
 	maxRunningRequestsPerAccount = 8
 )
 
@@ -23,11 +24,22 @@ func startReplicaWithDefaultPool(s *servertest.Server) *servertest.Server {
 	return startReplicaWithURL(s, func(_ *url.URL, query url.Values) { query.Del("pool_max_conns") })
 }
 
+// waitForRateLimit skips the 503 responses of the requests that reach their lock timeout first.
+func waitForRateLimit(t testing.TB, responses <-chan *servertest.Response) {
+	for response := range responses {
+		if response.Status != http.StatusServiceUnavailable {
+			response.RequireError(api.ErrorCodeRateLimited)
+			return
+		}
+	}
+	t.Fatal("expected a response with status 429")
+}
+
 // uploadWorkdayDuringFlood runs the whole workday while a lock keeps every admitted call of send pending, so a fleet
 // that queued behind the flood would never finish.
 func uploadWorkdayDuringFlood(f *fleet, replica *servertest.Server, releaseLock func(), send func() *servertest.Response) {
 	responses := startRequests(replica, floodRequestCount, send)
-	(<-responses).RequireError(api.ErrorCodeRateLimited)
+	waitForRateLimit(replica.T, responses)
 
 	f.uploadWorkday(replica.URL)
 
