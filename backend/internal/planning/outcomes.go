@@ -97,11 +97,10 @@ func (s *Service) updateStop(
 		stop, err = itinerary.GetAssignedStop(ctx, tx, caller.CompanyID, caller.MembershipID, stopID)
 		return err
 	})
+	s.announceStopChanges(keys, changedAlerts)
 	if err != nil {
 		return api.Stop{}, err
 	}
-	s.publishItineraries(keys...)
-	s.Announcer.Announce(changedAlerts)
 	return stop.Stop, nil
 }
 

@@ -44,12 +44,8 @@ func (s *Service) markLateBatch(ctx context.Context, now time.Time) (int, error)
 		created, err = alert.Create(ctx, tx, now, events)
 		return err
 	})
-	if err != nil {
-		return 0, err
-	}
-	s.publishItineraries(keys...)
-	s.Announcer.Announce(created)
-	return len(keys), nil
+	s.announceStopChanges(keys, created)
+	return len(keys), err
 }
 
 // MarkMissedStops is the job that moves pending and late stops to missed once their date has ended.

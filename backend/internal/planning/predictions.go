@@ -86,7 +86,7 @@ func (s *Service) predictCompanyDelays(ctx context.Context, companyID uuid.UUID,
 func (s *Service) predictBatch(
 	ctx context.Context, keys []itinerary.Key, positions map[itinerary.Key]geo.Point, now time.Time,
 ) error {
-	var changed []itinerary.Prediction
+	var changedKeys []itinerary.Key
 	var events []alert.Event
 	err := pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
 		predictions, err := itinerary.LockPredictions(ctx, tx, keys)
@@ -103,6 +103,7 @@ func (s *Service) predictBatch(
 		if err != nil {
 			return err
 		}
+		var changed []itinerary.Prediction
 		for _, previous := range predictions {
 			prediction, stops := previous, stopsByKey[previous.Key]
 			itinerary.AddArrivalEstimates(stops, estimator, positions[prediction.Key], now)
@@ -110,7 +111,7 @@ func (s *Service) predictBatch(
 				events = append(events, newLatePredictedEvent(stop, now))
 			}
 			if prediction != previous {
-				changed = append(changed, prediction)
+				changed, changedKeys = append(changed, prediction), append(changedKeys, prediction.Key)
 			}
 		}
 		if err := itinerary.SavePredictions(ctx, tx, changed); err != nil {
@@ -119,14 +120,8 @@ func (s *Service) predictBatch(
 		events, err = alert.Create(ctx, tx, now, events)
 		return err
 	})
-	if err != nil {
-		return err
-	}
-	for _, prediction := range changed {
-		s.publishItineraries(prediction.Key)
-	}
-	s.Announcer.Announce(events)
-	return nil
+	s.announceStopChanges(changedKeys, events)
+	return err
 }
 
 // getCurrentPosition returns nil unless date is today and the worker is on shift, not on a break and not stale.

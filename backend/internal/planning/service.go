@@ -40,6 +40,13 @@ func (s *Service) AnnouncePlaces(companyID uuid.UUID) {
 	s.Publisher.Publish(realtime.NewPlacesChanged(companyID))
 }
 
+// announceStopChanges publishes changed itineraries and their alerts. Call it also after an error: a commit whose
+// response is lost may have succeeded, and its retry then finds no change. The events only name data to reload.
+func (s *Service) announceStopChanges(keys []itinerary.Key, alerts []alert.Event) {
+	s.publishItineraries(keys...)
+	s.Announcer.Announce(alerts)
+}
+
 // publishItineraries publishes one event for each distinct key.
 func (s *Service) publishItineraries(keys ...itinerary.Key) {
 	isPublished := map[itinerary.Key]bool{}

@@ -43,8 +43,10 @@ func EndMembership(
 	if err != nil {
 		return nil, err
 	}
+	events := []realtime.Event{realtime.NewMembershipEnded(companyID, membershipID), realtime.NewTeamChanged(companyID)}
 	if member.Status == api.MembershipStatusRemoved {
-		return nil, nil
+		// An earlier attempt that lost the response to its commit published nothing.
+		return events, nil
 	}
 	isLastAdmin, err := membership.IsLastAdmin(ctx, tx, member)
 	if err != nil {
@@ -57,12 +59,12 @@ func EndMembership(
 	if err := membership.MarkRemoved(ctx, tx, companyID, membershipID, now); err != nil {
 		return nil, err
 	}
-	events, err := tracking.EndMemberShift(ctx, tx, companyID, membershipID, now)
+	shiftEvents, err := tracking.EndMemberShift(ctx, tx, companyID, membershipID, now)
 	if err != nil {
 		return nil, err
 	}
 	if err := itinerary.RemoveFuturePlans(ctx, tx, companyID, membershipID, now); err != nil {
 		return nil, err
 	}
-	return append(events, realtime.NewMembershipEnded(companyID, membershipID), realtime.NewTeamChanged(companyID)), nil
+	return append(shiftEvents, events...), nil
 }

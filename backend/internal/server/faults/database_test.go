@@ -2,6 +2,7 @@ package faults_test
 
 import (
 	"bytes"
+	"fmt"
 	"maps"
 	"math/rand/v2"
 	"net/http"
@@ -14,6 +15,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"jornada/api"
+	"jornada/internal/realtime"
 	"jornada/internal/server/servertest"
 )
 
@@ -128,12 +130,49 @@ func TestLostCommitResponseStillUpdatesOpenMap(t *testing.T) {
 	assert.Equal(t, &worker.MembershipID, events.WaitForChange(api.ChangeTypeWorkerChanged).MembershipID)
 }
 
+func TestLostCommitResponseOfRemovalStillClosesWebSocket(t *testing.T) {
+	t.Parallel()
+	s := servertest.New(t)
+	replica, database := startProxiedReplica(s, nil)
+	admin := replica.CreateCompany(api.PlanFree)
+	removedAdmin := admin.AddAdmin("Sofía").ConnectTo(s)
+	events := removedAdmin.SubscribeEvents()
+	path := "/members/" + removedAdmin.MembershipID.String()
+
+	database.setFilter(dropCommitResponses(1))
+	admin.Delete(path).RequireError(api.ErrorCodeServiceUnavailable)
+	database.setAction(forwardData)
+	admin.Delete(path).RequireStatus(http.StatusNoContent)
+	// The lock keeps the heartbeat's session check from closing the socket with the same code.
+	acquireLock(s, "LOCK TABLE sessions")
+
+	assert.Equal(t, realtime.CloseUnauthenticated, events.WaitForClose())
+}
+
+func TestLostCommitResponseOfFailedStopAnnouncesOneAlert(t *testing.T) {
+	t.Parallel()
+	s := servertest.New(t)
+	admin := s.CreateCompany(api.PlanPro)
+	replica, database := startProxiedReplica(s, nil)
+	worker := admin.AddWorker("Ana").ConnectTo(replica)
+	path := fmt.Sprintf("/stops/%s/fail", planStop(admin, worker).ID)
+	failure := api.StopFailure{Reason: api.StopFailureReasonClosed}
+	events := admin.SubscribeEvents()
+
+	database.setFilter(dropCommitResponses(1))
+	worker.Post(path, failure).RequireError(api.ErrorCodeServiceUnavailable)
+	database.setAction(forwardData)
+	worker.Post(path, failure).RequireStatus(http.StatusOK)
+
+	events.WaitForChange(api.ChangeTypeAlertsChanged)
+	assert.Len(t, admin.ListAlerts(api.AlertTypeStopFailed), 1)
+}
+
 func TestLostCommitResponseOfJobMakesOneLateAlertAndOnePush(t *testing.T) {
 	t.Parallel()
 	s := servertest.New(t)
 	admin := s.CreateCompany(api.PlanPro)
-	stop := servertest.NewStopInput(admin.CreatePlace("Farmacia Central", 0), "10:00")
-	admin.SaveItinerary(admin.AddWorker("Ana"), servertest.Today, stop)
+	planStop(admin, admin.AddWorker("Ana"))
 	replica, database := startProxiedReplica(s, nil)
 	s.Stop()
 	s.SetTime(servertest.GetLocalTime("10:11"))
@@ -145,6 +184,21 @@ func TestLostCommitResponseOfJobMakesOneLateAlertAndOnePush(t *testing.T) {
 
 	assert.Len(t, admin.ConnectTo(replica).ListAlerts(api.AlertTypeLate), 1)
 	assert.Equal(t, 1, countPushes(s, api.NotificationTypeLate))
+}
+
+func TestLostCommitResponseOfJobStillUpdatesOpenFeed(t *testing.T) {
+	t.Parallel()
+	s := servertest.New(t)
+	admin := s.CreateCompany(api.PlanPro)
+	planStop(admin, admin.AddWorker("Ana"))
+	replica, database := startProxiedReplica(s, nil)
+	events := admin.SubscribeEvents()
+	s.SetTime(servertest.GetLocalTime("10:11"))
+
+	database.setFilter(dropCommitResponses(1))
+	require.ErrorContains(t, replica.App.Scheduler.RunAllJobs(t.Context()), "job mark_late_stops")
+
+	events.WaitForChange(api.ChangeTypeAlertsChanged)
 }
 
 func TestOtherReplicaTakesOverShiftsLockedByPartitionedReplica(t *testing.T) {

@@ -78,8 +78,7 @@ func preparePhotoUpload(admin *servertest.Client, byteCount int) func() *servert
 	photo := make([]byte, byteCount)
 	copy(photo, jpegSignature)
 	worker := admin.AddWorker("Ana")
-	stop := servertest.NewStopInput(admin.CreatePlace("Farmacia Central", -5000), "10:00")
-	path := fmt.Sprintf("/stops/%s/photo", admin.SaveItinerary(worker, servertest.Today, stop).Stops[0].ID)
+	path := fmt.Sprintf("/stops/%s/photo", planStop(admin, worker).ID)
 	return func() *servertest.Response { return worker.SendBytes(http.MethodPut, path, "image/jpeg", photo) }
 }
 

@@ -34,6 +34,12 @@ func acquireLock(s *servertest.Server, sql string, args ...any) (release func())
 	return release
 }
 
+// planStop gives worker one stop, due at 10:00, at a place that no phone of a fleet passes.
+func planStop(admin, worker *servertest.Client) api.Stop {
+	stop := servertest.NewStopInput(admin.CreatePlace("Farmacia Central", -5000), "10:00")
+	return admin.SaveItinerary(worker, servertest.Today, stop).Stops[0]
+}
+
 func countPushes(s *servertest.Server, notificationType api.NotificationType) int {
 	pushCount := 0
 	for _, message := range s.PushLog.ListNotifications() {
