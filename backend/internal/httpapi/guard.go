@@ -10,6 +10,7 @@ import (
 	"time"
 
 	"github.com/go-chi/chi/v5/middleware"
+	"github.com/google/uuid"
 
 	"jornada/api"
 	"jornada/internal/apperror"
@@ -69,12 +70,7 @@ func (g *guard) serveRequest(w http.ResponseWriter, r *http.Request, next http.H
 			return err
 		}
 		defer release()
-
-		state := getRequestState(r.Context())
-		if state.caller, err = g.sessions.GetCaller(r.Context(), claims.SessionID); err != nil {
-			return err
-		}
-		if err := authorizeCaller(state.caller, operation); err != nil {
+		if err := g.authorizeSession(r.Context(), claims.SessionID, operation); err != nil {
 			return err
 		}
 	}
@@ -92,7 +88,21 @@ func (g *guard) serveRequest(w http.ResponseWriter, r *http.Request, next http.H
 		next.ServeHTTP(w, r)
 		return nil
 	}
+	return serveValidatedRequest(w, r, next, body, operation)
+}
 
+// authorizeSession stores the session's caller in the requestState and checks that it may use operation.
+func (g *guard) authorizeSession(ctx context.Context, sessionID uuid.UUID, operation operation) (err error) {
+	state := getRequestState(ctx)
+	if state.caller, err = g.sessions.GetCaller(ctx, sessionID); err != nil {
+		return err
+	}
+	return authorizeCaller(state.caller, operation)
+}
+
+func serveValidatedRequest(
+	w http.ResponseWriter, r *http.Request, next http.Handler, body []byte, operation operation,
+) error {
 	ctx, cancel := context.WithTimeout(r.Context(), handlerTimeout)
 	defer cancel()
 	r = r.WithContext(ctx)

@@ -9,8 +9,8 @@ import (
 func (h *Handlers) IngestPointBatch(
 	ctx context.Context, request api.IngestPointBatchRequestObject,
 ) (api.IngestPointBatchResponseObject, error) {
-	result, err := h.Tracking.IngestPointBatch(ctx, getCaller(ctx), *request.Body)
-	return api.IngestPointBatch200JSONResponse(result), err
+	result, err := h.Tracking.IngestPointBatch(ctx, &getRequestState(ctx).caller, request.Body)
+	return (*api.IngestPointBatch200JSONResponse)(result), err
 }
 
 func (h *Handlers) ListShiftPoints(

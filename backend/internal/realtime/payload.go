@@ -1,9 +1,10 @@
 package realtime
 
 import (
-	"encoding/json"
 	"fmt"
 	"strings"
+
+	"github.com/goccy/go-json"
 )
 
 const (

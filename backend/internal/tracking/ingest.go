@@ -25,7 +25,7 @@ const maxConcurrentUploads = 32
 
 // upload is one POST /points/batch request.
 type upload struct {
-	caller       auth.Caller
+	caller       *auth.Caller
 	shiftKey     shift.Key
 	points       []indexedPoint
 	rejected     []api.RejectedPoint
@@ -34,7 +34,7 @@ type upload struct {
 
 // uploadResult holds the response, or an error that concerns only this upload and leaves its group unaffected.
 type uploadResult struct {
-	response api.PointBatchResult
+	response *api.PointBatchResult
 	err      error
 }
 
@@ -47,12 +47,13 @@ type loadedUpload struct {
 	stops       []itinerary.VisitableStop
 }
 
-// IngestPointBatch stores an upload together with whatever others are waiting, and returns after their commit.
+// IngestPointBatch stores an upload together with whatever others are waiting, and returns after their commit. It takes
+// and returns pointers, because copies would double the stack of every waiting request.
 func (s *Service) IngestPointBatch(
-	ctx context.Context, caller auth.Caller, batch api.PointBatch,
-) (api.PointBatchResult, error) {
+	ctx context.Context, caller *auth.Caller, batch *api.PointBatch,
+) (*api.PointBatchResult, error) {
 	if err := validateBatch(batch); err != nil {
-		return api.PointBatchResult{}, err
+		return nil, err
 	}
 	request := &upload{
 		caller:       caller,
@@ -63,16 +64,16 @@ func (s *Service) IngestPointBatch(
 
 	release, err := s.memberPermits.Acquire(ctx, caller.MembershipID)
 	if errors.Is(err, batcher.ErrCallerLimit) {
-		return api.PointBatchResult{}, apperror.New(api.ErrorCodeRateLimited,
+		return nil, apperror.New(api.ErrorCodeRateLimited,
 			"membership %s has %d uploads in progress", caller.MembershipID, maxConcurrentUploads).WithLimit(maxConcurrentUploads)
 	}
 	if err != nil {
-		return api.PointBatchResult{}, err
+		return nil, err
 	}
 	defer release()
 	result, err := s.uploads.Submit(ctx, request)
 	if err != nil {
-		return api.PointBatchResult{}, err
+		return nil, err
 	}
 	return result.response, result.err
 }
@@ -170,7 +171,7 @@ func (u *loadedUpload) validateShift() error {
 	if u.shift == nil {
 		return apperror.NewNotFound("shift", u.shiftKey.ID)
 	}
-	if err := requireOwnShift(u.caller, u.shift); err != nil {
+	if err := requireOwnShift(*u.caller, u.shift); err != nil {
 		return err
 	}
 	if u.shift.PointCount >= shift.MaxPointCount {

@@ -23,10 +23,10 @@ type newPoints struct {
 // are repeated or out of order.
 func applyUpload(
 	ctx context.Context, tx pgx.Tx, changes *changeSet, current *loadedUpload,
-) (api.PointBatchResult, error) {
+) (*api.PointBatchResult, error) {
 	now, tracked := changes.now, current.shift
 	if err := shift.LoadNextStart(ctx, tx, tracked); err != nil {
-		return api.PointBatchResult{}, err
+		return nil, err
 	}
 	previous := *tracked
 
@@ -35,7 +35,7 @@ func applyUpload(
 	workedCount := len(worked)
 	added, err := findNewPoints(ctx, tx, tracked, worked)
 	if err != nil {
-		return api.PointBatchResult{}, err
+		return nil, err
 	}
 	detector := newArrivalDetector(tracked.Visits, current.alertPlaces, current.stops, current.caller.Location)
 	extendTrack(tracked, detector, added)
@@ -52,7 +52,7 @@ func applyUpload(
 
 	rejected = append(slices.Clone(current.rejected), rejected...)
 	slices.SortFunc(rejected, func(a, b api.RejectedPoint) int { return cmp.Compare(a.Index, b.Index) })
-	return api.PointBatchResult{
+	return &api.PointBatchResult{
 		AcceptedCount:  len(accepted),
 		DuplicateCount: workedCount - len(accepted),
 		RejectedPoints: rejected,

@@ -25,7 +25,7 @@ type indexedPoint struct {
 }
 
 // validateBatch enforces the PointBatch schema. The OpenAPI validator skips this route, whose CPU time it would triple.
-func validateBatch(batch api.PointBatch) error {
+func validateBatch(batch *api.PointBatch) error {
 	status := batch.DeviceStatus
 	switch {
 	case batch.ShiftID == uuid.Nil:
