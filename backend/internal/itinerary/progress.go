@@ -85,10 +85,9 @@ func GetStopTotalsByWorker(
 		workerCondition, args = `AND membership_id = $4`, append(args, *membershipID)
 	}
 	rows, _ := db.Query(ctx, `
-		SELECT membership_id, count(*), count(*) FILTER (WHERE state = 'done'), count(*) FILTER (WHERE state = 'failed'),
-		       count(*) FILTER (WHERE is_on_time), count(*) FILTER (WHERE state <> 'pending')
-		FROM stops
-		WHERE company_id = $1 AND date BETWEEN $2 AND $3 AND is_visible `+workerCondition+`
+		SELECT membership_id, sum(stop_count), sum(done_count), sum(failed_count), sum(on_time_count), sum(settled_count)
+		FROM stop_totals
+		WHERE company_id = $1 AND date BETWEEN $2 AND $3 `+workerCondition+`
 		GROUP BY membership_id`,
 		args...)
 	totalsByWorker := map[uuid.UUID]StopTotals{}
@@ -100,7 +99,7 @@ func GetStopTotalsByWorker(
 		return nil
 	})
 	if err != nil {
-		return nil, fmt.Errorf("count stops: %w", err)
+		return nil, fmt.Errorf("sum stop totals: %w", err)
 	}
 	return totalsByWorker, nil
 }

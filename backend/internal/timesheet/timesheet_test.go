@@ -22,8 +22,7 @@ func listRows(admin *servertest.Client, from, to string) []api.TimesheetRow {
 // one is failed.
 func playDay(t *testing.T) *trackingtest.Workday {
 	t.Helper()
-	day := trackingtest.StartWorkday(t)
-	stops := day.PlanStops(today, day.CreatePlace("Shop", 0, 150, false), "10:00", "15:00")
+	day, stops := startDayWithTwoStops(t)
 	day.UploadPoints(trackingtest.NewPoint("09:30", 12_000), trackingtest.NewPoint("09:55", 0))
 	day.CompleteStop(stops[0], "09:58")
 	day.PauseShift("12:00")
