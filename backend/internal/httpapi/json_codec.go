@@ -1,7 +1,7 @@
 package httpapi
 
 import (
-	"github.com/goccy/go-json"
+	gojson "github.com/goccy/go-json"
 	"github.com/oapi-codegen/runtime"
 )
 
@@ -10,13 +10,12 @@ func init() {
 	runtime.SetJSONCodec(jsonCodec{})
 }
 
-// jsonCodec makes the generated handlers use go-json, which takes a third of the CPU time of encoding/json.
-type jsonCodec struct{}
-
-func (jsonCodec) Marshal(value any) ([]byte, error) {
-	return json.Marshal(value)
+// jsonCodec decodes request bodies with go-json, which is over twice as fast as encoding/json. It encodes with
+// encoding/json, because go-json's encoder is no faster on a small response and doubles the request's stack.
+type jsonCodec struct {
+	runtime.StdJSONCodec
 }
 
 func (jsonCodec) Unmarshal(data []byte, target any) error {
-	return json.Unmarshal(data, target)
+	return gojson.Unmarshal(data, target)
 }

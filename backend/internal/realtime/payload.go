@@ -1,10 +1,9 @@
 package realtime
 
 import (
+	"encoding/json"
 	"fmt"
 	"strings"
-
-	"github.com/goccy/go-json"
 )
 
 const (

@@ -72,7 +72,7 @@ func (p *Publisher) flushQueue(ctx context.Context, events ...Event) {
 	}
 	if err := p.sendEvents(ctx, events); err != nil {
 		p.hasLostEvents.Store(true)
-		p.logger.WarnContext(ctx, "events were not published", "eventCount", len(events), "error", err)
+		p.logger.WarnContext(ctx, "events were not published", "event_count", len(events), "error", err)
 	}
 }
 

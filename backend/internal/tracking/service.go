@@ -17,7 +17,7 @@ import (
 )
 
 // Fewer workers make larger groups. Several are needed so that one can compute while another waits for its commit.
-var ingestOptions = batcher.Options{WorkerCount: 3, QueueSize: 8192, MaxGroupSize: 128, Timeout: 10 * time.Second}
+var ingestOptions = batcher.Options{WorkerCount: 3, QueueSize: 8192, MaxGroupSize: 256, Timeout: 10 * time.Second}
 
 // Service is safe for concurrent use.
 type Service struct {
