@@ -10,17 +10,9 @@ import (
 	"github.com/jackc/pgx/v5/pgconn"
 )
 
-const uniqueViolationCode = "23505"
-
 // The SQLSTATE classes for connection exception, transaction rollback (deadlock), insufficient resources and operator
 // intervention, and the codes for a read-only server during a failover and for the idle and lock timeouts.
 var transientCodePrefixes = []string{"08", "40", "53", "57", "25006", "25P03", "55P03"}
-
-// IsUniqueViolation reports whether err violates the unique constraint or index named constraintName.
-func IsUniqueViolation(err error, constraintName string) bool {
-	pgError, ok := errors.AsType[*pgconn.PgError](err)
-	return ok && pgError.Code == uniqueViolationCode && pgError.ConstraintName == constraintName
-}
 
 // IsTransient reports whether the statement that failed with err can succeed when it is repeated later.
 func IsTransient(err error) bool {
