@@ -1,7 +1,7 @@
 import type { Alert, History, MapSnapshot, Notification } from '@/types/api.gen';
 
 import { alertRoutes } from './alertRoutes';
-import { buildHistory } from './mapFixtures';
+import { buildHistory, buildMap } from './mapFixtures';
 import { notificationRoutes } from './notificationRoutes';
 import { defineRoute, getServerTime, ProblemError, type Route } from './route';
 
@@ -16,7 +16,7 @@ export interface MapData {
 
 export function createMapData(): MapData {
   return {
-    map: { workers: [], places: [], hasMorePlaces: false },
+    map: buildMap(),
     histories: {},
     alerts: [],
     undeliveredNotifications: [],

@@ -1,4 +1,12 @@
-import type { Alert, History, LocationPoint, MapWorker, Notification, PositionEvent } from '@/types/api.gen';
+import type {
+  Alert,
+  History,
+  LocationPoint,
+  MapSnapshot,
+  MapWorker,
+  Notification,
+  PositionEvent,
+} from '@/types/api.gen';
 import { offsetCoordinate } from '@/utils/geo';
 
 import { buildCompany, COMPANY_ID, WORKER_MEMBERSHIP_ID } from './accountFixtures';
@@ -28,6 +36,10 @@ export function buildMapWorker({ lastPoint = buildPoint(), ...overrides }: Parti
     staleAt: getStaleAt(lastPoint),
     ...overrides,
   };
+}
+
+export function buildMap(overrides: Partial<MapSnapshot> = {}): Omit<MapSnapshot, 'serverTime'> {
+  return { workers: [], places: [], hasMorePlaces: false, ...overrides };
 }
 
 export function buildPositionEvent({

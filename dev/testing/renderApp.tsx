@@ -1,5 +1,5 @@
 import { createNavigationContainerRef, type InitialState, type NavigationContainerRef } from '@react-navigation/native';
-import { act, cleanup, configure, render, userEvent } from '@testing-library/react-native';
+import { cleanup, configure, render } from '@testing-library/react-native';
 
 import { createApp } from '@/app/createApp';
 import { buildAccount, SESSION_TOKEN } from '@/dev/api/accountFixtures';
@@ -10,6 +10,8 @@ import { type AppStore, createStore } from '@/store/createStore';
 import type { Plan, Role } from '@/types/api.gen';
 import type { RootStackParams, ScreenName, ScreenParams } from '@/types/navigation';
 
+import { advanceTime, FRAME_DURATION_MS } from './clock';
+import { user } from './queries';
 import { createTestServices, type TestServices } from './testServices';
 
 export interface RenderOptions<Name extends ScreenName> {
@@ -30,7 +32,7 @@ export interface RenderedApp {
   navigation: NavigationContainerRef<RootStackParams>;
   services: TestServices;
   store: AppStore;
-  user: ReturnType<typeof userEvent.setup>;
+  user: typeof user;
 }
 
 const TAB_NAMES: ScreenName[] = ['Routes', 'Places', 'Map', 'Team', 'Alerts', 'MyHours', 'Today', 'Profile'];
@@ -61,17 +63,14 @@ export async function restartApp({ services }: RenderedApp): Promise<RenderedApp
 }
 
 async function launchApp(services: TestServices, initialState?: InitialState): Promise<RenderedApp> {
-  // The whole app runs on real timers, so library timers update state between the steps of a test, outside act().
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-
   const store = createStore(services);
   const App = createApp(services, store);
   const navigation = createNavigationContainerRef<RootStackParams>();
   launchedServices.push(services);
-  runningApp = { api: services.api, navigation, services, store, user: userEvent.setup() };
+  runningApp = { api: services.api, navigation, services, store, user };
   await render(<App initialNavigationState={initialState} navigationRef={navigation} />);
-  // Lets the stored session load, so the first screen is mounted on return.
-  await act(async () => undefined);
+  // Lets the stored session and the first responses load, so the first screen has its data on return.
+  await advanceTime(FRAME_DURATION_MS);
   return runningApp;
 }
 

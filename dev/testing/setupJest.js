@@ -1,4 +1,3 @@
-const { setTimeout: waitForTimeout } = require('node:timers/promises');
 const { format } = require('node:util');
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
@@ -14,14 +13,16 @@ const consoleMessages = [];
 console.warn = (...values) => consoleMessages.push(`console.warn: ${format(...values)}`);
 console.error = (...values) => consoleMessages.push(`console.error: ${format(...values)}`);
 
-afterEach(() => {
+function throwConsoleMessages() {
   const messages = consoleMessages.splice(0);
   if (messages.length > 0) throw new Error(messages.join('\n\n'));
-});
+}
 
-// Reanimated cleans up in the animation frames after an unmount, which must run before Jest deletes the globals.
-const CLEANUP_FRAME_COUNT = 3;
+afterEach(throwConsoleMessages);
+// The last test unmounts after the hook above.
+afterAll(throwConsoleMessages);
 
-afterAll(async () => {
-  for (let frame = 0; frame < CLEANUP_FRAME_COUNT; frame++) await waitForTimeout(0);
+// Each test gets a new clock, which starts at `fakeTimers.now` of jest.config.js and has no timer of an earlier test.
+beforeEach(() => {
+  jest.useFakeTimers();
 });

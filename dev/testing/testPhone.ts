@@ -5,7 +5,7 @@ import { calculateDistanceM, offsetCoordinate } from '@/utils/geo';
 import { createTestAdapters, createTestServices, type TestAdapters, type TestServices } from './testServices';
 import { buildAccount, SESSION_TOKEN, WORKER_MEMBERSHIP_ID } from '../api/accountFixtures';
 
-// Drives the tracker without any screen. These helpers need `jest.useFakeTimers({ now: SHIFT_START_MS })`.
+// Drives the tracker without any screen. These helpers need `installShiftClock()`.
 
 export const SHIFT_START_MS = Date.parse('2027-01-12T09:00:00Z');
 export const MINUTE_MS = 60_000;
@@ -14,6 +14,11 @@ export const HOUR_MS = 60 * MINUTE_MS;
 const ORIGIN = { lat: 40, lon: -3 };
 const POINT_INTERVAL_MS = 30_000;
 const DRIVING_SPEED_MPS = 10;
+
+/** Starts the clock of each test in the file at SHIFT_START_MS. */
+export function installShiftClock(): void {
+  beforeEach(() => jest.setSystemTime(SHIFT_START_MS));
+}
 
 /** Builds a current fix `northM` metres north of 40,-3. */
 export function buildFix(northM: number, overrides: Partial<LocationFix> = {}): LocationFix {
