@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildAccount, buildCompany, buildMembership } from '@/dev/api/accountFixtures';
 import { defineRoute, ProblemError } from '@/dev/api/route';
+import { pressControl } from '@/dev/testing/queries';
 import { renderApp, restartApp } from '@/dev/testing/renderApp';
 import { createTestServices } from '@/dev/testing/testServices';
 import { baseApi } from '@/store/baseApi';
@@ -15,12 +16,12 @@ async function renderTeam() {
 }
 
 function invalidateTags({ store }, tags) {
-  return act(async () => store.dispatch(baseApi.util.invalidateTags(tags)));
+  return act(() => store.dispatch(baseApi.util.invalidateTags(tags)));
 }
 
 async function restartOnTeam(app) {
-  const { user } = await restartApp(app);
-  await user.press(screen.getByRole('tab', { name: 'Team' }));
+  await restartApp(app);
+  await pressControl('tab', 'Team');
 }
 
 describe('start', () => {
@@ -90,7 +91,7 @@ describe('cached data', () => {
     await invalidateTags(app, ['Member']);
     app.api.isReachable = false;
 
-    await app.user.press(screen.getByRole('tab', { name: 'Team' }));
+    await pressControl('tab', 'Team');
 
     expect(await screen.findByText('Mateo Silva')).toBeOnTheScreen();
   });
@@ -110,7 +111,7 @@ describe('cached data', () => {
 
   it('is never shown to another membership', async () => {
     const app = await renderApp();
-    await app.user.press(screen.getByRole('tab', { name: 'Team' }));
+    await pressControl('tab', 'Team');
     await screen.findByText('mateo@example.com');
     app.api.data.account.company = buildCompany({ id: 'company-2', name: 'Mensajería Sur' });
     app.api.data.account.membership = buildMembership({ id: 'membership-other', role: 'admin' });
@@ -118,7 +119,7 @@ describe('cached data', () => {
     await invalidateTags(app, ['Account']);
     await waitFor(() => expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected());
 
-    await app.user.press(screen.getByRole('tab', { name: 'Team' }));
+    await pressControl('tab', 'Team');
 
     expect(await screen.findByText("Couldn't load this")).toBeOnTheScreen();
   });

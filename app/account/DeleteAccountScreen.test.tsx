@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { defineRoute, ProblemError } from '@/dev/api/route';
+import { pressButton } from '@/dev/testing/queries';
 import { renderApp } from '@/dev/testing/renderApp';
 
 const DELETED_TEXT = 'Your account has been deleted.';
@@ -9,46 +10,46 @@ const lastAdminRoute = defineRoute('delete', '/me', ({ query }) => {
   if (!query.deleteCompany) throw new ProblemError(409, 'lastAdmin');
 });
 
-async function confirmDeletion(user) {
-  await user.press(screen.getByRole('button', { name: 'Delete my account' }));
-  await user.press(await screen.findByRole('button', { name: 'Delete for good' }));
+async function confirmDeletion() {
+  await pressButton('Delete my account');
+  await pressButton('Delete for good');
 }
 
 it.each(['worker', 'admin', 'noCompany'])('deletes the account of %s and forgets the token', async (role) => {
-  const { services, user } = await renderApp({ role, screen: 'DeleteAccount' });
+  const { services } = await renderApp({ role, screen: 'DeleteAccount' });
 
-  await confirmDeletion(user);
+  await confirmDeletion();
 
   expect(await screen.findByText(DELETED_TEXT)).toBeOnTheScreen();
   expect(services.secureStorage.items.size).toBe(0);
 });
 
 it('deletes the company of the last admin after a second confirmation', async () => {
-  const { api, user } = await renderApp({ screen: 'DeleteAccount' });
+  const { api } = await renderApp({ screen: 'DeleteAccount' });
   api.overrideRoute(lastAdminRoute);
-  await confirmDeletion(user);
+  await confirmDeletion();
 
-  await user.press(await screen.findByRole('button', { name: 'Delete company and account' }));
+  await pressButton('Delete company and account');
 
   expect(await screen.findByText(DELETED_TEXT)).toBeOnTheScreen();
 });
 
 it('keeps the company when the last admin declines', async () => {
-  const { api, user } = await renderApp({ screen: 'DeleteAccount' });
+  const { api } = await renderApp({ screen: 'DeleteAccount' });
   api.overrideRoute(lastAdminRoute);
-  await confirmDeletion(user);
+  await confirmDeletion();
   await screen.findByText('Delete Ruta Norte too?');
 
-  await user.press(screen.getByRole('button', { name: 'Cancel' }));
+  await pressButton('Cancel');
 
   expect(api.getRequests('delete', '/me').map(({ query }) => query)).toEqual([{ deleteCompany: false }]);
 });
 
 it('stays signed in when the server is unreachable', async () => {
-  const { api, navigation, user } = await renderApp({ screen: 'DeleteAccount' });
+  const { api, navigation } = await renderApp({ screen: 'DeleteAccount' });
   api.isReachable = false;
 
-  await confirmDeletion(user);
+  await confirmDeletion();
 
   expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
   expect(navigation.getCurrentRoute().name).toBe('DeleteAccount');

@@ -2,54 +2,51 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { ProblemError } from '@/dev/api/route';
+import { pressButton, pressControl } from '@/dev/testing/queries';
 import { renderApp } from '@/dev/testing/renderApp';
 import { createTestServices } from '@/dev/testing/testServices';
 
 // toBeChecked does not recognize Android's native switch.
 const SWITCH_VALUE_PROP = Platform.select({ ios: 'value', android: 'on' });
 
-async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
 it.each([
   [/Your name/, 'Ana María'],
   [/Company name/, 'Ruta Sur'],
 ])('saves %s', async (rowName, name) => {
   const { user } = await renderApp({ screen: 'Settings' });
-  await pressButton(user, rowName);
+  await pressButton(rowName);
 
   await user.paste(screen.getByLabelText('Name'), name);
-  await pressButton(user, 'Save');
+  await pressButton('Save');
 
   await waitFor(() => expect(screen.getByRole('button', { name: rowName })).toHaveTextContent(name, { exact: false }));
 });
 
 it('changes the time zone after a confirmation', async () => {
   const { user } = await renderApp({ screen: 'Settings' });
-  await pressButton(user, /Time zone/);
+  await pressButton(/Time zone/);
   await user.paste(screen.getByRole('searchbox'), 'santiago');
-  await user.press(await screen.findByRole('radio', { name: /Santiago/ }));
+  await pressControl('radio', /Santiago/);
 
-  await pressButton(user, 'Change time zone');
+  await pressButton('Change time zone');
 
   expect(await screen.findByText('Santiago')).toBeOnTheScreen();
 });
 
 it('switches the app to Spanish', async () => {
-  const { user } = await renderApp({ screen: 'Settings' });
-  await pressButton(user, /Language/);
+  await renderApp({ screen: 'Settings' });
+  await pressButton(/Language/);
 
-  await user.press(screen.getByRole('radio', { name: 'Español' }));
+  await pressControl('radio', 'Español');
 
   expect(await screen.findByText('Ajustes')).toBeOnTheScreen();
 });
 
 it('saves miles as the distance unit', async () => {
-  const { api, user } = await renderApp({ screen: 'Settings' });
-  await pressButton(user, /Distances/);
+  const { api } = await renderApp({ screen: 'Settings' });
+  await pressButton(/Distances/);
 
-  await user.press(screen.getByRole('radio', { name: 'Miles' }));
+  await pressControl('radio', 'Miles');
 
   await screen.findByRole('button', { name: /Miles/ });
   expect(api.data.account.user.distanceUnit).toBe('mi');
@@ -57,16 +54,17 @@ it('saves miles as the distance unit', async () => {
 
 it('hides the company settings from a worker', async () => {
   await renderApp({ role: 'worker', screen: 'Settings' });
+  await screen.findByText('Your name');
 
   expect(screen.queryByText('Company name')).not.toBeOnTheScreen();
 });
 
 it('tells the last admin why they cannot leave', async () => {
-  const { api, user } = await renderApp({ screen: 'Settings' });
+  const { api } = await renderApp({ screen: 'Settings' });
   api.failRoute('delete', '/me/membership', new ProblemError(409, 'lastAdmin'));
 
-  await pressButton(user, 'Leave company');
-  await pressButton(user, 'Leave');
+  await pressButton('Leave company');
+  await pressButton('Leave');
 
   expect(await screen.findByText(/needs at least one administrator/)).toBeOnTheScreen();
 });
@@ -77,9 +75,9 @@ it.each([
   [/About/, /© OpenStreetMap contributors/],
   [/About/, /Cities from GeoNames/],
 ])('opens %s, which says %s', async (rowName, expected) => {
-  const { user } = await renderApp({ role: 'worker', screen: 'Settings' });
+  await renderApp({ role: 'worker', screen: 'Settings' });
 
-  await pressButton(user, rowName);
+  await pressButton(rowName);
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
@@ -111,10 +109,10 @@ describe('notifications', () => {
 
   it('leads to the system settings when permission is denied', async () => {
     const services = createTestServices();
-    jest.spyOn(services.notifier, 'getPermission').mockResolvedValue('denied');
-    const { user } = await renderApp({ screen: 'Settings', services });
+    services.notifier.setPermission('denied');
+    await renderApp({ screen: 'Settings', services });
 
-    await pressButton(user, 'Open Settings');
+    await pressButton('Open Settings');
 
     expect(services.linking.openedUrls).toEqual(['app-settings:']);
   });

@@ -1,14 +1,15 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { WORKER_MEMBERSHIP_ID as membershipId } from '@/dev/api/accountFixtures';
-import { buildHistory, buildMapWorker, buildPoint } from '@/dev/api/mapFixtures';
+import { buildHistory, buildMap, buildMapWorker, buildPoint } from '@/dev/api/mapFixtures';
 import { buildStop } from '@/dev/api/planningFixtures';
 import { ProblemError } from '@/dev/api/route';
 import { buildShift } from '@/dev/api/trackingFixtures';
+import { advanceTime, TODAY, YESTERDAY } from '@/dev/testing/clock';
 import { renderApp } from '@/dev/testing/renderApp';
 import { createTestServices } from '@/dev/testing/testServices';
 
-const getTimestamp = (localTime: string) => `2027-01-11T${localTime}:00-03:00`;
+const getTimestamp = (localTime: string) => `${YESTERDAY}T${localTime}:00-03:00`;
 
 function buildSegment(...localTimes: string[]) {
   const points = localTimes.map((time, index) =>
@@ -41,20 +42,17 @@ const HISTORY = buildHistory({
   ],
 });
 
-function renderHistory({ date = '2027-01-11', history = HISTORY, ...options } = {}) {
+function renderHistory({ date = YESTERDAY, history = HISTORY, ...options } = {}) {
   const workers = [
     buildMapWorker(),
     buildMapWorker({ membershipId: 'membership-lucia', displayName: 'Lucía Pereira' }),
   ];
   const data = {
-    histories: { [`${membershipId}/2027-01-11`]: history },
-    map: { workers, places: [], hasMorePlaces: false },
+    histories: { [`${membershipId}/${YESTERDAY}`]: history },
+    map: buildMap({ workers }),
   };
   return renderApp({ screen: 'History', params: { membershipId, date }, data, ...options });
 }
-
-beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-12T13:20:00Z') }));
-afterAll(() => jest.useRealTimers());
 
 it("shows the day's worked time, distance and punctuality", async () => {
   await renderHistory();
@@ -117,7 +115,7 @@ it('plays to the last point and stops', async () => {
   const { user } = await renderHistory();
 
   await user.press(await screen.findByLabelText('Play the trip'));
-  await act(() => jest.advanceTimersByTimeAsync(46_000));
+  await advanceTime(46_000);
 
   expect(screen.getByLabelText('Mateo Silva at 16:38')).toBeOnTheScreen();
   expect(screen.getByLabelText('Play the trip')).toBeOnTheScreen();
@@ -145,7 +143,7 @@ it('steps to a day without a workday', async () => {
 });
 
 it.each([
-  ['free', '2027-01-11'],
+  ['free', YESTERDAY],
   ['pro', '2026-12-13'],
   ['enterprise', '2026-10-14'],
 ])('on %s cannot step back from %s', async (plan, date) => {
@@ -155,7 +153,7 @@ it.each([
 });
 
 it('cannot step past today', async () => {
-  await renderHistory({ date: '2027-01-12' });
+  await renderHistory({ date: TODAY });
 
   expect(await screen.findByLabelText('Next day')).toBeDisabled();
 });
@@ -171,7 +169,7 @@ it("explains a date outside the plan's window", async () => {
 
 it('opens on a worker who is working', async () => {
   const offShiftWorker = { membershipId: 'membership-ana', displayName: 'Ana Costa', status: 'offShift' };
-  const map = { workers: [offShiftWorker, buildMapWorker()], places: [], hasMorePlaces: false };
+  const map = buildMap({ workers: [offShiftWorker, buildMapWorker()] });
 
   await renderHistory({ params: undefined, data: { map } });
 
@@ -186,7 +184,7 @@ it('keeps the date when the admin changes the worker', async () => {
 
   expect(api.getRequests('get', '/history').at(-1).query).toEqual({
     membershipId: 'membership-lucia',
-    date: '2027-01-11',
+    date: YESTERDAY,
   });
 });
 

@@ -1,13 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { WORKER_MEMBERSHIP_ID } from '@/dev/api/accountFixtures';
-import { buildMapWorker } from '@/dev/api/mapFixtures';
+import { buildMap, buildMapWorker } from '@/dev/api/mapFixtures';
 import { buildImportRow } from '@/dev/api/planningFixtures';
 import { ProblemError } from '@/dev/api/route';
+import { TOMORROW } from '@/dev/testing/clock';
+import { pressButton, pressControl } from '@/dev/testing/queries';
 import { renderApp } from '@/dev/testing/renderApp';
 
 const CHOOSE_FILE_LABEL = 'Choose a CSV or XLSX file';
-const FUTURE_DATE = '2099-01-12';
 const COORDINATE = { lat: -34.9, lon: -56.16 };
 
 function buildInvalidRow(code, overrides = {}) {
@@ -19,11 +20,10 @@ const unlocatedRow = buildInvalidRow('locationNotFound', { lat: undefined, lon: 
 
 async function renderImport(kind, preview = {}) {
   const importPreview = { columns: [], rows: [buildImportRow()], hasSwappedCoordinates: false, ...preview };
-  const map = { workers: [buildMapWorker()], places: [], hasMorePlaces: false };
-  const app = await renderApp({ screen: 'Import', params: { kind, date: FUTURE_DATE }, data: { importPreview, map } });
+  const map = buildMap({ workers: [buildMapWorker()] });
+  const app = await renderApp({ screen: 'Import', params: { kind, date: TOMORROW }, data: { importPreview, map } });
   return {
     ...app,
-    pressControl: async (name, role = 'button') => app.user.press(await screen.findByRole(role, { name })),
     getLastPreviewRequest: () => app.api.getRequests('post', '/imports/preview').at(-1),
     waitForConfirmation: async () => {
       await screen.findByText(/ (imported|planned)$/);
@@ -33,10 +33,10 @@ async function renderImport(kind, preview = {}) {
 }
 
 it('previews pasted rows without saving them', async () => {
-  const { api, user, pressControl, getLastPreviewRequest } = await renderImport('places');
+  const { api, user, getLastPreviewRequest } = await renderImport('places');
 
   await user.paste(screen.getByLabelText('Or paste rows'), 'Name\tAddress\nFarmacia\tColonia 1680');
-  await pressControl('Preview rows');
+  await pressButton('Preview rows');
 
   await screen.findByText('1 ready');
   expect(getLastPreviewRequest().body).toBe('Name\tAddress\nFarmacia\tColonia 1680');
@@ -45,14 +45,14 @@ it('previews pasted rows without saving them', async () => {
 
 it('imports stops for the date, in the best order', async () => {
   const rows = [buildImportRow({ membershipId: WORKER_MEMBERSHIP_ID, dueTime: '10:30' })];
-  const { pressControl, waitForConfirmation } = await renderImport('stops', { rows });
+  const { waitForConfirmation } = await renderImport('stops', { rows });
 
-  await pressControl(CHOOSE_FILE_LABEL);
-  await pressControl('Import 1 stop and notify');
+  await pressButton(CHOOSE_FILE_LABEL);
+  await pressButton('Import 1 stop and notify');
 
   expect(await waitForConfirmation()).toMatchObject({
     kind: 'stops',
-    date: FUTURE_DATE,
+    date: TOMORROW,
     startTime: '09:00',
     optimizeOrder: true,
     rows: [{ membershipId: WORKER_MEMBERSHIP_ID, dueTime: '10:30' }],
@@ -60,34 +60,34 @@ it('imports stops for the date, in the best order', async () => {
 });
 
 it('refuses a file over 5 MiB without reading it', async () => {
-  const { services, pressControl } = await renderImport('places');
+  const { services } = await renderImport('places');
   const readBytes = jest.fn();
   services.documentPicker.nextDocument = { name: 'large.csv', byteCount: 5 * 2 ** 20 + 1, readBytes };
 
-  await pressControl(CHOOSE_FILE_LABEL);
+  await pressButton(CHOOSE_FILE_LABEL);
 
   expect(await screen.findByText(/larger than 5 MB/)).toBeOnTheScreen();
   expect(readBytes).not.toHaveBeenCalled();
 });
 
 it('reads an ambiguous file as Windows-1252 after one tap', async () => {
-  const { api, pressControl, getLastPreviewRequest } = await renderImport('places');
+  const { api, getLastPreviewRequest } = await renderImport('places');
   const restoreRoute = api.failRoute('post', '/imports/preview', new ProblemError(400, 'importEncodingAmbiguous'));
-  await pressControl(CHOOSE_FILE_LABEL);
+  await pressButton(CHOOSE_FILE_LABEL);
   await screen.findByText(/deliveries.csv isn't saved as UTF-8/);
 
   restoreRoute();
-  await pressControl('Read as Windows-1252');
+  await pressButton('Read as Windows-1252');
 
   await screen.findByText('1 ready');
   expect(getLastPreviewRequest().query).toEqual({ kind: 'places', encoding: 'windows-1252' });
 });
 
 it('swaps coordinates after one tap', async () => {
-  const { pressControl, getLastPreviewRequest } = await renderImport('places', { hasSwappedCoordinates: true });
-  await pressControl(CHOOSE_FILE_LABEL);
+  const { getLastPreviewRequest } = await renderImport('places', { hasSwappedCoordinates: true });
+  await pressButton(CHOOSE_FILE_LABEL);
 
-  await pressControl('Swap them');
+  await pressButton('Swap them');
 
   await screen.findByText('You swapped latitude and longitude.');
   expect(getLastPreviewRequest().query).toEqual({ kind: 'places', swapCoordinates: true });
@@ -98,20 +98,20 @@ it('previews again when a column is reassigned', async () => {
     { header: 'Cliente', sample: 'Farmacia', field: 'name' },
     { header: 'Destino', sample: 'Colonia 1680', field: 'ignored' },
   ];
-  const { pressControl, getLastPreviewRequest } = await renderImport('places', { columns });
-  await pressControl(CHOOSE_FILE_LABEL);
+  const { getLastPreviewRequest } = await renderImport('places', { columns });
+  await pressButton(CHOOSE_FILE_LABEL);
 
-  await pressControl(/Columns/);
-  await pressControl(/^Destino/);
-  await pressControl('Address', 'radio');
+  await pressButton(/Columns/);
+  await pressButton(/^Destino/);
+  await pressControl('radio', 'Address');
 
   await waitFor(() => expect(getLastPreviewRequest().query.fields).toBe('name,address'));
 });
 
 it('names a problem with its row number', async () => {
-  const { pressControl } = await renderImport('places', { rows: [unlocatedRow] });
+  await renderImport('places', { rows: [unlocatedRow] });
 
-  await pressControl(CHOOSE_FILE_LABEL);
+  await pressButton(CHOOSE_FILE_LABEL);
 
   expect(await screen.findByRole('button', { name: /Kiosco/ })).toHaveTextContent(/Row 7.*The address wasn't found/);
 });
@@ -119,13 +119,13 @@ it('names a problem with its row number', async () => {
 it('imports an uncertain row at the chosen candidate', async () => {
   const candidates = [{ kind: 'address', name: 'Colonia 1682', address: 'Colonia 1682', ...COORDINATE }];
   const rows = [buildInvalidRow('locationUncertain', { lat: undefined, lon: undefined, candidates })];
-  const { pressControl, waitForConfirmation } = await renderImport('places', { rows });
-  await pressControl(CHOOSE_FILE_LABEL);
+  const { waitForConfirmation } = await renderImport('places', { rows });
+  await pressButton(CHOOSE_FILE_LABEL);
 
-  await pressControl(/Kiosco/);
-  await pressControl(/Colonia 1682/);
-  await pressControl('Done');
-  await pressControl('Import 1 place');
+  await pressButton(/Kiosco/);
+  await pressButton(/Colonia 1682/);
+  await pressButton('Done');
+  await pressButton('Import 1 place');
 
   expect((await waitForConfirmation()).rows).toMatchObject([COORDINATE]);
 });
@@ -133,24 +133,24 @@ it('imports an uncertain row at the chosen candidate', async () => {
 it('asks for a pin when the chosen candidate is a city', async () => {
   const candidates = [{ kind: 'city', name: 'La Serena', address: 'Chile', ...COORDINATE }];
   const rows = [buildInvalidRow('locationUncertain', { lat: undefined, lon: undefined, candidates })];
-  const { pressControl } = await renderImport('places', { rows });
-  await pressControl(CHOOSE_FILE_LABEL);
+  await renderImport('places', { rows });
+  await pressButton(CHOOSE_FILE_LABEL);
 
-  await pressControl(/Kiosco/);
-  await pressControl(/La Serena/);
+  await pressButton(/Kiosco/);
+  await pressButton(/La Serena/);
 
   expect(await screen.findByText('Press and hold to drop the pin')).toBeOnTheScreen();
   expect(screen.queryByText('This row is ready to import.')).not.toBeOnTheScreen();
 });
 
 it("imports a row pinned by hand with the file's name and address", async () => {
-  const { pressControl, waitForConfirmation } = await renderImport('places', { rows: [unlocatedRow] });
-  await pressControl(CHOOSE_FILE_LABEL);
+  const { waitForConfirmation } = await renderImport('places', { rows: [unlocatedRow] });
+  await pressButton(CHOOSE_FILE_LABEL);
 
-  await pressControl(/Kiosco/);
+  await pressButton(/Kiosco/);
   await fireEvent(screen.getAllByTestId('map-view').at(-1), 'longPress', COORDINATE);
-  await pressControl('Done');
-  await pressControl('Import 1 place');
+  await pressButton('Done');
+  await pressButton('Import 1 place');
 
   expect((await waitForConfirmation()).rows).toMatchObject([
     { name: 'Kiosco', address: unlocatedRow.address, ...COORDINATE },
@@ -162,14 +162,14 @@ it('assigns every row of an unknown worker at once', async () => {
     buildInvalidRow('workerUnknown', { workerName: 'Teo' }),
     buildInvalidRow('workerUnknown', { workerName: 'Teo', rowNumber: 8, name: 'Bazar' }),
   ];
-  const { pressControl, waitForConfirmation } = await renderImport('stops', { rows });
-  await pressControl(CHOOSE_FILE_LABEL);
+  const { waitForConfirmation } = await renderImport('stops', { rows });
+  await pressButton(CHOOSE_FILE_LABEL);
 
-  await pressControl(/Row 7/);
-  await pressControl('Worker: Choose a worker');
-  await pressControl(/Mateo Silva/, 'radio');
-  await pressControl('Done');
-  await pressControl('Import 2 stops and notify');
+  await pressButton(/Row 7/);
+  await pressButton('Worker: Choose a worker');
+  await pressControl('radio', /Mateo Silva/);
+  await pressButton('Done');
+  await pressButton('Import 2 stops and notify');
 
   expect((await waitForConfirmation()).rows.map((row) => row.membershipId)).toEqual([
     WORKER_MEMBERSHIP_ID,
@@ -178,23 +178,23 @@ it('assigns every row of an unknown worker at once', async () => {
 });
 
 it('asks before leaving out rows with problems', async () => {
-  const { pressControl, waitForConfirmation } = await renderImport('places', {
+  const { waitForConfirmation } = await renderImport('places', {
     rows: [buildImportRow(), unlocatedRow],
   });
-  await pressControl(CHOOSE_FILE_LABEL);
+  await pressButton(CHOOSE_FILE_LABEL);
 
-  await pressControl('Import 1 place');
-  await pressControl('Import the rest');
+  await pressButton('Import 1 place');
+  await pressButton('Import the rest');
 
   expect((await waitForConfirmation()).rows).toMatchObject([{ name: 'Farmacia Central' }]);
 });
 
 it('keeps the preview when the confirmation fails', async () => {
-  const { api, pressControl } = await renderImport('places');
+  const { api } = await renderImport('places');
   api.failRoute('post', '/imports', new ProblemError(400, 'placeLimitExceeded', { limit: 20000 }));
-  await pressControl(CHOOSE_FILE_LABEL);
+  await pressButton(CHOOSE_FILE_LABEL);
 
-  await pressControl('Import 1 place');
+  await pressButton('Import 1 place');
 
   expect(await screen.findByText(/up to 20000 places/)).toBeOnTheScreen();
   expect(screen.getByText('Farmacia Central')).toBeOnTheScreen();

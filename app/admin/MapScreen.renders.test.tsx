@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { buildMapWorker, buildPoint, buildPositionEvent } from '@/dev/api/mapFixtures';
+import { buildMap, buildMapWorker, buildPoint, buildPositionEvent } from '@/dev/api/mapFixtures';
+import { advanceTime } from '@/dev/testing/clock';
 import { renderApp } from '@/dev/testing/renderApp';
 
 const mockRenderedTexts: unknown[] = [];
@@ -16,9 +17,6 @@ jest.mock('@/components/ui/Text', () => {
   };
 });
 
-beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-12T13:20:00Z') }));
-afterAll(() => jest.useRealTimers());
-
 it("renders only the worker's own pin and row for a position event among 500 workers", async () => {
   const timeMs = Date.now() - 30_000;
   const otherWorkers = Array.from({ length: 499 }, (_, index) =>
@@ -29,13 +27,13 @@ it("renders only the worker's own pin and row for a position event among 500 wor
     }),
   );
   const workers = [buildMapWorker({ lastPoint: buildPoint({ timeMs }) }), ...otherWorkers];
-  const { services } = await renderApp({ data: { map: { workers, places: [], hasMorePlaces: false } } });
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  const { services } = await renderApp({ data: { map: buildMap({ workers }) } });
+  await advanceTime(1000);
   const lastPoint = buildPoint({ northM: 50 });
   mockRenderedTexts.length = 0;
 
   services.events.emitEvent(buildPositionEvent({ lastPoint }));
-  await act(() => jest.advanceTimersByTimeAsync(250));
+  await advanceTime(250);
 
   const pinTexts = ['MS', 'Mateo', '0 s'];
   const rowTexts = ['MS', 'Mateo Silva', 'Started 10:19 · updated 0 s ago', 'On shift'];

@@ -1,9 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildAccount, buildCompany, WORKER_MEMBERSHIP_ID } from '@/dev/api/accountFixtures';
 import { buildMapWorker, buildPoint, buildPositionEvent } from '@/dev/api/mapFixtures';
 import { buildPlace } from '@/dev/api/planningFixtures';
 import { createFakeMap } from '@/dev/fakes/map';
+import { advanceTime } from '@/dev/testing/clock';
+import { pressButton, pressControl } from '@/dev/testing/queries';
 import { renderApp, restartApp } from '@/dev/testing/renderApp';
 import { createTestServices } from '@/dev/testing/testServices';
 
@@ -19,11 +21,6 @@ function buildStaleWorker(overrides = {}) {
 function renderMap(workers, { places = [], hasMorePlaces = false, data = {}, ...options } = {}) {
   return renderApp({ ...options, data: { ...data, map: { workers, places, hasMorePlaces } } });
 }
-
-const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-
-beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-12T13:20:00Z') }));
-afterAll(() => jest.useRealTimers());
 
 describe('pins', () => {
   it('show the name and fix age of each worker on shift', async () => {
@@ -140,9 +137,9 @@ describe('drawer', () => {
   });
 
   it('filters rows and pins by status', async () => {
-    const { user } = await renderMap([buildMapWorker(), buildStaleWorker(), OFF_SHIFT_WORKER]);
+    await renderMap([buildMapWorker(), buildStaleWorker(), OFF_SHIFT_WORKER]);
 
-    await user.press(await screen.findByRole('radio', { name: 'Stale 1' }));
+    await pressControl('radio', 'Stale 1');
 
     expect(screen.getAllByLabelText(/Diego Ferreira/)).toHaveLength(2);
     expect(screen.queryAllByLabelText(/Mateo Silva|Lucía Pereira/)).toHaveLength(0);
@@ -160,9 +157,9 @@ describe('drawer', () => {
 
   it('leads a new company to its first invite', async () => {
     const account = { ...buildAccount({ role: 'admin' }), company: buildCompany({ workerSeatCount: 0 }) };
-    const { user, navigation } = await renderMap([], { data: { account } });
+    const { navigation } = await renderMap([], { data: { account } });
 
-    await user.press(await screen.findByRole('button', { name: 'Invite your first worker' }));
+    await pressButton('Invite your first worker');
 
     expect(navigation.getCurrentRoute().name).toBe('Team');
   });
@@ -202,7 +199,7 @@ it.each(['History', 'Timesheets', 'Plan', 'Settings'])('opens %s from the menu',
   const { user, navigation } = await renderMap([]);
 
   await user.press(screen.getByLabelText('Menu'));
-  await user.press(screen.getByRole('button', { name }));
+  await pressButton(name);
 
   await waitFor(() => expect(navigation.getCurrentRoute().name).toBe(name));
 });

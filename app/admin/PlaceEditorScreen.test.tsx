@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPlace } from '@/dev/api/planningFixtures';
+import { pressButton } from '@/dev/testing/queries';
 import { renderApp } from '@/dev/testing/renderApp';
 
 const COORDINATE = { lat: -34.9, lon: -56.18 };
@@ -17,16 +18,12 @@ function renderEditor(params) {
   });
 }
 
-async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
 it('creates a place from an address search', async () => {
   const { user, api } = await renderEditor();
 
   await user.paste(screen.getByLabelText('Search address or paste a link'), 'colonia');
-  await pressButton(user, /Colonia 1680/);
-  await pressButton(user, 'Save place');
+  await pressButton(/Colonia 1680/);
+  await pressButton('Save place');
 
   expect(await screen.findByText('Colonia 1680 saved')).toBeOnTheScreen();
   expect(api.data.places).toMatchObject([{ address: 'Colonia 1680, Montevideo', radiusM: 150, ...COORDINATE }]);
@@ -36,7 +33,7 @@ it('drops no pin for a city', async () => {
   const { user } = await renderEditor();
 
   await user.paste(screen.getByLabelText('Search address or paste a link'), 'salto');
-  await pressButton(user, /Salto/);
+  await pressButton(/Salto/);
 
   expect(screen.getByText('Press and hold to drop the pin')).toBeOnTheScreen();
 });
@@ -63,7 +60,7 @@ it('saves the alert, the contact phone and the access notes', async () => {
   await fireEvent(await screen.findByLabelText('Alert on arrival'), 'valueChange', true);
   await user.paste(screen.getByLabelText('Contact phone'), '099 123 456');
   await user.paste(screen.getByLabelText('Access notes'), 'Side door');
-  await pressButton(user, 'Save place');
+  await pressButton('Save place');
 
   await screen.findByText('Farmacia Central saved');
   expect(api.data.places).toEqual([
@@ -72,9 +69,9 @@ it('saves the alert, the contact phone and the access notes', async () => {
 });
 
 it('requires a location and a name', async () => {
-  const { user, api } = await renderEditor();
+  const { api } = await renderEditor();
 
-  await pressButton(user, 'Save place');
+  await pressButton('Save place');
 
   expect(await screen.findByText('Enter a name for this place.')).toBeOnTheScreen();
   expect(screen.getByText('Search for the address, or press and hold on the map.')).toBeOnTheScreen();
@@ -85,7 +82,7 @@ it('rejects a name of 61 characters', async () => {
   const { user } = await renderEditor({ coordinate: COORDINATE });
 
   await user.paste(screen.getByLabelText('Name'), 'a'.repeat(61));
-  await pressButton(user, 'Save place');
+  await pressButton('Save place');
 
   expect(await screen.findByText('Use 60 characters or fewer')).toBeOnTheScreen();
 });
@@ -95,7 +92,7 @@ it('keeps the form after a failed save', async () => {
   await user.paste(screen.getByLabelText('Name'), 'Depot');
 
   api.isReachable = false;
-  await pressButton(user, 'Save place');
+  await pressButton('Save place');
 
   expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Depot');
@@ -108,17 +105,17 @@ it.each([
   const { user, navigation } = await renderEditor();
   await user.paste(screen.getByLabelText('Name'), 'Depot');
 
-  await pressButton(user, 'Back');
-  await pressButton(user, answer);
+  await pressButton('Back');
+  await pressButton(answer);
 
   await waitFor(() => expect(navigation.getCurrentRoute().name).toBe(expectedScreen));
 });
 
 it('deletes a place after confirmation', async () => {
-  const { user, api } = await renderEditor({ placeId: 'place-1' });
+  const { api } = await renderEditor({ placeId: 'place-1' });
 
-  await pressButton(user, 'Delete place');
-  await pressButton(user, 'Delete');
+  await pressButton('Delete place');
+  await pressButton('Delete');
 
   expect(await screen.findByText('Farmacia Central deleted')).toBeOnTheScreen();
   expect(api.data.places).toEqual([]);

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPlace } from '@/dev/api/planningFixtures';
 import { defineRoute, ProblemError } from '@/dev/api/route';
+import { pressButton } from '@/dev/testing/queries';
 import { renderApp } from '@/dev/testing/renderApp';
 import { createTestServices } from '@/dev/testing/testServices';
 
@@ -42,8 +43,8 @@ it('loads the next page at the end of the list', async () => {
 });
 
 it('starts a new place at a long press on the map', async () => {
-  const { user, navigation } = await renderPlaces();
-  await user.press(await screen.findByRole('button', { name: 'Show map' }));
+  const { navigation } = await renderPlaces();
+  await pressButton('Show map');
 
   await fireEvent(screen.getByTestId('map-view'), 'longPress', { lat: -34.9, lon: -56.16 });
 

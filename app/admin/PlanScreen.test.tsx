@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays';
 
 import { buildAccount, buildCompany } from '@/dev/api/accountFixtures';
 import { ProblemError } from '@/dev/api/route';
+import { pressButton, pressControl } from '@/dev/testing/queries';
 import { renderApp } from '@/dev/testing/renderApp';
 import { createTestServices } from '@/dev/testing/testServices';
 import { createUnavailableBilling } from '@/services/native/billing';
@@ -15,7 +16,6 @@ async function renderPlan({ company = { plan: 'free' }, services = createTestSer
 }
 
 const getCurrentPlan = () => screen.getByLabelText('Current plan');
-const purchasePro = (user) => user.press(screen.getByRole('button', { name: 'Upgrade to Pro' }));
 
 it('shows the current plan with its limits', async () => {
   await renderPlan();
@@ -31,9 +31,9 @@ it('shows the price, period and renewal terms that the stores require', async ()
 });
 
 it("opens the terms on the server in the user's language", async () => {
-  const { services, user } = await renderPlan();
+  const { services } = await renderPlan();
 
-  await user.press(screen.getByRole('link', { name: 'Terms' }));
+  await pressControl('link', 'Terms');
 
   expect(services.linking.openedUrls).toEqual(['https://api.jornada.test/terms?lang=en']);
 });
@@ -46,9 +46,9 @@ it('says when a paid plan ended', async () => {
 
 describe('purchase', () => {
   it('changes the plan to Pro', async () => {
-    const { user } = await renderPlan();
+    await renderPlan();
 
-    await purchasePro(user);
+    await pressButton('Upgrade to Pro');
 
     await waitFor(() => expect(getCurrentPlan()).toHaveTextContent(/^Pro/));
   });
@@ -58,27 +58,27 @@ describe('purchase', () => {
     await user.press(await screen.findByText('Ad'));
     await screen.findByRole('link', { name: 'Terms' });
 
-    await purchasePro(user);
+    await pressButton('Upgrade to Pro');
     await screen.findByText("You're on Pro now");
-    await user.press(screen.getByRole('button', { name: 'Back' }));
+    await pressButton('Back');
 
     expect(screen.queryByText('Ad')).not.toBeOnTheScreen();
   });
 
   it('changes the plan to Enterprise', async () => {
-    const { user } = await renderPlan();
-    await user.press(screen.getByRole('button', { name: /Enterprise/ }));
+    await renderPlan();
+    await pressButton(/Enterprise/);
 
-    await user.press(screen.getByRole('button', { name: 'Upgrade to Enterprise' }));
+    await pressButton('Upgrade to Enterprise');
 
     await waitFor(() => expect(getCurrentPlan()).toHaveTextContent(/^Enterprise/));
   });
 
   it('shows progress while the store is slow', async () => {
-    const { services, user } = await renderPlan();
+    const { services } = await renderPlan();
     jest.spyOn(services.billing, 'purchasePlan').mockReturnValue(new Promise(() => {}));
 
-    await purchasePro(user);
+    await pressButton('Upgrade to Pro');
 
     expect(screen.getByRole('button', { name: 'Upgrade to Pro' })).toBeBusy();
   });
@@ -87,28 +87,28 @@ describe('purchase', () => {
     ['cancel', /Purchase cancelled/],
     ['failure', /The store couldn't complete that/],
   ])('leaves the plan unchanged after a %s', async (outcome, expected) => {
-    const { services, user } = await renderPlan();
+    const { services } = await renderPlan();
     services.billing.outcome = outcome;
 
-    await purchasePro(user);
+    await pressButton('Upgrade to Pro');
 
     expect(await screen.findByText(expected)).toBeOnTheScreen();
     expect(getCurrentPlan()).toHaveTextContent(/^Free/);
   });
 
   it('explains a receipt of another company', async () => {
-    const { api, user } = await renderPlan();
+    const { api } = await renderPlan();
     api.failRoute('post', '/billing/purchases', new ProblemError(409, 'receiptAlreadyUsed'));
 
-    await purchasePro(user);
+    await pressButton('Upgrade to Pro');
 
     expect(await screen.findByText('That subscription belongs to another company.')).toBeOnTheScreen();
   });
 
   it('applies by itself if the server was unreachable after the payment', async () => {
-    const { api, user } = await renderPlan();
+    const { api } = await renderPlan();
     api.isReachable = false;
-    await purchasePro(user);
+    await pressButton('Upgrade to Pro');
     await screen.findByText(/Your purchase went through/);
 
     api.isReachable = true;
@@ -119,18 +119,18 @@ describe('purchase', () => {
 
 describe('restore', () => {
   it("applies the store account's subscription", async () => {
-    const { services, user } = await renderPlan();
+    const { services } = await renderPlan();
     jest.spyOn(services.billing, 'restorePurchases').mockResolvedValue({ plan: 'pro', receipt: 'sandbox-1' });
 
-    await user.press(screen.getByRole('button', { name: 'Restore purchases' }));
+    await pressButton('Restore purchases');
 
     await waitFor(() => expect(getCurrentPlan()).toHaveTextContent(/^Pro/));
   });
 
   it('says when there is nothing to restore', async () => {
-    const { user } = await renderPlan();
+    await renderPlan();
 
-    await user.press(screen.getByRole('button', { name: 'Restore purchases' }));
+    await pressButton('Restore purchases');
 
     expect(await screen.findByText('This store account has no Jornada subscription.')).toBeOnTheScreen();
   });
@@ -165,9 +165,9 @@ describe('without store billing', () => {
   });
 
   it('requests the upgrade from the operator', async () => {
-    const { api, user } = await renderProductionPlan();
+    const { api } = await renderProductionPlan();
 
-    await user.press(screen.getByRole('button', { name: 'Request upgrade' }));
+    await pressButton('Request upgrade');
 
     expect(await screen.findByText("Request sent. We'll write to ana@example.com.")).toBeOnTheScreen();
     expect(api.getRequests('post', '/billing/upgrade-requests')[0].body).toEqual({ plan: 'pro' });

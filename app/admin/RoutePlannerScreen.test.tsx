@@ -1,34 +1,32 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { WORKER_MEMBERSHIP_ID } from '@/dev/api/accountFixtures';
-import { buildMapWorker } from '@/dev/api/mapFixtures';
+import { buildMap, buildMapWorker } from '@/dev/api/mapFixtures';
 import { buildItinerary, buildPlace, buildRouteCost, buildStop } from '@/dev/api/planningFixtures';
 import { defineRoute, ProblemError } from '@/dev/api/route';
+import { advanceTime, TODAY, TOMORROW, YESTERDAY } from '@/dev/testing/clock';
+import { pressButton, pressControl } from '@/dev/testing/queries';
 import { renderApp } from '@/dev/testing/renderApp';
-import { addDaysToDate, getLocalDate } from '@/utils/dates';
 
 const ITINERARY_PATH = '/itineraries/{membershipId}/{date}';
 const SAVE_LABEL = 'Save and notify Mateo';
-const today = getLocalDate(Date.now(), 'America/Montevideo');
-const tomorrow = addDaysToDate(today, 1);
 const places = ['Farmacia', 'Panadería', 'Óptica'].map((name, index) =>
   buildPlace({ id: name, name, lat: -34.9 + index / 100 }),
 );
-const workers = [buildMapWorker(), buildMapWorker({ membershipId: 'lucia', displayName: 'Lucía Pereira' })];
 const [pharmacyStop, bakeryStop, opticianStop] = places.map((place, index) =>
-  buildStop({ id: `stop-${index}`, place, dueAt: `${tomorrow}T1${index}:00:00-03:00` }),
+  buildStop({ id: `stop-${index}`, place, dueAt: `${TOMORROW}T1${index}:00:00-03:00` }),
 );
 
 async function renderPlanner(overrides = {}) {
-  const itinerary = buildItinerary({ date: tomorrow, stops: [pharmacyStop, bakeryStop], ...overrides });
+  const workers = [buildMapWorker(), buildMapWorker({ membershipId: 'lucia', displayName: 'Lucía Pereira' })];
+  const itinerary = buildItinerary({ date: TOMORROW, stops: [pharmacyStop, bakeryStop], ...overrides });
   const app = await renderApp({
     screen: 'RoutePlanner',
     params: { membershipId: WORKER_MEMBERSHIP_ID, date: itinerary.date },
-    data: { places: [...places], map: { workers, places: [], hasMorePlaces: false }, itineraries: [itinerary] },
+    data: { places: [...places], map: buildMap({ workers }), itineraries: [itinerary] },
   });
   return {
     ...app,
-    pressControl: async (name, role = 'button') => app.user.press(await screen.findByRole(role, { name })),
     getLastBody: (method, suffix = '') => app.api.getRequests(method, ITINERARY_PATH + suffix).at(-1)?.body,
   };
 }
@@ -39,38 +37,44 @@ async function expectSchedule(expected) {
   await waitFor(() => expect(getSchedule()).toEqual(expected));
 }
 
+async function removeBakery() {
+  await pressButton(/Panadería Av/);
+  await pressButton('Remove');
+  await expectSchedule(['Farmacia: 10:00']);
+}
+
 describe('editing', () => {
   it('adds several places in the order of their selection', async () => {
-    const { pressControl } = await renderPlanner({ stops: [] });
+    await renderPlanner({ stops: [] });
 
-    await pressControl('Add stops');
-    await pressControl(/Óptica/, 'checkbox');
-    await pressControl(/Farmacia/, 'checkbox');
-    await pressControl('Add 2 stops');
+    await pressButton('Add stops');
+    await pressControl('checkbox', /Óptica/);
+    await pressControl('checkbox', /Farmacia/);
+    await pressButton('Add 2 stops');
 
     await expectSchedule(['Óptica: 09:00', 'Farmacia: 09:20']);
   });
 
   it('saves a searched address as a place and adds it', async () => {
-    const { api, user, pressControl } = await renderPlanner({ stops: [] });
+    const { api, user } = await renderPlanner({ stops: [] });
     api.data.addresses = [{ kind: 'address', name: 'Colonia 1680', address: 'Colonia 1680', lat: -34.8, lon: -56.1 }];
 
-    await pressControl('Add stops');
+    await pressButton('Add stops');
     await user.paste(screen.getByLabelText('Search places or an address'), 'colonia');
-    await pressControl(/Colonia 1680/);
-    await pressControl('Add 1 stop');
+    await pressButton(/Colonia 1680/);
+    await pressButton('Add 1 stop');
 
     await expectSchedule(['Colonia 1680: 09:00']);
   });
 
   it('saves the order and instructions with the version that was edited', async () => {
-    const { user, pressControl, getLastBody } = await renderPlanner({ version: 7 });
+    const { user, getLastBody } = await renderPlanner({ version: 7 });
 
-    await pressControl(/Panadería Av/);
+    await pressButton(/Panadería Av/);
     await user.paste(screen.getByLabelText('Instructions'), 'Three boxes');
-    await pressControl('Move up');
-    await pressControl('Done');
-    await pressControl(SAVE_LABEL);
+    await pressButton('Move up');
+    await pressButton('Done');
+    await pressButton(SAVE_LABEL);
 
     await screen.findByText('Route saved. Mateo was notified.');
     expect(getLastBody('put')).toMatchObject({
@@ -80,20 +84,20 @@ describe('editing', () => {
   });
 
   it('undoes the removal of a stop', async () => {
-    const { pressControl } = await renderPlanner();
-    await removeBakery(pressControl);
+    await renderPlanner();
+    await removeBakery();
 
-    await pressControl('Undo');
+    await pressButton('Undo');
 
     await expectSchedule(['Farmacia: 10:00', 'Panadería: 11:00']);
   });
 
   it('offers no removal of a finished stop', async () => {
-    const { pressControl } = await renderPlanner({
+    await renderPlanner({
       stops: [{ ...bakeryStop, state: 'done', doneAt: bakeryStop.dueAt }],
     });
 
-    await pressControl(/Panadería Done/);
+    await pressButton(/Panadería Done/);
 
     expect(screen.getByLabelText('Instructions')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Remove' })).not.toBeOnTheScreen();
@@ -110,11 +114,11 @@ describe('editing', () => {
   });
 
   it('shows a rejection beside the stop that caused it', async () => {
-    const { api, pressControl } = await renderPlanner();
+    const { api } = await renderPlanner();
     api.failRoute('put', ITINERARY_PATH, new ProblemError(400, 'dueAtOutsideDate', { field: 'stops.0.dueAt' }));
-    await removeBakery(pressControl);
+    await removeBakery();
 
-    await pressControl(SAVE_LABEL);
+    await pressButton(SAVE_LABEL);
 
     await waitFor(() =>
       expect(screen.getByRole('button', { name: /Farmacia Av/ })).toHaveTextContent(/must fall on the route's date/),
@@ -122,8 +126,8 @@ describe('editing', () => {
   });
 
   it('hides an open sheet while another screen is on top', async () => {
-    const { navigation, pressControl } = await renderPlanner();
-    await pressControl(/Panadería Av/);
+    const { navigation } = await renderPlanner();
+    await pressButton(/Panadería Av/);
 
     await act(() => navigation.navigate('About'));
 
@@ -132,65 +136,57 @@ describe('editing', () => {
 });
 
 describe('past itinerary', () => {
-  const yesterday = addDaysToDate(today, -1);
-
   it('has no editing controls', async () => {
-    await renderPlanner({ date: yesterday, stops: [{ ...pharmacyStop, state: 'missed' }] });
+    await renderPlanner({ date: YESTERDAY, stops: [{ ...pharmacyStop, state: 'missed' }] });
 
     expect(await screen.findByText('Missed')).toBeOnTheScreen();
     expect(screen.queryByText('Add stop')).not.toBeOnTheScreen();
   });
 
   it('shows why a stop failed', async () => {
-    await renderPlanner({ date: yesterday, stops: [{ ...pharmacyStop, state: 'failed', failureReason: 'closed' }] });
+    await renderPlanner({ date: YESTERDAY, stops: [{ ...pharmacyStop, state: 'failed', failureReason: 'closed' }] });
 
     expect(await screen.findByText('It was closed')).toBeOnTheScreen();
   });
 
   it('opens the history of its worker and date', async () => {
-    const { navigation, pressControl } = await renderPlanner({ date: yesterday });
+    const { navigation } = await renderPlanner({ date: YESTERDAY });
 
-    await pressControl('History');
+    await pressButton('History');
 
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: 'History',
-      params: { membershipId: WORKER_MEMBERSHIP_ID, date: yesterday },
+      params: { membershipId: WORKER_MEMBERSHIP_ID, date: YESTERDAY },
     });
   });
 });
 
-async function removeBakery(pressControl) {
-  await pressControl(/Panadería Av/);
-  await pressControl('Remove');
-  await expectSchedule(['Farmacia: 10:00']);
-}
-
 describe('version conflict', () => {
   async function causeConflict() {
     const planner = await renderPlanner();
-    await removeBakery(planner.pressControl);
+    await removeBakery();
     Object.assign(planner.api.data.itineraries[0], { version: 2, stops: [pharmacyStop, bakeryStop, opticianStop] });
     const restoreRoute = planner.api.failRoute('put', ITINERARY_PATH, new ProblemError(409, 'versionConflict'));
-    await planner.pressControl(SAVE_LABEL);
+    await pressButton(SAVE_LABEL);
     await screen.findByText('This route changed while you were editing');
     restoreRoute();
     return planner;
   }
 
   it('saves both edits against the latest version', async () => {
-    const { pressControl, getLastBody } = await causeConflict();
+    const { getLastBody } = await causeConflict();
 
-    await pressControl('Combine both');
-    await pressControl(SAVE_LABEL);
+    await pressButton('Combine both');
+    await pressButton(SAVE_LABEL);
 
     await screen.findByText('Route saved. Mateo was notified.');
     expect(getLastBody('put')).toMatchObject({ version: 2, stops: [{ id: pharmacyStop.id }, { id: opticianStop.id }] });
   });
 
   it('shows the latest itinerary when the draft is discarded', async () => {
-    const { pressControl } = await causeConflict();
+    await causeConflict();
 
-    await pressControl('Discard my edits');
+    await pressButton('Discard my edits');
 
     await expectSchedule(['Farmacia: 10:00', 'Panadería: 11:00', 'Óptica: 12:00']);
   });
@@ -209,133 +205,134 @@ describe('best order', () => {
   }
 
   it('reorders the stops and shows the saving', async () => {
-    const { pressControl } = await renderReversiblePlanner();
+    await renderReversiblePlanner();
 
-    await pressControl('Best order');
+    await pressButton('Best order');
 
     await expectSchedule(['Panadería: 11:00', 'Farmacia: 10:00']);
     expect(screen.getByText('2.1 km shorter')).toBeOnTheScreen();
   });
 
   it('can be undone', async () => {
-    const { pressControl } = await renderReversiblePlanner();
-    await pressControl('Best order');
+    await renderReversiblePlanner();
+    await pressButton('Best order');
 
-    await pressControl('Undo');
+    await pressButton('Undo');
 
     await expectSchedule(['Farmacia: 10:00', 'Panadería: 11:00']);
   });
 
   it('ends at the chosen place', async () => {
-    const { pressControl, getLastBody } = await renderReversiblePlanner();
+    const { getLastBody } = await renderReversiblePlanner();
 
-    await pressControl(/Best order options/);
-    await pressControl(/^End at/);
-    await pressControl(/Óptica/, 'radio');
-    await pressControl('Find best order');
+    await pressButton(/Best order options/);
+    await pressButton(/^End at/);
+    await pressControl('radio', /Óptica/);
+    await pressButton('Find best order');
 
     await screen.findByText('Best order applied');
     expect(getLastBody('post', '/best-order').endPlaceId).toBe('Óptica');
   });
 
   it('exchanges due times when they need not be kept', async () => {
-    const { pressControl } = await renderReversiblePlanner();
+    await renderReversiblePlanner();
 
-    await pressControl(/Best order options/);
+    await pressButton(/Best order options/);
     await fireEvent(screen.getByLabelText('Keep due times'), 'valueChange', false);
-    await pressControl('Find best order');
+    await pressButton('Find best order');
 
     await expectSchedule(['Panadería: 10:00', 'Farmacia: 11:00']);
   });
 
   it('says when the order is already the best', async () => {
-    const { pressControl } = await renderPlanner();
+    await renderPlanner();
 
-    await pressControl('Best order');
+    await pressButton('Best order');
 
     expect(await screen.findByText('This is already the best order for these due times.')).toBeOnTheScreen();
   });
 });
 
 it("fills due times with the server's estimates", async () => {
-  const { pressControl } = await renderPlanner();
+  await renderPlanner();
 
-  await pressControl(/Fill due times/);
+  await pressButton(/Fill due times/);
   await screen.findByText('The last stop would be due at 10:10.');
-  await pressControl('Fill times');
+  await pressButton('Fill times');
 
   await expectSchedule(['Farmacia: 10:00', 'Panadería: 10:10']);
 });
 
 describe('reuse', () => {
   it('copies the route to another worker and date', async () => {
-    const { pressControl, getLastBody } = await renderPlanner();
+    const { getLastBody } = await renderPlanner();
 
-    await pressControl('Reuse route');
-    await pressControl(/Copy route/);
-    await pressControl('Worker: Mateo Silva');
-    await pressControl(/Lucía/, 'radio');
-    await pressControl('Today', 'checkbox');
-    await pressControl('Copy and notify Lucía');
+    await pressButton('Reuse route');
+    await pressButton(/Copy route/);
+    await pressButton('Worker: Mateo Silva');
+    await pressControl('radio', /Lucía/);
+    await pressControl('checkbox', 'Today');
+    await pressButton('Copy and notify Lucía');
 
     await screen.findByText('2 stops copied');
-    expect(getLastBody('post', '/copies')).toEqual({ membershipId: 'lucia', dates: [today] });
+    expect(getLastBody('post', '/copies')).toEqual({ membershipId: 'lucia', dates: [TODAY] });
   });
 
   it('requires a date for a copy', async () => {
-    const { pressControl } = await renderPlanner();
+    await renderPlanner();
 
-    await pressControl('Reuse route');
-    await pressControl(/Copy route/);
-    await pressControl('Copy and notify Mateo');
+    await pressButton('Reuse route');
+    await pressButton(/Copy route/);
+    await pressButton('Copy and notify Mateo');
 
     expect(await screen.findByText('Choose at least one date.')).toBeOnTheScreen();
   });
 
   it('adds a weekday to the recurrence', async () => {
-    const { pressControl, getLastBody } = await renderPlanner({ repeatWeekdays: [1] });
+    const { getLastBody } = await renderPlanner({ repeatWeekdays: [1] });
 
-    await pressControl('Reuse route');
-    await pressControl(/Repeat weekly/);
-    await pressControl('Fri', 'checkbox');
-    await pressControl('Repeat route');
+    await pressButton('Reuse route');
+    await pressButton(/Repeat weekly/);
+    await pressControl('checkbox', 'Fri');
+    await pressButton('Repeat route');
 
     await screen.findByRole('alert', { name: 'Repeats Mon, Fri' });
     expect(getLastBody('put', '/recurrence')).toEqual({ weekdays: [1, 5] });
   });
 
   it('moves only open stops to another worker', async () => {
-    const { pressControl, getLastBody } = await renderPlanner({
+    const { getLastBody } = await renderPlanner({
       stops: [{ ...pharmacyStop, state: 'done' }, bakeryStop],
     });
 
-    await pressControl('Reuse route');
-    await pressControl(/Move open stops/);
-    await pressControl(/^Move to/);
-    await pressControl(/Lucía/, 'radio');
-    await pressControl('Move 1 stop');
+    await pressButton('Reuse route');
+    await pressButton(/Move open stops/);
+    await pressButton(/^Move to/);
+    await pressControl('radio', /Lucía/);
+    await pressButton('Move 1 stop');
 
     await screen.findByText('1 stop moved to Lucía');
     expect(getLastBody('post', '/transfers')).toEqual({ membershipId: 'lucia', stopIds: [bakeryStop.id] });
   });
 
   it('enables its actions once the edits are saved', async () => {
-    const { pressControl } = await renderPlanner();
-    await removeBakery(pressControl);
-    await pressControl('Reuse route');
+    await renderPlanner();
+    await removeBakery();
+    await pressButton('Reuse route');
     expect(screen.getByRole('button', { name: /Copy route/ })).toBeDisabled();
 
-    await pressControl('Save changes');
+    await pressButton('Save changes');
 
     await waitFor(() => expect(screen.getByRole('button', { name: /Copy route/ })).toBeEnabled());
   });
 });
 
 it('keeps the planner open when its date ends', async () => {
-  const { services } = await renderPlanner();
+  jest.setSystemTime(Date.parse(`${TOMORROW}T23:59:30-03:00`));
+  await renderPlanner();
   await expectSchedule(['Farmacia: 10:00', 'Panadería: 11:00']);
 
-  await act(() => services.serverClock.synchronize(`${addDaysToDate(tomorrow, 1)}T00:01:00-03:00`));
+  await advanceTime(60_000);
 
   await expectSchedule(['Farmacia: 10:00', 'Panadería: 11:00']);
 });

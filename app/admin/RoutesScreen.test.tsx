@@ -2,14 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { buildAccount, buildMembership, WORKER_MEMBERSHIP_ID } from '@/dev/api/accountFixtures';
 import { buildItinerary, buildStop } from '@/dev/api/planningFixtures';
+import { TODAY, TOMORROW } from '@/dev/testing/clock';
+import { pressButton } from '@/dev/testing/queries';
 import { renderApp } from '@/dev/testing/renderApp';
-import { addDaysToDate, getLocalDate } from '@/utils/dates';
-
-const today = getLocalDate(Date.now(), 'America/Montevideo');
 
 function renderRoutes(states) {
   const stops = states.map((state, index) => buildStop({ id: `stop-${index}`, state }));
-  return renderApp({ screen: 'Routes', data: { itineraries: [buildItinerary({ date: today, stops })] } });
+  return renderApp({ screen: 'Routes', data: { itineraries: [buildItinerary({ date: TODAY, stops })] } });
 }
 
 it("shows the progress of today's itinerary", async () => {
@@ -42,8 +41,8 @@ it('names a later date once in Spanish', async () => {
 it('lists a late itinerary before the others', async () => {
   const members = ['Ana', 'Zoe'].map((name) => buildMembership({ id: name, displayName: name }));
   const itineraries = [
-    buildItinerary({ membershipId: 'Ana', date: today, stops: [buildStop()] }),
-    buildItinerary({ membershipId: 'Zoe', date: today, stops: [buildStop({ state: 'late' })] }),
+    buildItinerary({ membershipId: 'Ana', date: TODAY, stops: [buildStop()] }),
+    buildItinerary({ membershipId: 'Zoe', date: TODAY, stops: [buildStop({ state: 'late' })] }),
   ];
   await renderApp({ screen: 'Routes', data: { members, itineraries } });
 
@@ -55,13 +54,13 @@ it('lists a late itinerary before the others', async () => {
 it('opens the planner for the worker and the chosen date', async () => {
   const { user, navigation } = await renderRoutes(['pending']);
 
-  await user.press(screen.getByRole('button', { name: 'Next day' }));
+  await pressButton('Next day');
   await user.press(await screen.findByText('Plan route'));
 
   await screen.findByText('No stops yet');
   expect(navigation.getCurrentRoute().params).toEqual({
     membershipId: WORKER_MEMBERSHIP_ID,
-    date: addDaysToDate(today, 1),
+    date: TOMORROW,
   });
 });
 

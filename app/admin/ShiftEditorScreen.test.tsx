@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { WORKER_MEMBERSHIP_ID } from '@/dev/api/accountFixtures';
 import { ProblemError } from '@/dev/api/route';
 import { buildShift } from '@/dev/api/trackingFixtures';
-import { findButton, pickTime } from '@/dev/testing/queries';
+import { findButton, pickTime, pressButton } from '@/dev/testing/queries';
 import { renderApp } from '@/dev/testing/renderApp';
 
 function renderMemberTimesheet(
@@ -15,12 +15,12 @@ function renderMemberTimesheet(
 
 async function saveShift(user, reason) {
   await user.paste(screen.getByLabelText('Reason'), reason);
-  await user.press(await findButton('Save shift'));
+  await pressButton('Save shift');
 }
 
 it('adds a missing shift and lists it', async () => {
   const { user } = await renderMemberTimesheet();
-  await user.press(await findButton('Add shift'));
+  await pressButton('Add shift');
   await saveShift(user, 'Phone was broken');
 
   expect(await findButton(/08:00 – 16:00/)).toBeOnTheScreen();
@@ -28,9 +28,9 @@ it('adds a missing shift and lists it', async () => {
 
 it('corrects the end time and leaves the start as recorded', async () => {
   const { api, user } = await renderMemberTimesheet();
-  await user.press(await findButton(/07:02 – 20:00/));
-  await user.press(await findButton('Correct times'));
-  await user.press(await findButton('End: 20:00'));
+  await pressButton(/07:02 – 20:00/);
+  await pressButton('Correct times');
+  await pressButton('End: 20:00');
   await pickTime('16:00');
   await saveShift(user, 'Forgot to end');
 
@@ -42,8 +42,8 @@ it('corrects the end time and leaves the start as recorded', async () => {
 it('ends a forgotten shift', async () => {
   const shift = buildShift({ startedAt: new Date(Date.now() - 9 * 3_600_000).toISOString() });
   const { user } = await renderMemberTimesheet(shift);
-  await user.press(await findButton(/On shift/));
-  await user.press(await findButton('End shift'));
+  await pressButton(/On shift/);
+  await pressButton('End shift');
   await saveShift(user, 'Left it running');
 
   expect(shift.state).toBe('ended');
@@ -51,7 +51,7 @@ it('ends a forgotten shift', async () => {
 
 it('requires a reason', async () => {
   const { user } = await renderMemberTimesheet();
-  await user.press(await findButton('Add shift'));
+  await pressButton('Add shift');
   await saveShift(user, '  ');
 
   expect(await screen.findByText('Enter a reason')).toBeOnTheScreen();
@@ -60,7 +60,7 @@ it('requires a reason', async () => {
 it('keeps the form when the server refuses the times', async () => {
   const { api, user } = await renderMemberTimesheet();
   api.failRoute('post', '/members/{membershipId}/shifts', new ProblemError(409, 'shiftOverlap'));
-  await user.press(await findButton('Add shift'));
+  await pressButton('Add shift');
   await saveShift(user, 'Phone was broken');
 
   expect(await screen.findByText('Those times overlap another workday.')).toBeOnTheScreen();
@@ -69,9 +69,9 @@ it('keeps the form when the server refuses the times', async () => {
 
 it('asks before discarding edits', async () => {
   const { user } = await renderMemberTimesheet();
-  await user.press(await findButton('Add shift'));
+  await pressButton('Add shift');
   await user.paste(screen.getByLabelText('Reason'), 'Phone');
-  await user.press(await findButton('Back'));
+  await pressButton('Back');
 
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });

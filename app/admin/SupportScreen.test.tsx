@@ -1,17 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '@/dev/testing/queries';
 import { renderApp } from '@/dev/testing/renderApp';
 
 async function openSupport() {
   const app = await renderApp({ screen: 'Plan', plan: 'enterprise' });
-  await app.user.press(screen.getByRole('button', { name: /Priority support/ }));
+  await pressButton(/Priority support/);
   return app;
 }
 
 async function sendMessage(user, subject, body) {
   await user.paste(screen.getByLabelText('Subject'), subject);
   await user.paste(screen.getByLabelText('Message'), body);
-  await user.press(screen.getByRole('button', { name: 'Send message' }));
+  await pressButton('Send message');
 }
 
 it('is not offered on Pro', async () => {

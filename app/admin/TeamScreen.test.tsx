@@ -8,7 +8,7 @@ import {
   WORKER_MEMBERSHIP_ID,
 } from '@/dev/api/accountFixtures';
 import { ProblemError } from '@/dev/api/route';
-import { findButton } from '@/dev/testing/queries';
+import { findButton, pressButton } from '@/dev/testing/queries';
 import { renderApp } from '@/dev/testing/renderApp';
 import { createTestServices } from '@/dev/testing/testServices';
 
@@ -32,14 +32,10 @@ function buildInvite(inviteExpiresAt = '2100-01-01T12:00:00Z') {
   });
 }
 
-async function pressButton(user, name) {
-  await user.press(await findButton(name));
-}
-
 async function createInvite(user, buttonName = 'Invite worker') {
-  await pressButton(user, buttonName);
+  await pressButton(buttonName);
   await user.paste(screen.getByLabelText('Name'), 'Lucía Pereira');
-  await pressButton(user, 'Create invite');
+  await pressButton('Create invite');
 }
 
 describe('list', () => {
@@ -59,10 +55,10 @@ describe('list', () => {
   });
 
   it("opens a worker's timesheet", async () => {
-    const { navigation, user } = await renderTeam();
-    await pressButton(user, /Mateo Silva/);
+    const { navigation } = await renderTeam();
+    await pressButton(/Mateo Silva/);
 
-    await pressButton(user, 'Timesheet');
+    await pressButton('Timesheet');
 
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: 'MemberTimesheet',
@@ -91,11 +87,11 @@ describe('list', () => {
   it('loads on a retry after an error', async () => {
     const services = createTestServices();
     const restoreRoute = services.api.failRoute('get', '/members', new ProblemError(400, 'invalidRequest'));
-    const { user } = await renderApp({ screen: 'Team', services });
+    await renderApp({ screen: 'Team', services });
     await screen.findByText("Couldn't load this");
     restoreRoute();
 
-    await pressButton(user, 'Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByText('Mateo Silva')).toBeOnTheScreen();
   });
@@ -106,37 +102,37 @@ describe('invites', () => {
     const { services, user } = await renderTeam();
     await createInvite(user);
 
-    await pressButton(user, 'Share invite');
+    await pressButton('Share invite');
 
     expect(services.sharing.sharedTexts).toEqual([expect.stringContaining(`jornada://join/${INVITE_CODE}`)]);
   });
 
   it('copies the code of a pending invite', async () => {
-    const { services, user } = await renderTeam({ invites: [buildInvite()] });
-    await pressButton(user, /Lucía Pereira/);
+    const { services } = await renderTeam({ invites: [buildInvite()] });
+    await pressButton(/Lucía Pereira/);
 
-    await pressButton(user, 'Copy code');
+    await pressButton('Copy code');
 
     expect(services.sharing.copiedTexts).toEqual([INVITE_CODE]);
   });
 
   it('revokes an invite', async () => {
-    const { user } = await renderTeam({ invites: [buildInvite()] });
-    await pressButton(user, /Lucía Pereira/);
+    await renderTeam({ invites: [buildInvite()] });
+    await pressButton(/Lucía Pereira/);
 
-    await pressButton(user, 'Revoke invite');
-    await pressButton(user, 'Revoke');
+    await pressButton('Revoke invite');
+    await pressButton('Revoke');
 
     await waitFor(() => expect(screen.queryByText('Lucía Pereira')).not.toBeOnTheScreen());
   });
 
   it('replaces an expired invite with a new one', async () => {
     const expiredInvite = buildInvite('2020-01-01T12:00:00Z');
-    const { api, user } = await renderTeam({ invites: [expiredInvite] });
-    await pressButton(user, /Lucía Pereira/);
+    const { api } = await renderTeam({ invites: [expiredInvite] });
+    await pressButton(/Lucía Pereira/);
 
-    await pressButton(user, 'Create new code');
-    await pressButton(user, 'Create invite');
+    await pressButton('Create new code');
+    await pressButton('Create invite');
 
     await findButton('Share invite');
     expect(api.data.members.filter(({ status }) => status === 'invited')).toMatchObject([
@@ -164,12 +160,19 @@ describe('invites', () => {
 describe('worker limit', () => {
   const fullCompany = { plan: 'free', workerSeatCount: 3 };
 
-  it('blocks a fourth invite on Free with a prompt that leads to Plan', async () => {
-    const { navigation, user } = await renderTeam({ company: fullCompany });
-    await pressButton(user, 'Invite worker');
-    expect(screen.getByText(UPGRADE_TITLE)).toBeOnTheScreen();
+  it('blocks a fourth invite on Free with a prompt', async () => {
+    await renderTeam({ company: fullCompany });
 
-    await pressButton(user, 'See plans');
+    await pressButton('Invite worker');
+
+    expect(screen.getByText(UPGRADE_TITLE)).toBeOnTheScreen();
+  });
+
+  it('leads from the prompt to Plan', async () => {
+    const { navigation } = await renderTeam({ company: fullCompany });
+    await pressButton('Invite worker');
+
+    await pressButton('See plans');
 
     expect(navigation.getCurrentRoute().name).toBe('Plan');
   });
@@ -196,24 +199,24 @@ describe('worker limit', () => {
 describe('removal', () => {
   async function openConfirmation() {
     const app = await renderTeam();
-    await pressButton(app.user, /Mateo Silva/);
-    await pressButton(app.user, 'Remove from team');
+    await pressButton(/Mateo Silva/);
+    await pressButton('Remove from team');
     return app;
   }
 
   it('removes a worker after a confirmation', async () => {
-    const { api, user } = await openConfirmation();
+    const { api } = await openConfirmation();
 
-    await pressButton(user, 'Remove');
+    await pressButton('Remove');
 
     expect(await screen.findByText('Mateo Silva was removed')).toBeOnTheScreen();
     expect(api.data.members.map(({ id }) => id)).not.toContain(WORKER_MEMBERSHIP_ID);
   });
 
   it('keeps the worker when the admin cancels', async () => {
-    const { api, user } = await openConfirmation();
+    const { api } = await openConfirmation();
 
-    await pressButton(user, 'Cancel');
+    await pressButton('Cancel');
 
     expect(api.getRequests('delete', '/members/{membershipId}')).toEqual([]);
   });

@@ -2,11 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { ProblemError } from '@/dev/api/route';
 import { buildTimesheetRow } from '@/dev/api/trackingFixtures';
-import { findButton } from '@/dev/testing/queries';
+import { findButton, pressButton } from '@/dev/testing/queries';
 import { renderApp } from '@/dev/testing/renderApp';
-import { getCompanyToday } from '@/dev/testing/workerApp';
-import { addDaysToDate } from '@/utils/dates';
-import { getWeekPeriod } from '@/utils/periods';
 
 function renderTimesheets(rowOverrides = {}, plan = 'pro') {
   const row = buildTimesheetRow({ shiftCount: 5, workedSeconds: 38.5 * 3600, distanceM: 212_000, ...rowOverrides });
@@ -25,31 +22,29 @@ it('flags a worker with an auto-ended shift', async () => {
 });
 
 it('loads the previous week', async () => {
-  const { api, user } = await renderTimesheets();
-  await user.press(await findButton('Previous period'));
+  const { api } = await renderTimesheets();
+  await pressButton('Previous period');
 
-  const expectedPeriod = getWeekPeriod(addDaysToDate(getCompanyToday(), -7));
-  expect(api.getRequests('get', '/timesheets').at(-1).query).toEqual(expectedPeriod);
+  expect(api.getRequests('get', '/timesheets').at(-1).query).toEqual({ from: '2027-01-04', to: '2027-01-10' });
 });
 
 it('shares the export of the period as a file', async () => {
-  const { services, user } = await renderTimesheets();
-  await user.press(await findButton('Export'));
-  await user.press(await findButton(/CSV/));
+  const { services } = await renderTimesheets();
+  await pressButton('Export');
+  await pressButton(/CSV/);
 
-  const { from, to } = getWeekPeriod(getCompanyToday());
   expect(services.sharing.sharedFiles).toMatchObject([
-    { fileName: `timesheets_${from}_${to}.csv`, mimeType: 'text/csv' },
+    { fileName: 'timesheets_2027-01-11_2027-01-17.csv', mimeType: 'text/csv' },
   ]);
 });
 
 it('shows why an export failed', async () => {
-  const { api, services, user } = await renderTimesheets();
+  const { api } = await renderTimesheets();
   api.failRoute('get', '/timesheets/export', new ProblemError(500, 'internalError'));
-  await user.press(await findButton('Export'));
-  await user.press(await findButton(/Excel/));
+  await pressButton('Export');
+  await pressButton(/Excel/);
 
-  expect(await screen.findByText(services.i18n.t('errors:internalError'))).toBeOnTheScreen();
+  expect(await screen.findByText('Something went wrong on our side. Try again in a moment.')).toBeOnTheScreen();
 });
 
 it('is locked on Free, without a request', async () => {

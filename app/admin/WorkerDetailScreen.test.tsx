@@ -1,14 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { WORKER_MEMBERSHIP_ID as membershipId } from '@/dev/api/accountFixtures';
-import { buildHistory, buildMapWorker, buildPoint, buildPositionEvent } from '@/dev/api/mapFixtures';
+import { buildHistory, buildMap, buildMapWorker, buildPoint, buildPositionEvent } from '@/dev/api/mapFixtures';
 import { buildItinerary, buildStop } from '@/dev/api/planningFixtures';
 import { buildShift } from '@/dev/api/trackingFixtures';
+import { TODAY, YESTERDAY } from '@/dev/testing/clock';
+import { pressButton } from '@/dev/testing/queries';
 import { renderApp } from '@/dev/testing/renderApp';
 
 function renderWorkerDetail({
   startedAt = '2027-01-12T11:02:00Z',
-  date = '2027-01-12',
+  date = TODAY,
   stops = [],
   overrides = {},
   plan = 'pro',
@@ -26,15 +28,12 @@ function renderWorkerDetail({
     screen: 'WorkerDetail',
     params: { membershipId },
     data: {
-      map: { workers, places: [], hasMorePlaces: false },
+      map: buildMap({ workers }),
       histories: { [`${membershipId}/${date}`]: history },
       itineraries: [buildItinerary({ stops })],
     },
   });
 }
-
-beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-12T13:20:00Z') }));
-afterAll(() => jest.useRealTimers());
 
 it('shows the start time and totals of the current shift', async () => {
   await renderWorkerDetail();
@@ -56,10 +55,10 @@ it("shows the state of each of today's stops", async () => {
 
 it('hides earlier done stops until they are requested', async () => {
   const stops = ['done', 'done', 'done', 'late'].map((state, index) => buildStop({ id: `stop-${index}`, state }));
-  const { user } = await renderWorkerDetail({ stops });
+  await renderWorkerDetail({ stops });
   expect(await screen.findAllByText('Done')).toHaveLength(1);
 
-  await user.press(screen.getByRole('button', { name: 'Show 2 done earlier' }));
+  await pressButton('Show 2 done earlier');
 
   expect(screen.getAllByText('Done')).toHaveLength(3);
 });
@@ -75,7 +74,7 @@ it('extends the track as positions arrive', async () => {
 });
 
 it('shows the track of a shift that started before midnight', async () => {
-  await renderWorkerDetail({ startedAt: '2027-01-12T02:00:00Z', date: '2027-01-11' });
+  await renderWorkerDetail({ startedAt: '2027-01-12T02:00:00Z', date: YESTERDAY });
 
   expect(await screen.findByTestId('map-polyline')).toBeOnTheScreen();
 });
@@ -105,11 +104,11 @@ it.each([
   ['Assign route', 'RoutePlanner'],
   ['History', 'History'],
 ])('"%s" opens %s for the worker and today', async (label, name) => {
-  const { navigation, user } = await renderWorkerDetail();
+  const { navigation } = await renderWorkerDetail();
 
-  await user.press(await screen.findByRole('button', { name: label }));
+  await pressButton(label);
 
-  expect(navigation.getCurrentRoute()).toMatchObject({ name, params: { membershipId, date: '2027-01-12' } });
+  expect(navigation.getCurrentRoute()).toMatchObject({ name, params: { membershipId, date: TODAY } });
 });
 
 it('says when the worker has left the team', async () => {

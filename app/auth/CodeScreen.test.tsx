@@ -1,7 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { SESSION_TOKEN, SIGN_IN_CODE } from '@/dev/api/accountFixtures';
 import { ProblemError } from '@/dev/api/route';
+import { advanceTime } from '@/dev/testing/clock';
+import { pressButton } from '@/dev/testing/queries';
 import { renderApp } from '@/dev/testing/renderApp';
 
 function renderCode() {
@@ -10,14 +12,19 @@ function renderCode() {
 
 const getCodeInput = () => screen.getByLabelText('Sign-in code');
 
-afterEach(() => jest.useRealTimers());
-
-it('signs in on the last digit and stores the token securely', async () => {
-  const { services, user } = await renderCode();
+it('signs in on the last digit', async () => {
+  const { user } = await renderCode();
 
   await user.paste(getCodeInput(), SIGN_IN_CODE);
 
   expect(await screen.findByText('How will you use Jornada?')).toBeOnTheScreen();
+});
+
+it('keeps the session token in secure storage', async () => {
+  const { services, user } = await renderCode();
+
+  await user.paste(getCodeInput(), SIGN_IN_CODE);
+
   expect([...services.secureStorage.items.values()]).toEqual([SESSION_TOKEN]);
 });
 
@@ -46,17 +53,16 @@ it('keeps the code for another try when the server is unreachable', async () => 
   await screen.findByText(/Can't reach server/);
   api.isReachable = true;
 
-  await user.press(screen.getByRole('button', { name: 'Sign in' }));
+  await pressButton('Sign in');
 
   expect(await screen.findByText('How will you use Jornada?')).toBeOnTheScreen();
 });
 
 it('sends a new code after the countdown', async () => {
-  jest.useFakeTimers();
-  const { api, user } = await renderCode();
-  await act(() => jest.advanceTimersByTimeAsync(30_000));
+  const { api } = await renderCode();
+  await advanceTime(30_000);
 
-  await user.press(screen.getByRole('button', { name: 'Send a new code' }));
+  await pressButton('Send a new code');
 
   expect(await screen.findByText('Send a new code in 30 s')).toBeOnTheScreen();
   expect(api.getRequests('post', '/auth/code')).toHaveLength(1);

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAccount } from '@/dev/api/accountFixtures';
+import { pressButton, pressControl } from '@/dev/testing/queries';
 import { renderApp } from '@/dev/testing/renderApp';
 
 async function renderWithName(name) {
@@ -9,14 +10,19 @@ async function renderWithName(name) {
   return app;
 }
 
-const submitForm = (user) => user.press(screen.getByRole('button', { name: 'Create company' }));
+it('opens the map of the new company', async () => {
+  await renderWithName('Ruta Norte');
 
-it("creates the company in the phone's time zone and opens the map", async () => {
-  const { api, user } = await renderWithName(' Ruta Norte ');
-
-  await submitForm(user);
+  await pressButton('Create company');
 
   expect(await screen.findByRole('tab', { name: 'Map' })).toBeSelected();
+});
+
+it("creates the company with its trimmed name in the phone's time zone", async () => {
+  const { api } = await renderWithName(' Ruta Norte ');
+
+  await pressButton('Create company');
+
   expect(api.getRequests('post', '/companies')[0].body).toEqual({
     name: 'Ruta Norte',
     adminName: 'Ana Torres',
@@ -35,11 +41,11 @@ it("does not offer the email's local part as the user's name", async () => {
 
 it('uses the chosen time zone', async () => {
   const { api, user } = await renderWithName('Ruta Norte');
-  await user.press(screen.getByRole('button', { name: 'Time zone: Montevideo' }));
+  await pressButton('Time zone: Montevideo');
   await user.paste(screen.getByRole('searchbox'), 'peru');
-  await user.press(await screen.findByRole('radio', { name: /Lima/ }));
+  await pressControl('radio', /Lima/);
 
-  await submitForm(user);
+  await pressButton('Create company');
 
   await screen.findByRole('tab', { name: 'Map' });
   expect(api.data.account.company.timeZone).toBe('America/Lima');
@@ -49,27 +55,27 @@ it.each([
   ['a blank name', '   ', "Enter your company's name"],
   ['a name of 61 characters', 'x'.repeat(61), 'Use 60 characters or fewer'],
 ])('refuses %s beside the field', async (_, name, expected) => {
-  const { user } = await renderWithName(name);
+  await renderWithName(name);
 
-  await submitForm(user);
+  await pressButton('Create company');
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
 it('keeps the form when the server is unreachable', async () => {
-  const { api, user } = await renderWithName('Ruta Norte');
+  const { api } = await renderWithName('Ruta Norte');
   api.isReachable = false;
 
-  await submitForm(user);
+  await pressButton('Create company');
 
   expect(await screen.findByText(/Can't reach server/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Company name')).toHaveDisplayValue('Ruta Norte');
 });
 
 it('asks before discarding a typed name', async () => {
-  const { user } = await renderWithName('Ruta Norte');
+  await renderWithName('Ruta Norte');
 
-  await user.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { INVITE_CODE, SIGN_IN_CODE } from '@/dev/api/accountFixtures';
 import { ProblemError } from '@/dev/api/route';
+import { pressButton } from '@/dev/testing/queries';
 import { renderApp } from '@/dev/testing/renderApp';
 import { createTestServices } from '@/dev/testing/testServices';
 
@@ -49,7 +50,7 @@ describe('invite link', () => {
   it('fills in the code while the app runs', async () => {
     const { services } = await renderApp({ role: 'noCompany', screen: 'Join' });
 
-    await act(async () => services.linking.emitUrl(INVITE_LINK));
+    await act(() => services.linking.emitUrl(INVITE_LINK));
 
     expect(await findCodeInput()).toHaveDisplayValue(INVITE_CODE);
   });
@@ -57,20 +58,25 @@ describe('invite link', () => {
   it('keeps the code through a sign-in', async () => {
     const { user } = await launchFromLink('signedOut');
 
-    await user.press(screen.getByRole('button', { name: 'Get started' }));
+    await pressButton('Get started');
     await user.paste(screen.getByLabelText('Email'), 'mateo@example.com');
-    await user.press(screen.getByRole('button', { name: 'Send code' }));
+    await pressButton('Send code');
     await user.paste(await screen.findByLabelText('Sign-in code'), SIGN_IN_CODE);
 
     expect(await findCodeInput()).toHaveDisplayValue(INVITE_CODE);
   });
 
-  it('joins only after a tap', async () => {
-    const { api, user } = await launchFromLink('noCompany');
+  it('does not join without a tap', async () => {
+    const { api } = await launchFromLink('noCompany');
     await findCodeInput();
-    expect(api.getRequests('post', '/join')).toEqual([]);
 
-    await user.press(screen.getByRole('button', { name: 'Join company' }));
+    expect(api.getRequests('post', '/join')).toEqual([]);
+  });
+
+  it('joins after a tap', async () => {
+    await launchFromLink('noCompany');
+
+    await pressButton('Join company');
 
     expect(await screen.findByRole('tab', { name: 'Today' })).toBeSelected();
   });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { ProblemError } from '@/dev/api/route';
+import { pressButton } from '@/dev/testing/queries';
 import { renderApp } from '@/dev/testing/renderApp';
 
 const google = {
@@ -17,7 +18,7 @@ function renderSignIn(authProviders = []) {
 
 async function submitEmail(user, email) {
   await user.paste(screen.getByLabelText('Email'), email);
-  await user.press(screen.getByRole('button', { name: 'Send code' }));
+  await pressButton('Send code');
 }
 
 describe('email', () => {
@@ -53,16 +54,19 @@ describe('email', () => {
 });
 
 describe('providers', () => {
-  it('shows none unless configured', async () => {
-    await renderSignIn();
+  it.each([
+    [0, []],
+    [1, [google]],
+  ])('shows a button for each of %i configured providers', async (expectedCount, providers) => {
+    await renderSignIn(providers);
 
-    expect(screen.queryByRole('button', { name: /Continue with/ })).not.toBeOnTheScreen();
+    expect(screen.queryAllByRole('button', { name: /Continue with/ })).toHaveLength(expectedCount);
   });
 
   it("signs in with an ID token that carries the server's nonce", async () => {
-    const { api, user } = await renderSignIn([google]);
+    const { api } = await renderSignIn([google]);
 
-    await user.press(await screen.findByRole('button', { name: 'Continue with Google' }));
+    await pressButton('Continue with Google');
 
     expect(await screen.findByText('How will you use Jornada?')).toBeOnTheScreen();
     expect(api.getRequests('post', '/auth/provider')[0].body).toMatchObject({
@@ -73,20 +77,20 @@ describe('providers', () => {
   });
 
   it('stays on Sign in when the user cancels', async () => {
-    const { api, services, user } = await renderSignIn([google]);
+    const { api, services } = await renderSignIn([google]);
     jest.spyOn(services.providerSignIn, 'requestIdToken').mockResolvedValue(null);
 
-    await user.press(await screen.findByRole('button', { name: 'Continue with Google' }));
+    await pressButton('Continue with Google');
 
     expect(await screen.findByRole('button', { name: 'Continue with Google', disabled: false })).toBeOnTheScreen();
     expect(api.getRequests('post', '/auth/provider')).toEqual([]);
   });
 
   it('explains an unverified email', async () => {
-    const { api, user } = await renderSignIn([google]);
+    const { api } = await renderSignIn([google]);
     api.failRoute('post', '/auth/provider', new ProblemError(400, 'providerEmailUnverified'));
 
-    await user.press(await screen.findByRole('button', { name: 'Continue with Google' }));
+    await pressButton('Continue with Google');
 
     expect(await screen.findByText(/email isn't verified/)).toBeOnTheScreen();
   });

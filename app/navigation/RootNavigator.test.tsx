@@ -1,12 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { WORKER_MEMBERSHIP_ID as membershipId } from '@/dev/api/accountFixtures';
-import { buildAlert, buildMapWorker } from '@/dev/api/mapFixtures';
+import { buildAlert, buildMap, buildMapWorker } from '@/dev/api/mapFixtures';
 import { buildItinerary, buildStop } from '@/dev/api/planningFixtures';
+import { TODAY } from '@/dev/testing/clock';
 import { renderApp } from '@/dev/testing/renderApp';
-import { getCompanyToday } from '@/dev/testing/workerApp';
 
-const date = getCompanyToday();
+const date = TODAY;
 const stop = buildStop();
 
 const ACCOUNT_SCREENS = ['Settings', 'Help', 'Privacy', 'About', 'DeleteAccount'];
@@ -45,7 +45,7 @@ function buildData() {
   return {
     alerts: [buildAlert()],
     itineraries: [buildItinerary({ date, stops: [stop] })],
-    map: { workers: [buildMapWorker()], places: [stop.place], hasMorePlaces: false },
+    map: buildMap({ workers: [buildMapWorker()], places: [stop.place] }),
     places: [stop.place],
   };
 }

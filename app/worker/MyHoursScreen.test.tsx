@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildShift, buildShiftCorrection, buildTimesheetRow } from '@/dev/api/trackingFixtures';
-import { findButton, pickTime } from '@/dev/testing/queries';
+import { findButton, pickTime, pressButton } from '@/dev/testing/queries';
 import { renderWorkerApp } from '@/dev/testing/workerApp';
 
 function renderHours(data = {}) {
@@ -11,12 +11,12 @@ function renderHours(data = {}) {
   return renderWorkerApp([], { screen: 'MyHours', plan: 'free', data: { shifts: [shift], timesheetRows, ...data } });
 }
 
-async function submitEarlierEnd(user, time) {
-  await user.press(await findButton(/08:00 – 16:00/));
-  await user.press(await findButton('I finished earlier'));
-  await user.press(await findButton(/^End time/));
+async function submitEarlierEnd(time) {
+  await pressButton(/08:00 – 16:00/);
+  await pressButton('I finished earlier');
+  await pressButton(/^End time/);
   await pickTime(time);
-  await user.press(await findButton('Set end time'));
+  await pressButton('Set end time');
 }
 
 it('lists hours and mileage on the Free plan', async () => {
@@ -30,8 +30,8 @@ it('says when the period has no shifts', async () => {
 });
 
 it("shows an admin's correction with the original times and the reason", async () => {
-  const { user } = await renderHours({ shiftCorrections: [buildShiftCorrection()] });
-  await user.press(await findButton(/Corrected/));
+  await renderHours({ shiftCorrections: [buildShiftCorrection()] });
+  await pressButton(/Corrected/);
 
   for (const text of ['Changed by Ana Torres', '08:00 – 22:00 became 08:00 – 16:00', 'Forgot to end the workday']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
@@ -39,25 +39,33 @@ it("shows an admin's correction with the original times and the reason", async (
 });
 
 it("opens the worker's own track", async () => {
-  const { navigation, user } = await renderHours({ shifts: [buildShift()] });
-  await user.press(await findButton(/On shift/));
-  await user.press(await findButton('View trip'));
+  const { navigation } = await renderHours({ shifts: [buildShift()] });
+  await pressButton(/On shift/);
+  await pressButton('View trip');
 
   expect(navigation.getCurrentRoute().name).toBe('History');
 });
 
-it('sets an earlier end time only after the deletion is confirmed', async () => {
-  const { api, user } = await renderHours();
-  await submitEarlierEnd(user, '14:30');
-  expect(api.data.shifts[0].endedAt).toBe('2027-01-04T19:00:00Z');
+it('keeps the end time until the deletion is confirmed', async () => {
+  const { api } = await renderHours();
+  await submitEarlierEnd('14:30');
+  await findButton('End and delete');
 
-  await user.press(await findButton('End and delete'));
+  expect(api.data.shifts[0].endedAt).toBe('2027-01-04T19:00:00Z');
+});
+
+it('sets an earlier end time', async () => {
+  await renderHours();
+  await submitEarlierEnd('14:30');
+
+  await pressButton('End and delete');
+
   expect(await findButton(/08:00 – 14:30/)).toBeOnTheScreen();
 });
 
 it.each(['07:00', '08:00', '16:00', '17:00'])('refuses the end time %s beside its field', async (time) => {
-  const { user } = await renderHours();
-  await submitEarlierEnd(user, time);
+  await renderHours();
+  await submitEarlierEnd(time);
 
   expect(await screen.findByText('Choose a time after 08:00 and before 16:00')).toBeOnTheScreen();
 });

@@ -1,23 +1,21 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { WORKER_MEMBERSHIP_ID } from '@/dev/api/accountFixtures';
-import { buildMapWorker, buildNotification, buildPoint } from '@/dev/api/mapFixtures';
+import { buildMap, buildMapWorker, buildNotification, buildPoint } from '@/dev/api/mapFixtures';
 import { buildItinerary, buildStop } from '@/dev/api/planningFixtures';
 import { ProblemError } from '@/dev/api/route';
 import { setAppState } from '@/dev/testing/appState';
+import { advanceTime, FRAME_DURATION_MS, TODAY, TOMORROW } from '@/dev/testing/clock';
 import { renderApp } from '@/dev/testing/renderApp';
 import { createTestServices } from '@/dev/testing/testServices';
 
 const LATE_TARGET = { type: 'late', membershipId: WORKER_MEMBERSHIP_ID } as const;
 const WORKER_DETAIL_ROUTE = { name: 'WorkerDetail', params: { membershipId: WORKER_MEMBERSHIP_ID } };
 
-beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-12T13:20:00Z') }));
-afterAll(() => jest.useRealTimers());
-
 describe('connection', () => {
   it('shows the current pin on foreground after the socket dropped in the background', async () => {
     const { api, services } = await renderApp({
-      data: { map: { workers: [buildMapWorker()], places: [], hasMorePlaces: false } },
+      data: { map: buildMap({ workers: [buildMapWorker()] }) },
     });
     await screen.findByTestId('map-marker');
     await setAppState('background');
@@ -26,8 +24,7 @@ describe('connection', () => {
     api.data.map.workers = [buildMapWorker({ lastPoint })];
 
     await setAppState('active');
-    // One animation frame, in which Redux Toolkit notifies its subscribers.
-    await act(() => jest.advanceTimersByTimeAsync(20));
+    await advanceTime(FRAME_DURATION_MS);
 
     expect(screen.getByTestId('map-marker')).toHaveProp('lat', lastPoint.lat);
     expect(services.events.isConnected()).toBe(true);
@@ -38,7 +35,7 @@ describe('connection', () => {
     await waitFor(() => expect(api.getRequests('get', '/itineraries/{membershipId}/{date}')).not.toEqual([]));
     api.data.itineraries = [buildItinerary({ stops: [buildStop()] })];
 
-    services.events.emitEvent({ type: 'itineraryChanged', membershipId: WORKER_MEMBERSHIP_ID, date: '2027-01-12' });
+    services.events.emitEvent({ type: 'itineraryChanged', membershipId: WORKER_MEMBERSHIP_ID, date: TODAY });
 
     expect(await screen.findByText('Farmacia Central')).toBeOnTheScreen();
   });
@@ -107,8 +104,8 @@ describe('notifications', () => {
   it("of a route pass its date to Today on a worker's tap", async () => {
     const { navigation, services } = await renderApp({ role: 'worker' });
 
-    await act(() => services.notifier.openNotification({ type: 'route', date: '2027-01-13' }));
+    await act(() => services.notifier.openNotification({ type: 'route', date: TOMORROW }));
 
-    expect(navigation.getCurrentRoute().params).toEqual({ upcomingDate: '2027-01-13' });
+    expect(navigation.getCurrentRoute().params).toEqual({ upcomingDate: TOMORROW });
   });
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '@/dev/testing/queries';
 import { renderApp } from '@/dev/testing/renderApp';
 import { createTestServices } from '@/dev/testing/testServices';
 
@@ -23,10 +24,10 @@ it('reports a render error', async () => {
 });
 
 it('reloads the screens on request', async () => {
-  const { services, user } = await renderFailingScreen();
+  const { services } = await renderFailingScreen();
   services.WelcomeAccessory.mockReturnValue(null);
 
-  await user.press(screen.getByRole('button', { name: 'Reload Jornada' }));
+  await pressButton('Reload Jornada');
 
   expect(screen.getByRole('button', { name: 'Get started' })).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { HAS_BACK_BUTTON, pressBackButton } from '@/dev/testing/backButton';
+import { pressButton } from '@/dev/testing/queries';
 import { renderComponent } from '@/dev/testing/renderComponent';
 
 import { Button } from './Button';
@@ -24,10 +25,6 @@ async function renderSheet() {
     </>,
   );
   return callbacks;
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 it("is dismissed by Android's back button", async () => {
@@ -63,7 +60,7 @@ describe('screen readers', () => {
   it('cannot reach the screen below it', async () => {
     await renderSheet();
 
-    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen();
   });
 
   it('cannot reach it below a confirmation', async () => {
@@ -71,7 +68,7 @@ describe('screen readers', () => {
 
     await pressButton('Delete');
 
-    expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Delete' })).not.toBeOnTheScreen();
   });
 
   it('reach it again after the confirmation', async () => {
