@@ -161,6 +161,16 @@ func TestConfirmImportRequiresDateOfStops(t *testing.T) {
 	assert.Equal(t, new("date"), problem.Field)
 }
 
+func TestConfirmImportLimitsRowCount(t *testing.T) {
+	admin := createProAdmin(t)
+	confirmation := admin.PrepareImport(api.ImportKindPlaces, bakeryFile)
+	confirmation.Rows = slices.Repeat(confirmation.Rows[:1], 5001)
+
+	problem := admin.Post("/imports", confirmation).RequireError(api.ErrorCodeImportRowLimitExceeded)
+
+	assert.Equal(t, new(5000), problem.Limit)
+}
+
 func TestConfirmImportOrdersAndNotifiesWholeFleet(t *testing.T) {
 	admin := createProAdmin(t)
 	lines := []string{"name,lat,lon,worker"}

@@ -16,6 +16,8 @@ const (
 	maxColumnCount = 200
 	// maxTextBytes bounds the text of all cells, since a small workbook can repeat one long shared string.
 	maxTextBytes = 16 << 20
+	// cellOverheadBytes makes maxTextBytes bound empty cells too, of which one value in column XFD implies 16,383.
+	cellOverheadBytes = 8
 )
 
 var zipSignature = []byte("PK\x03\x04")
@@ -72,7 +74,7 @@ func (c *rowCollector) isFull() bool {
 func (c *rowCollector) addRow(number int, cells []string) error {
 	columnCount := 0
 	for columnIndex, cell := range cells {
-		if c.textBytes += len(cell) + 1; c.textBytes > maxTextBytes {
+		if c.textBytes += len(cell) + cellOverheadBytes; c.textBytes > maxTextBytes {
 			return apperror.New(api.ErrorCodeRequestTooLarge, "the cells must hold at most %d bytes", maxTextBytes).
 				WithLimit(maxTextBytes)
 		}
