@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"math"
 	"regexp"
+	"slices"
 	"strconv"
 	"strings"
 	"time"
@@ -24,10 +25,11 @@ var (
 	exponentPattern = regexp.MustCompile(`^[+-]?\d+(?:[.,]\d+)?[eE][+-]?\d\d?$`)
 )
 
-// parseDueTime reads a time of day such as "9:30", "09.30", "9h30" or "2:15 PM".
+// parseDueTime reads a time of day such as "9:30", "09.30", "9h30" or "2:15 PM". It rejects a bare hour of 1 to 3, as in
+// "2:30", whose author more likely means the afternoon than the night.
 func parseDueTime(cell string) (api.LocalTime, bool) {
 	parts := dueTimePattern.FindStringSubmatch(strings.ToLower(cell))
-	if parts == nil {
+	if parts == nil || parts[3] == "" && slices.Contains([]string{"1", "2", "3"}, parts[1]) {
 		return "", false
 	}
 	layout, text := localTimeLayout, parts[1]+":"+cmp.Or(parts[2], "00")

@@ -15,6 +15,7 @@ func TestParseDueTimeReadsCommonSpellings(t *testing.T) {
 		"09:30": {"9:30", "09.30", "9,30", "0930", "930", "9h30", "9:30:00", "9:30 hs.", "9:30am", "12/01/2027 9:30"},
 		"14:15": {"2:15 PM", "2:15 p. m.", "2.15pm", "2027-01-12T14:15:00"},
 		"12:00": {"12", "12 PM", "12h"},
+		"02:30": {"02:30", "2:30 AM"},
 		"00:05": {"12:05 AM", "0:05"},
 	} {
 		for _, cell := range cells {
@@ -28,7 +29,7 @@ func TestParseDueTimeReadsCommonSpellings(t *testing.T) {
 
 func TestParseDueTimeRejectsInvalidAndAmbiguousCells(t *testing.T) {
 	for _, cell := range []string{
-		"24:00", "9:60", "13:00 AM", "9.5", "0.375", "9:00-11:00", "2027-01-12T14:15:00Z", "2027-01-12", "soon",
+		"24:00", "9:60", "13:00 AM", "9.5", "0.375", "9:00-11:00", "2027-01-12T14:15:00Z", "2027-01-12", "soon", "2:30",
 	} {
 		_, isValid := parseDueTime(cell)
 

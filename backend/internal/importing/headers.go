@@ -9,7 +9,7 @@ import (
 	"jornada/internal/textmatch"
 )
 
-// meaning is what a header says about its column: an import field, or a part of an address.
+// meaning is what a header says about its column: an import field, or a part of an address or of a name.
 type meaning string
 
 const (
@@ -18,6 +18,9 @@ const (
 	meaningStreet      meaning = "street"
 	meaningHouseNumber meaning = "houseNumber"
 	meaningLocality    meaning = "locality"
+	meaningName                = meaning(api.ImportFieldName)
+	meaningFirstName   meaning = "firstName"
+	meaningLastName    meaning = "lastName"
 
 	maxHeaderWordCount = 6
 )
@@ -30,11 +33,18 @@ type headerRule struct {
 var (
 	latitudeRule  = newHeaderRule(api.ImportFieldLat, "lat latitude latitud")
 	longitudeRule = newHeaderRule(api.ImportFieldLon, "lon lng long longitude longitud")
+	workerRule    = newHeaderRule(api.ImportFieldWorker, "worker driver courier rider employee technician assignee "+
+		"assigned trabajador repartidor chofer conductor cadete mensajero empleado tecnico asignado")
+	// originRule matches the columns that describe an order's payer or its collection, not its delivery.
+	originRule = newHeaderRule(meaningUnknown, "billing invoice order pickup origin sender departure "+
+		"facturacion fiscal pedido retiro recogida origen remitente salida")
 )
 
 // headerRules is ordered from specific to general, and the first match applies: "Driver name" names a worker.
 var headerRules = []headerRule{
-	newHeaderRule(meaningUnknown, "id fk code codigo zip postal icon group data type tipo first last apellido "+
+	newHeaderRule(meaningFirstName, "firstname"),
+	newHeaderRule(meaningLastName, "lastname"),
+	newHeaderRule(meaningUnknown, "id fk code codigo zip postal icon group data type tipo first last "+
 		"service servicio duration duracion start inicio desde opening closing apertura cierre zone state country"),
 	latitudeRule,
 	longitudeRule,
@@ -43,8 +53,7 @@ var headerRules = []headerRule{
 	newHeaderRule(api.ImportFieldPhone, "phone telephone tel mobile telefono celular cel movil whatsapp"),
 	newHeaderRule(api.ImportFieldNotes, "note notes instructions comment comments remarks nota notas instrucciones "+
 		"indicaciones comentario comentarios observacion observaciones obs"),
-	newHeaderRule(api.ImportFieldWorker, "worker driver courier rider employee technician assignee assigned trabajador "+
-		"repartidor chofer conductor cadete mensajero empleado tecnico asignado"),
+	workerRule,
 	newHeaderRule(meaningUnknown, "email mail correo"),
 	newHeaderRule(api.ImportFieldDueTime, "time hour hora horario"),
 	newHeaderRule(meaningUnknown, "date fecha"),
@@ -56,6 +65,7 @@ var headerRules = []headerRule{
 	newHeaderRule(meaningStreet, "street calle"),
 	newHeaderRule(api.ImportFieldName, "name customer client recipient company business store place "+
 		"nombre cliente destinatario empresa negocio comercio tienda sucursal lugar razon"),
+	newHeaderRule(meaningLastName, "surname apellido apellidos"),
 	newHeaderRule(meaningAddress, "location destination ubicacion destino"),
 	newHeaderRule(api.ImportFieldName, "stop parada local"),
 }
@@ -86,7 +96,8 @@ func recognizeHeader(header string) meaning {
 	if latitudeRule.matchesWords(words) && longitudeRule.matchesWords(words) {
 		return meaning(api.ImportFieldCoordinates)
 	}
-	// "WhatsApp" is one word, although it is written like "dueTime".
+	// "WhatsApp" is one word, although it is written like "dueTime", and "First name" is one keyword.
+	words = append(words, strings.Join(words, ""))
 	words = append(words, textmatch.SplitWords(header)...)
 	for _, rule := range headerRules {
 		if rule.matchesWords(words) {
@@ -105,14 +116,20 @@ func recognizeFields(columns []api.ImportColumn) {
 			indexByMeaning[columnMeaning] = columnIndex
 		}
 	}
-	_, hasAddress := indexByMeaning[meaningAddress]
-	if streetIndex, hasStreet := indexByMeaning[meaningStreet]; hasStreet && !hasAddress {
-		indexByMeaning[meaningAddress] = streetIndex
+	for part, whole := range map[meaning]meaning{meaningStreet: meaningAddress, meaningFirstName: meaningName} {
+		_, hasWhole := indexByMeaning[whole]
+		if partIndex, hasPart := indexByMeaning[part]; hasPart && !hasWhole {
+			indexByMeaning[whole] = partIndex
+		}
 	}
 
 	for columnMeaning, columnIndex := range indexByMeaning {
 		switch columnMeaning {
-		case meaningUnknown, meaningStreet, meaningHouseNumber:
+		case meaningUnknown, meaningStreet, meaningHouseNumber, meaningFirstName:
+		case meaningLastName:
+			if nameIndex, hasName := indexByMeaning[meaningName]; hasName && columnIndex == nameIndex+1 {
+				columns[columnIndex].Field = api.ImportFieldName
+			}
 		case meaningLocality:
 			columns[columnIndex].Field = api.ImportFieldAddress
 		case meaningAddress:
@@ -135,11 +152,21 @@ func isHouseNumberHeader(header string) bool {
 	return recognizeHeader(header) == meaningHouseNumber && (len(words) == 1 || houseNumberQualifierRule.matchesWords(words))
 }
 
-// isBetterColumn prefers a column that has values other than a row counter, and then a shorter header.
+// isBetterColumn prefers a column that has values other than a row counter, then one that describes the delivery, and
+// then a shorter header.
 func isBetterColumn(column, rival api.ImportColumn) bool {
 	hasValues := func(c api.ImportColumn) bool { return c.Sample != "" && c.Sample != "1" }
 	if hasValues(column) != hasValues(rival) {
 		return hasValues(column)
 	}
-	return len(splitHeader(column.Header)) < len(splitHeader(rival.Header))
+	words, rivalWords := splitHeader(column.Header), splitHeader(rival.Header)
+	if describesDelivery(words) != describesDelivery(rivalWords) {
+		return describesDelivery(words)
+	}
+	return len(words) < len(rivalWords)
+}
+
+// describesDelivery tells "Shipping address" and "Customer phone" from "Billing address" and "Driver phone".
+func describesDelivery(headerWords []string) bool {
+	return !originRule.matchesWords(headerWords) && !workerRule.matchesWords(headerWords)
 }

@@ -165,7 +165,7 @@ func inferField(sample string, previousColumns []api.ImportColumn, workers *work
 		return slices.ContainsFunc(previousColumns, func(column api.ImportColumn) bool { return column.Field == field })
 	}
 	_, isCoordinates := geocode.ParseCoordinates(sample)
-	_, isTime := parseDueTime(sample)
+	isTime := dueTimePattern.MatchString(strings.ToLower(sample))
 	hasLetter := strings.ContainsFunc(sample, unicode.IsLetter)
 
 	for _, option := range []struct {

@@ -42,6 +42,14 @@ func TestReadTableAssignsFields(t *testing.T) {
 			"address_id,address_1,address_2,address_alias,first_name,address_email,cached_lat,service_time\n7,Main St,,Shop",
 			"ignored address ignored name ignored ignored lat ignored",
 		},
+		"online shop export": {
+			"Name,Billing Address,Billing City,Shipping Address,Shipping City,Order time,Delivery time\nx",
+			"name ignored ignored address address ignored dueTime",
+		},
+		"courier export": {
+			"Dirección de origen;Dirección de destino;Teléfono chofer;Teléfono del cliente;Hora de salida;Hora de entrega\nx;y",
+			"ignored address ignored phone ignored dueTime",
+		},
 		"street with number":  {"Nº,Calle,Número,Localidad\nx", "ignored address address address"},
 		"order number":        {"Address,Order number\nx", "address ignored"},
 		"row counter":         {"Stop,Customer name\n1,Shop", "ignored name"},
@@ -71,6 +79,16 @@ func TestParseRowsJoinsAddressColumns(t *testing.T) {
 		"address;city\nColonia 1680, Montevideo;MONTEVIDEO",
 	} {
 		assert.Equal(t, "Colonia 1680, Montevideo", parseTestRows(t, content)[0].Address)
+	}
+}
+
+func TestParseRowsReadsFullNameOfPerson(t *testing.T) {
+	for _, content := range []string{
+		"First name,lastName,Address\nAna,Pérez,Colonia 1680",
+		"Nombre,Apellidos,Dirección\nAna,Pérez,Colonia 1680",
+		"Nombre y apellido,Dirección\nAna Pérez,Colonia 1680",
+	} {
+		assert.Equal(t, "Ana Pérez", parseTestRows(t, content)[0].Name, content)
 	}
 }
 
