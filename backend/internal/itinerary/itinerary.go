@@ -145,13 +145,17 @@ func ExcludeDuplicates(candidates, existing []*Stop) []*Stop {
 	})
 }
 
-// AppendStops adds new stops at the end.
-func (i *Itinerary) AppendStops(stops []*Stop) error {
+// AppendStops adds new stops at the end. A stop that is overdue at now starts late: as a pending stop it would make a
+// late alert dated before it was planned.
+func (i *Itinerary) AppendStops(stops []*Stop, now time.Time) error {
 	if err := CheckCapacity(i.Key, len(i.Stops), len(stops)); err != nil {
 		return err
 	}
 	for _, stop := range stops {
 		stop.assignToItinerary(i.Key)
+		if !stop.DueAt.IsZero() && stop.IsOverdue(now) {
+			stop.State = api.StopStateLate
+		}
 	}
 	i.Stops = append(i.Stops, stops...)
 	return nil

@@ -44,6 +44,29 @@ func (r Route) OptimizeOrder() []int {
 	return previousIndexes
 }
 
+// PreferDueTimeOrder sorts the unreached stops that have a due time by it, in place, unless that adds lateness or more
+// than maxExtraDistanceM.
+func (r Route) PreferDueTimeOrder(maxExtraDistanceM int) {
+	var timedStops []*Stop
+	var stopIndexes []int
+	for index, stop := range r.Stops {
+		if !stop.IsReached() && !stop.DueAt.IsZero() {
+			timedStops, stopIndexes = append(timedStops, stop), append(stopIndexes, index)
+		}
+	}
+	slices.SortStableFunc(timedStops, func(a, b *Stop) int { return a.DueAt.Compare(b.DueAt) })
+
+	sorted := r
+	sorted.Stops = slices.Clone(r.Stops)
+	for index, stop := range timedStops {
+		sorted.Stops[stopIndexes[index]] = stop
+	}
+	cost, sortedCost := r.EstimateSchedule().Cost, sorted.EstimateSchedule().Cost
+	if sortedCost.LateSeconds <= cost.LateSeconds && sortedCost.DistanceM <= cost.DistanceM+maxExtraDistanceM {
+		copy(r.Stops, sorted.Stops)
+	}
+}
+
 // FillDueTimes sets each zero DueAt to the stop's estimated arrival, or to the last minute before dayEnd if that is
 // earlier. The worker is expected to wait for an existing due time, which postpones the stops after it.
 func (r Route) FillDueTimes(dayEnd time.Time) {

@@ -42,7 +42,7 @@ func (s *Service) CopyItinerary(
 		for _, target := range targets {
 			stops := itinerary.BuildStops(templates, places, target.Key.Date, caller.Location)
 			stops = itinerary.ExcludeDuplicates(stops, target.Stops)
-			if err := target.AppendStops(stops); err != nil {
+			if err := target.AppendStops(stops, s.Clock.Now()); err != nil {
 				return nil, err
 			}
 			createdCount += len(stops)

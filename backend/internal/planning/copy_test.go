@@ -100,3 +100,16 @@ func TestCopyItineraryRejectsPastDate(t *testing.T) {
 
 	assert.Equal(t, new("dates.1"), problem.Field)
 }
+
+func TestCopyOfOverdueStopMakesNoLateAlert(t *testing.T) {
+	f := newFixture(t)
+	target := f.admin.AddWorker("Bruno")
+	f.worker.CompleteStop(f.planStop("10:00").ID)
+	f.setLocalTime("11:00")
+
+	f.copyItinerary(target, today).RequireStatus(http.StatusOK)
+	f.RunJobs()
+
+	assert.Equal(t, api.StopStateLate, target.GetItinerary(target, today).Stops[0].State)
+	assert.Empty(t, f.admin.ListAlerts(api.AlertTypeLate))
+}

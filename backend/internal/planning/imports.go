@@ -20,6 +20,10 @@ import (
 	"jornada/internal/timezone"
 )
 
+// maxDueTimeDetourM is the distance that an import gives up to keep due times ascending. Nobody reviews the order of an
+// imported route before its worker receives it.
+const maxDueTimeDetourM = 1000
+
 // ImportedStop is one row of a stop import. DueAt is nil if the row has no due time.
 type ImportedStop struct {
 	MembershipID uuid.UUID
@@ -73,7 +77,7 @@ func (s *Service) AppendImportedStops(
 	for _, target := range targets {
 		existing := slices.Concat(target.Stops, transferredStops[target.Key.MembershipID])
 		stops := itinerary.ExcludeDuplicates(stopsByKey[target.Key], existing)
-		if err := target.AppendStops(stops); err != nil {
+		if err := target.AppendStops(stops, s.Clock.Now()); err != nil {
 			return result, err
 		}
 		result.CreatedStopCount += len(stops)
@@ -155,6 +159,7 @@ func optimizeRoutes(ctx context.Context, routes []itinerary.Route) (int, error) 
 			}
 			previousDistanceM := route.EstimateSchedule().Cost.DistanceM
 			route.OptimizeOrder()
+			route.PreferDueTimeOrder(maxDueTimeDetourM)
 			savedDistanceM.Add(int64(previousDistanceM - route.EstimateSchedule().Cost.DistanceM))
 			return nil
 		})

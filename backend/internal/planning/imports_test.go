@@ -83,6 +83,45 @@ func TestImportStoresBestOrder(t *testing.T) {
 	assert.Equal(t, []string{"1000", "2000", "3000"}, placeNames)
 }
 
+// importHourlyStops imports three stops, due at 10:00, 11:00 and 12:00, in their best order.
+func (f *fixture) importHourlyStops(northMeters ...float64) {
+	f.T.Helper()
+	stopImport := f.newImport(northMeters...)
+	stopImport.OptimizeOrder = true
+	for index, dueTime := range []string{"10:00", "11:00", "12:00"} {
+		stopImport.Stops[index].DueAt = new(servertest.GetLocalTime(dueTime))
+	}
+	f.appendImportedStops(stopImport)
+}
+
+func TestImportKeepsDueTimeOrderOverSmallSaving(t *testing.T) {
+	f := newFixture(t)
+
+	f.importHourlyStops(0, 1070, 1000)
+
+	assert.Equal(t, []string{"10:00", "11:00", "12:00"}, listDueTimes(f.listStops()))
+}
+
+func TestImportLeavesDueTimeOrderForLargeSaving(t *testing.T) {
+	f := newFixture(t)
+
+	f.importHourlyStops(0, 5000, 1000)
+
+	assert.Equal(t, []string{"10:00", "12:00", "11:00"}, listDueTimes(f.listStops()))
+}
+
+func TestImportOfOverdueStopMakesNoLateAlert(t *testing.T) {
+	f := newFixture(t)
+	stopImport := f.newImport(0)
+	stopImport.Stops[0].DueAt = new(servertest.GetLocalTime("08:00"))
+
+	f.appendImportedStops(stopImport)
+	f.RunJobs()
+
+	assert.Equal(t, api.StopStateLate, f.listStops()[0].State)
+	assert.Empty(t, f.admin.ListAlerts(api.AlertTypeLate))
+}
+
 func TestRepeatedImportChangesNothing(t *testing.T) {
 	f := newFixture(t)
 	stopImport := f.newImport(0, 1000)

@@ -89,7 +89,7 @@ func (s *Service) generateOccurrences(
 		stops := itinerary.BuildRecurringStops(templatesByKey[occurrence.Key], places, occurrence.Key.Date, location, now)
 		// checkRecurrenceCapacity prevents this error, unless an edit ran concurrently with a change of time zone. The
 		// date then keeps the stops that an admin planned and does not block later dates.
-		if err := occurrence.AppendStops(itinerary.ExcludeDuplicates(stops, occurrence.Stops)); err != nil {
+		if err := occurrence.AppendStops(itinerary.ExcludeDuplicates(stops, occurrence.Stops), now); err != nil {
 			s.Logger.WarnContext(ctx, "recurrence skipped a date", "error", err)
 		}
 	}
