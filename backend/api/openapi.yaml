@@ -1950,7 +1950,7 @@ components:
         nextCursor: { type: string }
     UnreadAlertCounts:
       type: object
-      description: Each count stops at 100.
+      description: Each count stops at 100. A late alert whose stop turned out to be on time is not a problem.
       required: [unreadCount, unreadProblemCount]
       properties:
         unreadCount: { type: integer }

@@ -14,7 +14,14 @@ import (
 	"jornada/internal/timezone"
 )
 
-const pageSize = 50
+const (
+	pageSize = 50
+
+	// isStopOfAlert matches stop s to alert a only while s has the alert's worker and due time. Otherwise a late alert
+	// would read as on time after an admin postponed or transferred its stop.
+	isStopOfAlert = `s.company_id = a.company_id AND s.id = a.stop_id
+		AND s.membership_id = a.membership_id AND (a.due_at IS NULL OR a.due_at = s.due_at)`
+)
 
 // ListPage returns one page of a company's alerts, newest first. location is the company's time zone.
 func ListPage(
@@ -47,8 +54,6 @@ func ListPage(
 }
 
 func queryAlerts(ctx context.Context, db postgres.Querier, conditions string, args pgx.NamedArgs) ([]api.Alert, error) {
-	// A stop's result describes an alert only while the stop has the alert's worker and due time. Otherwise a late alert
-	// would read as on time after an admin postponed or transferred its stop.
 	rows, _ := db.Query(ctx, `
 		SELECT a.id, a.company_id, a.membership_id, m.display_name, a.type, a.created_at, `+firstReadTime+`,
 		       a.place_id, p.name, a.stop_id, COALESCE(a.due_at, s.due_at),
@@ -59,8 +64,7 @@ func queryAlerts(ctx context.Context, db postgres.Querier, conditions string, ar
 		JOIN memberships m ON m.company_id = a.company_id AND m.id = a.membership_id
 		LEFT JOIN places p ON p.company_id = a.company_id AND p.id = a.place_id
 		LEFT JOIN shifts sh ON sh.company_id = a.company_id AND sh.id = a.shift_id
-		LEFT JOIN stops s ON s.company_id = a.company_id AND s.id = a.stop_id
-		                 AND s.membership_id = a.membership_id AND (a.due_at IS NULL OR a.due_at = s.due_at)
+		LEFT JOIN stops s ON `+isStopOfAlert+`
 		ORDER BY a.created_at DESC, a.id DESC`,
 		args)
 	alerts, err := pgx.CollectRows(rows, func(row pgx.CollectableRow) (a api.Alert, err error) {

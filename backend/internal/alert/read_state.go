@@ -22,11 +22,14 @@ const (
 		ORDER BY last_alert_id LIMIT 1))`
 )
 
-// CountUnread counts a company's unread alerts, and those among them that report a problem.
+// CountUnread counts a company's unread alerts, and those among them that report a problem. A late alert whose stop
+// turned out to be on time reports none.
 func CountUnread(ctx context.Context, db postgres.Querier, companyID uuid.UUID) (api.UnreadAlertCounts, error) {
 	const selectUnread = `
-		SELECT FROM alerts
+		SELECT FROM alerts a
 		WHERE company_id = $1 AND read_at IS NULL AND id > COALESCE((SELECT last_alert_id FROM last_mark), $2)`
+	const isProblem = `
+		category = 'problems' AND (type <> 'late' OR (SELECT is_on_time FROM stops s WHERE ` + isStopOfAlert + `) IS NOT TRUE)`
 	var counts api.UnreadAlertCounts
 	// Without ORDER BY the planner expects to reach LIMIT early, and scans the table.
 	err := db.QueryRow(ctx, `
@@ -34,7 +37,7 @@ func CountUnread(ctx context.Context, db postgres.Querier, companyID uuid.UUID) 
 			SELECT last_alert_id FROM alert_read_marks WHERE company_id = $1 ORDER BY last_alert_id DESC LIMIT 1
 		)
 		SELECT (SELECT count(*) FROM (`+selectUnread+` ORDER BY id LIMIT $3) unread),
-		       (SELECT count(*) FROM (`+selectUnread+` AND category = 'problems' ORDER BY id LIMIT $3) unread)`,
+		       (SELECT count(*) FROM (`+selectUnread+` AND `+isProblem+` ORDER BY id LIMIT $3) unread)`,
 		companyID, uuid.Nil, maxUnreadCount).Scan(&counts.UnreadCount, &counts.UnreadProblemCount)
 	if err != nil {
 		return counts, fmt.Errorf("count unread alerts: %w", err)

@@ -124,6 +124,16 @@ func TestCountUnreadAlertsStopsAt100(t *testing.T) {
 	assert.Equal(t, api.UnreadAlertCounts{UnreadCount: 100, UnreadProblemCount: 2}, f.countUnreadAlerts())
 }
 
+func TestLateAlertOfStopThatWasOnTimeIsNoUnreadProblem(t *testing.T) {
+	f := newFixture(t)
+	stop := f.planStops("09:30", "10:00")[0]
+	f.runJobsAt("10:11")
+
+	f.worker.Post(getStopPath(stop, "complete"), api.StopCompletion{DoneAt: &stop.DueAt}).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, api.UnreadAlertCounts{UnreadCount: 2, UnreadProblemCount: 1}, f.countUnreadAlerts())
+}
+
 func TestMarkAlertsReadMarksOnlySelection(t *testing.T) {
 	f := newFixture(t)
 	f.createAlerts(api.AlertTypeLate, 2)
