@@ -28,6 +28,9 @@ type Event struct {
 	DelaySeconds      *int                   `json:"delay_seconds,omitempty"`
 	FailureReason     *api.StopFailureReason `json:"failure_reason,omitempty"`
 	InterruptionCause *api.InterruptionCause `json:"interruption_cause,omitempty"`
+
+	// NoPositionSince qualifies the notification of a late event whose worker is stale, and so may have arrived offline.
+	NoPositionSince *time.Time `json:"-"`
 }
 
 // Create stores an alert, and the admins' notifications, for each event that has none yet. It returns those events, to
@@ -61,6 +64,7 @@ func Create(ctx context.Context, tx pgx.Tx, now time.Time, events []Event) ([]Ev
 	created := make([]Event, len(inserted))
 	for index, details := range inserted {
 		created[index] = eventsByID[details.AlertID]
+		inserted[index].NoPositionSince = created[index].NoPositionSince
 	}
 	return created, push.CreateAlertNotifications(ctx, tx, now, inserted)
 }

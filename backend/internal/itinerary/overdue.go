@@ -22,6 +22,8 @@ type LateStop struct {
 	DueAt   time.Time
 	// IsReadableByWorker is false if the worker was removed or the plan locks the itinerary.
 	IsReadableByWorker bool
+	// LastActivityAt is the time of the worker's latest point, start or resume. It is nil off shift and during a break.
+	LastActivityAt *time.Time
 }
 
 // MarkLateStops moves at most limit overdue stops from pending to late. It skips stops that another transaction has
@@ -43,7 +45,8 @@ func MarkLateStops(ctx context.Context, tx pgx.Tx, now time.Time, limit int) ([]
 		LEFT JOIN shifts sh ON sh.company_id = m.company_id AND sh.membership_id = m.id AND sh.ended_at IS NULL
 		WHERE s.company_id = overdue.company_id AND s.id = overdue.id
 		RETURNING s.company_id, s.membership_id, s.date, s.id, s.place_id, s.due_at,
-		          m.status = 'active' AND get_effective_plan(c.plan, c.plan_expires_at, COALESCE(sh.started_at, $3)) = ANY($4)`,
+		          m.status = 'active' AND get_effective_plan(c.plan, c.plan_expires_at, COALESCE(sh.started_at, $3)) = ANY($4),
+		          CASE WHEN NOT sh.is_on_break THEN sh.last_activity_at END`,
 		now.Add(-LateTolerance), limit, now, entitlement.ListPlansWithFeature(api.FeatureRoutes))
 	stops, err := pgx.CollectRows(rows, pgx.RowToStructByPos[LateStop])
 	if err != nil {

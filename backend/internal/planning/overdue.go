@@ -12,6 +12,7 @@ import (
 	"jornada/api"
 	"jornada/internal/alert"
 	"jornada/internal/itinerary"
+	"jornada/internal/shift"
 )
 
 const overdueBatchSize = 500
@@ -37,9 +38,14 @@ func (s *Service) markLateBatch(ctx context.Context, now time.Time) (int, error)
 		var events []alert.Event
 		for _, stop := range stops {
 			keys = append(keys, stop.Key)
-			if stop.IsReadableByWorker {
-				events = append(events, newLateEvent(stop.Key, stop.ID, stop.PlaceID, stop.DueAt))
+			if !stop.IsReadableByWorker {
+				continue
 			}
+			event := newLateEvent(stop.Key, stop.ID, stop.PlaceID, stop.DueAt)
+			if stop.LastActivityAt != nil && now.Sub(*stop.LastActivityAt) > shift.StaleTimeout {
+				event.NoPositionSince = stop.LastActivityAt
+			}
+			events = append(events, event)
 		}
 		created, err = alert.Create(ctx, tx, now, events)
 		return err

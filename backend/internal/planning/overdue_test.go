@@ -46,6 +46,25 @@ func TestLateAlertIsCreatedOnceWithEventTime(t *testing.T) {
 	}, alerts[0])
 }
 
+func TestLateNotificationSaysSinceWhenWorkerIsStale(t *testing.T) {
+	for lastPointTime, expected := range map[string]string{
+		"10:00": "Bakery · due 10:00 · no position since 10:00",
+		"10:08": "Bakery · due 10:00",
+	} {
+		t.Run(lastPointTime, func(t *testing.T) {
+			f := newFixture(t)
+			f.planStop("10:00")
+			f.startShift()
+			f.setLocalTime(lastPointTime)
+			f.recordTrack(5000)
+
+			f.runJobsAt("10:11")
+
+			assert.Equal(t, expected, f.admin.ListNotifications()[0].Body)
+		})
+	}
+}
+
 func TestTwoReplicasAlertAndPushEachLateStopOnce(t *testing.T) {
 	f := newFixture(t)
 	stops := slices.Repeat([]api.StopInput{servertest.NewStopInput(f.place, "10:00")}, 50)

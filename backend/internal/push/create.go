@@ -29,6 +29,7 @@ type AlertDetails struct {
 	DelaySeconds      int
 	FailureReason     api.StopFailureReason
 	InterruptionCause api.InterruptionCause
+	NoPositionSince   *time.Time `db:"-"`
 }
 
 // RouteChange describes an edit of one worker's itinerary.

@@ -23,6 +23,7 @@ type translation struct {
 	alerts             map[api.AlertType]content
 	failureReasons     map[api.StopFailureReason]string
 	interruptionCauses map[api.InterruptionCause]string
+	noPositionSuffix   string
 	oneStop            string
 	manyStops          string
 	routeAssigned      content
@@ -52,7 +53,11 @@ func (t *translation) formatAlert(alert AlertDetails, location *time.Location) c
 	if alert.DueAt != nil {
 		dueTime = alert.DueAt.In(location).Format(t.timeLayout)
 	}
-	return t.alerts[alert.Type].fillPlaceholders(
+	template := t.alerts[alert.Type]
+	if alert.NoPositionSince != nil {
+		template.body += strings.ReplaceAll(t.noPositionSuffix, "{time}", alert.NoPositionSince.In(location).Format(t.timeLayout))
+	}
+	return template.fillPlaceholders(
 		"{worker}", alert.WorkerName,
 		"{place}", alert.PlaceName,
 		"{time}", alert.OccurredAt.In(location).Format(t.timeLayout),

@@ -15,7 +15,7 @@ var english = translation{
 		api.AlertTypeLate:                {"{worker} is late", "{place} · due {dueTime}"},
 		api.AlertTypeLatePredicted:       {"{worker} may be late", "{place} · due {dueTime}, about {minutes} min behind"},
 		api.AlertTypeStopFailed:          {"{worker} couldn't deliver", "{place} · {reason}"},
-		api.AlertTypeTrackingInterrupted: {"No location from {worker}", "Sharing was interrupted. {cause}"},
+		api.AlertTypeTrackingInterrupted: {"No position from {worker}", "Sharing was interrupted. {cause}"},
 	},
 	failureReasons: map[api.StopFailureReason]string{
 		api.StopFailureReasonRecipientAbsent: "Nobody there",
@@ -35,6 +35,8 @@ var english = translation{
 		api.InterruptionCauseWeakSignal:                  "The GPS signal is weak.",
 		api.InterruptionCauseNoConnection:                "The phone is off or has no connection.",
 	},
+	noPositionSuffix: " · no position since {time}",
+
 	oneStop:        "1 stop",
 	manyStops:      "{count} stops",
 	routeAssigned:  content{"New route", "You have {stops} on {date}."},
@@ -66,7 +68,7 @@ var spanish = translation{
 			"{worker} podría llegar tarde", "{place} · hora prevista {dueTime}, unos {minutes} min de retraso",
 		},
 		api.AlertTypeStopFailed:          {"{worker} no pudo entregar", "{place} · {reason}"},
-		api.AlertTypeTrackingInterrupted: {"Sin ubicación de {worker}", "Su ubicación dejó de llegar. {cause}"},
+		api.AlertTypeTrackingInterrupted: {"Sin posición de {worker}", "Su ubicación dejó de llegar. {cause}"},
 	},
 	failureReasons: map[api.StopFailureReason]string{
 		api.StopFailureReasonRecipientAbsent: "No había nadie",
@@ -86,6 +88,8 @@ var spanish = translation{
 		api.InterruptionCauseWeakSignal:                  "La señal de GPS es débil.",
 		api.InterruptionCauseNoConnection:                "El teléfono está apagado o sin conexión.",
 	},
+	noPositionSuffix: " · sin posición desde las {time}",
+
 	oneStop:        "1 parada",
 	manyStops:      "{count} paradas",
 	routeAssigned:  content{"Nueva ruta", "Tienes {stops} el {date}."},
