@@ -26,16 +26,9 @@ var anonymousNames = map[api.Language]string{api.LanguageEn: "Deleted account", 
 // DeleteAccount deletes a user with their points, photos and notes. Their shift times and distances remain without a
 // name. A company's only admin gets a lastAdmin error unless shouldDeleteCompany is true.
 func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID, shouldDeleteCompany bool) error {
-	var events []realtime.Event
-	err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) (err error) {
-		events, err = deleteUser(ctx, tx, userID, shouldDeleteCompany, s.clock.Now())
-		return err
+	return s.publisher.RunTransaction(ctx, func(tx pgx.Tx) ([]realtime.Event, error) {
+		return deleteUser(ctx, tx, userID, shouldDeleteCompany, s.clock.Now())
 	})
-	if err != nil {
-		return err
-	}
-	s.publisher.Publish(events...)
-	return nil
 }
 
 // DeleteAccountWithCode is DeleteAccount for a person without the app. It also succeeds for an address with no account.

@@ -7,6 +7,7 @@ import (
 	"sync/atomic"
 	"time"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 )
 
@@ -39,6 +40,20 @@ func (p *Publisher) Publish(events ...Event) {
 			p.hasLostEvents.Store(true)
 		}
 	}
+}
+
+// RunTransaction calls change in a transaction, and publishes the events that it returns after the commit.
+func (p *Publisher) RunTransaction(ctx context.Context, change func(pgx.Tx) ([]Event, error)) error {
+	var events []Event
+	err := pgx.BeginFunc(ctx, p.pool, func(tx pgx.Tx) (err error) {
+		events, err = change(tx)
+		return err
+	})
+	if err != nil {
+		return err
+	}
+	p.Publish(events...)
+	return nil
 }
 
 // Run sends queued events until ctx ends, and then the ones that are still waiting.

@@ -18,16 +18,9 @@ import (
 
 // RemoveMember revokes an invite or ends a membership, the caller's own included. Repeating it changes nothing.
 func (s *Service) RemoveMember(ctx context.Context, companyID, membershipID uuid.UUID) error {
-	var events []realtime.Event
-	err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) (err error) {
-		events, err = EndMembership(ctx, tx, companyID, membershipID, s.clock.Now())
-		return err
+	return s.publisher.RunTransaction(ctx, func(tx pgx.Tx) ([]realtime.Event, error) {
+		return EndMembership(ctx, tx, companyID, membershipID, s.clock.Now())
 	})
-	if err != nil {
-		return err
-	}
-	s.publisher.Publish(events...)
-	return nil
 }
 
 // EndMembership is RemoveMember inside the caller's transaction. It returns the events to publish after the commit. For
