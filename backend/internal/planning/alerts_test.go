@@ -11,6 +11,7 @@ import (
 
 	"jornada/api"
 	"jornada/internal/alert"
+	"jornada/internal/postgres/postgrestest"
 	"jornada/internal/server/servertest"
 )
 
@@ -203,4 +204,18 @@ func TestMarkAlertsReadKeepsFirstReadTime(t *testing.T) {
 	markAlertsRead(f.admin, &[]api.ID{f.admin.ListAlerts(api.AlertTypeLate)[0].ID})
 
 	assert.Equal(t, new(servertest.StartTime), f.admin.ListAlerts(api.AlertTypeLate)[0].ReadAt)
+}
+
+func TestMigrationKeepsReadStateOfAlerts(t *testing.T) {
+	f := newFixture(t)
+	f.createAlerts(api.AlertTypeArrival, 1)
+	markAlertsRead(f.admin, nil)
+	f.createAlerts(api.AlertTypeLate, 2)
+	markAlertsRead(f.admin, &[]api.ID{f.getAlertPage("").Alerts[0].ID})
+	expected := f.getAlertPage("")
+
+	postgrestest.ReapplyMigrationsAfter(t, f.Pool, 4)
+
+	assert.Equal(t, expected, f.getAlertPage(""))
+	assert.Equal(t, api.UnreadAlertCounts{UnreadCount: 1, UnreadProblemCount: 1}, f.countUnreadAlerts())
 }
