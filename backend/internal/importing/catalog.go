@@ -109,7 +109,7 @@ func selectUnambiguous(places []*catalogPlace) *catalogPlace {
 }
 
 func (p *catalogPlace) isNear(position geo.Point) bool {
-	// The latitude test spares most distance computations when thousands of branches share a name.
+	// The latitude test avoids most distance computations when thousands of branches share a name.
 	return max(p.Lat-position.Lat, position.Lat-p.Lat)*geo.MetersPerDegree <= maxSamePlaceDistanceM &&
 		geo.DistanceM(place.GetCenter(p.Place), position) <= maxSamePlaceDistanceM
 }

@@ -171,7 +171,9 @@ func TestConfirmImportLimitsRowCount(t *testing.T) {
 	assert.Equal(t, new(5000), problem.Limit)
 }
 
-func TestConfirmImportOrdersAndNotifiesWholeFleet(t *testing.T) {
+// importFleet imports 30 stops for each of 12 workers, in their best order.
+func importFleet(t *testing.T) (api.ImportResult, []*servertest.Client) {
+	t.Helper()
 	admin := createProAdmin(t)
 	lines := []string{"name,lat,lon,worker"}
 	workers := make([]*servertest.Client, 12)
@@ -185,11 +187,13 @@ func TestConfirmImportOrdersAndNotifiesWholeFleet(t *testing.T) {
 	}
 	confirmation := admin.PrepareImport(api.ImportKindStops, strings.Join(lines, "\n"))
 	confirmation.OptimizeOrder = new(true)
+	return admin.ConfirmImport(confirmation), workers
+}
 
-	result := admin.ConfirmImport(confirmation)
+func TestConfirmImportOrdersEveryRoute(t *testing.T) {
+	result, workers := importFleet(t)
 
-	assert.Equal(t, 360, result.CreatedStopCount)
-	assert.Equal(t, 12, result.NotifiedWorkerCount)
+	require.Equal(t, 360, result.CreatedStopCount)
 	assert.Positive(t, result.SavedDistanceM)
 	for _, worker := range workers {
 		var latitudes []float64
@@ -200,6 +204,14 @@ func TestConfirmImportOrdersAndNotifiesWholeFleet(t *testing.T) {
 			slices.Reverse(latitudes)
 		}
 		assert.IsIncreasing(t, latitudes)
-		assert.Len(t, servertest.Decode[api.NotificationList](worker.Get("/notifications")).Notifications, 1)
+	}
+}
+
+func TestConfirmImportNotifiesEveryWorkerOnce(t *testing.T) {
+	result, workers := importFleet(t)
+
+	assert.Equal(t, 12, result.NotifiedWorkerCount)
+	for _, worker := range workers {
+		assert.Len(t, worker.ListNotifications(), 1)
 	}
 }

@@ -112,7 +112,7 @@ func recognizeFields(columns []api.ImportColumn) {
 	indexByMeaning := map[meaning]int{}
 	for columnIndex, column := range columns {
 		columnMeaning := recognizeHeader(column.Header)
-		if rivalIndex, exists := indexByMeaning[columnMeaning]; !exists || isBetterColumn(column, columns[rivalIndex]) {
+		if otherIndex, exists := indexByMeaning[columnMeaning]; !exists || isBetterColumn(column, columns[otherIndex]) {
 			indexByMeaning[columnMeaning] = columnIndex
 		}
 	}
@@ -154,16 +154,16 @@ func isHouseNumberHeader(header string) bool {
 
 // isBetterColumn prefers a column that has values other than a row counter, then one that describes the delivery, and
 // then a shorter header.
-func isBetterColumn(column, rival api.ImportColumn) bool {
+func isBetterColumn(column, other api.ImportColumn) bool {
 	hasValues := func(c api.ImportColumn) bool { return c.Sample != "" && c.Sample != "1" }
-	if hasValues(column) != hasValues(rival) {
+	if hasValues(column) != hasValues(other) {
 		return hasValues(column)
 	}
-	words, rivalWords := splitHeader(column.Header), splitHeader(rival.Header)
-	if describesDelivery(words) != describesDelivery(rivalWords) {
+	words, otherWords := splitHeader(column.Header), splitHeader(other.Header)
+	if describesDelivery(words) != describesDelivery(otherWords) {
 		return describesDelivery(words)
 	}
-	return len(words) < len(rivalWords)
+	return len(words) < len(otherWords)
 }
 
 // describesDelivery tells "Shipping address" and "Customer phone" from "Billing address" and "Driver phone".

@@ -9,7 +9,7 @@ import (
 	"jornada/internal/routing"
 )
 
-// recoveryTolerance is below LateTolerance, so that an estimate that hovers around the limit is one delay.
+// recoveryTolerance is below LateTolerance, so that an estimate that oscillates around the limit is one delay.
 const recoveryTolerance = 5 * time.Minute
 
 // Prediction is the stored result of the latest arrival estimates of an itinerary.

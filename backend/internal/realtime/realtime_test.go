@@ -1,7 +1,6 @@
 package realtime_test
 
 import (
-	"log/slog"
 	"net/http"
 	"slices"
 	"testing"
@@ -13,7 +12,6 @@ import (
 
 	"jornada/api"
 	"jornada/internal/realtime"
-	"jornada/internal/server"
 	"jornada/internal/server/servertest"
 )
 
@@ -108,7 +106,7 @@ func TestFullPublishQueueRequiresSnapshot(t *testing.T) {
 
 func TestInterruptedListenConnectionRequiresSnapshotAndRecovers(t *testing.T) {
 	t.Parallel()
-	server := servertest.New(t, discardLogs)
+	server := servertest.New(t, servertest.DiscardLogs)
 	admin := server.CreateCompany(api.PlanFree)
 	stream := admin.SubscribeEvents()
 
@@ -121,7 +119,7 @@ func TestInterruptedListenConnectionRequiresSnapshotAndRecovers(t *testing.T) {
 
 func TestSessionThatEndedDuringInterruptionClosesConnection(t *testing.T) {
 	t.Parallel()
-	server := servertest.New(t, discardLogs)
+	server := servertest.New(t, servertest.DiscardLogs)
 	stream := server.CreateCompany(api.PlanFree).SubscribeEvents()
 	_, err := server.Pool.Exec(t.Context(), `DELETE FROM sessions`)
 	require.NoError(t, err)
@@ -129,10 +127,6 @@ func TestSessionThatEndedDuringInterruptionClosesConnection(t *testing.T) {
 	terminateListenConnection(t, server)
 
 	assert.Equal(t, realtime.CloseUnauthenticated, stream.WaitForClose())
-}
-
-func discardLogs(dependencies *server.Dependencies) {
-	dependencies.Logger = slog.New(slog.DiscardHandler)
 }
 
 func terminateListenConnection(t *testing.T, server *servertest.Server) {
