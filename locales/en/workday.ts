@@ -113,6 +113,14 @@ export const workday = {
   notifications: {
     sharing: { title: 'Sharing your location', body: 'Your workday is on. Open Jornada to end it.' },
     reminder: { title: 'Still working?', body: "Your workday started 10 hours ago. End it if you've finished." },
+    longBreak: {
+      title: 'Still on a break?',
+      body: "Your break started an hour ago. Resume your workday when you're back.",
+    },
+    noLocation: {
+      title: "Your location isn't being recorded",
+      body: 'Jornada has had no location for 10 minutes. Open the app to fix it.',
+    },
     stopped: { title: 'Location sharing stopped' },
   },
   stops: {

@@ -70,7 +70,7 @@ export const workday: typeof english = {
   alwaysOption: { ios: 'Siempre', android: 'Permitir todo el tiempo' },
   whileInUse: {
     title: 'Permitida solo al usar la app',
-    message: 'Puede detenerse con la pantalla apagada. Elige "{{option}}" en Ajustes.',
+    message: 'Puede detenerse con la pantalla apagada. Elige “{{option}}” en Ajustes.',
   },
   interruptions: {
     permissionDenied: { title: 'Sin permiso de ubicación', remedy: 'Permite la ubicación a Jornada en Ajustes.' },
@@ -79,7 +79,7 @@ export const workday: typeof english = {
       remedy: 'Actívala para seguir compartiendo.',
     },
     approximateLocation: {
-      title: 'Tu ubicación es solo aproximada',
+      title: 'Ubicación solo aproximada',
       remedy: 'Activa la ubicación precisa para Jornada en Ajustes.',
     },
     mockLocation: { title: 'Tu ubicación es simulada', remedy: 'Desactiva la app que simula la ubicación.' },
@@ -87,7 +87,7 @@ export const workday: typeof english = {
     lowBattery: { title: 'Te queda poca batería', remedy: 'Carga el teléfono y desactiva el ahorro de batería.' },
     backgroundPermissionMissing: {
       title: 'Se detuvo con la pantalla apagada',
-      remedy: 'Elige "{{option}}" para la ubicación en Ajustes.',
+      remedy: 'Elige “{{option}}” para la ubicación en Ajustes.',
     },
     weakSignal: { title: 'Señal de GPS débil', remedy: 'Sal al exterior o acércate a una ventana.' },
   },
@@ -107,7 +107,7 @@ export const workday: typeof english = {
       caption: 'Ven dónde estás, tu batería y tus permisos. Tus compañeros no.',
     },
     ownData: { title: 'Tú ves lo mismo', caption: 'Tus horas, distancia y recorridos están en Mis horas.' },
-    hint: 'Permite la ubicación y luego elige "{{option}}" para compartirla con la pantalla apagada.',
+    hint: 'Permite la ubicación y luego elige “{{option}}” para compartirla con la pantalla apagada.',
     accept: 'Aceptar y continuar',
     decline: 'Ahora no',
     failed: 'No se pudo pedir el permiso. Vuelve a intentarlo.',
@@ -115,6 +115,14 @@ export const workday: typeof english = {
   notifications: {
     sharing: { title: 'Compartiendo tu ubicación', body: 'Tu jornada está en curso. Abre Jornada para terminarla.' },
     reminder: { title: '¿Sigues trabajando?', body: 'Tu jornada empezó hace 10 horas. Termínala si ya acabaste.' },
+    longBreak: {
+      title: '¿Sigues en pausa?',
+      body: 'Tu pausa empezó hace una hora. Reanuda tu jornada cuando vuelvas.',
+    },
+    noLocation: {
+      title: 'Tu ubicación no se está registrando',
+      body: 'Jornada lleva 10 minutos sin ubicación. Abre la app para solucionarlo.',
+    },
     stopped: { title: 'Tu ubicación dejó de compartirse' },
   },
   stops: {
@@ -146,8 +154,8 @@ export const workday: typeof english = {
   stop: {
     title: 'Parada',
     position: 'Parada {{number}} de {{total}}',
-    missingTitle: 'Esta parada ya no está en tu ruta',
-    missingMessage: 'Se quitó o se asignó a otra persona. Lo que ya registraste sigue contando.',
+    missingTitle: 'Ya no está en tu ruta',
+    missingMessage: 'Esta parada se quitó o se asignó a otra persona. Lo que ya registraste sigue contando.',
     offShift: 'Tu jornada no está en curso: este tiempo no cuenta como trabajado.',
     onBreak: 'Estás en pausa: este tiempo no cuenta como trabajado.',
     backToToday: 'Volver a Hoy',
@@ -180,7 +188,7 @@ export const workday: typeof english = {
     photoLabel: 'Foto tomada en {{name}}',
     photoUnavailable: 'No se pudo cargar la foto',
     photoFailed: 'No se pudo guardar la foto. Revisa el espacio libre y vuelve a intentarlo.',
-    cameraDenied: 'Permite usar la cámara para tomar fotos.',
+    cameraDenied: 'Falta el permiso de la cámara.',
   },
   failureReasons: {
     recipientAbsent: 'No había nadie',
