@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 
 import type { MapWorker, WorkerStatus } from '@/types/api.gen';
 import { matchesQuery } from '@/utils/names';
-import { getBadgeStatus, WORKER_BADGE_ORDER } from '@/utils/workerStatus';
+import { getBadgeStatus, getWorkerRank } from '@/utils/workerStatus';
 
 import { useWorkerBadges } from './useLiveWorkers';
 
@@ -15,7 +15,7 @@ export interface WorkerFilter {
   query: string | undefined;
   setQuery: (query: string | undefined) => void;
   counts: Record<StatusFilter, number>;
-  /** Ordered by badge, then as in `workers`. */
+  /** Ordered by `getWorkerRank`, then as in `workers`. */
   matchingWorkers: MapWorker[];
 }
 
@@ -28,9 +28,12 @@ export function useWorkerFilter(workers: readonly MapWorker[], nowMs: number): W
     const counts = { all: workers.length, onShift: 0, onBreak: 0, stale: 0, offShift: 0 };
     for (const badge of badges) counts[getBadgeStatus(badge)] += 1;
 
-    const matchingWorkers = WORKER_BADGE_ORDER.filter((badge) => status === 'all' || getBadgeStatus(badge) === status)
-      .flatMap((badge) => workers.filter((worker, index) => badges[index] === badge))
-      .filter(({ displayName }) => !query || matchesQuery(displayName, query));
+    const matchingWorkers = workers
+      .map((worker, index) => ({ worker, badge: badges[index] }))
+      .filter(({ badge }) => status === 'all' || getBadgeStatus(badge) === status)
+      .filter(({ worker }) => !query || matchesQuery(worker.displayName, query))
+      .sort((a, b) => getWorkerRank(a.worker, a.badge) - getWorkerRank(b.worker, b.badge))
+      .map(({ worker }) => worker);
     return { status, setStatus, query, setQuery, counts, matchingWorkers };
   }, [workers, badges, status, query]);
 }

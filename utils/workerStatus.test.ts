@@ -1,6 +1,6 @@
 import { buildMapWorker, buildPoint, buildPositionEvent } from '@/dev/api/mapFixtures';
 
-import { applyPosition, getWorkerBadge, getWorkerStatus } from './workerStatus';
+import { applyPosition, getWorkerBadge, getWorkerRank, getWorkerStatus } from './workerStatus';
 
 const NOW_MS = Date.parse('2027-01-12T13:00:00Z');
 const MINUTE_MS = 60_000;
@@ -57,5 +57,17 @@ describe('getWorkerBadge', () => {
 
   it('prefers stale to atRisk', () => {
     expect(getWorkerBadge({ ...worker, progress }, NOW_MS + 6 * MINUTE_MS)).toBe('stale');
+  });
+});
+
+describe('getWorkerRank', () => {
+  it('ranks a worker who is off shift with a late stop as late', () => {
+    const lateWorker = { ...worker, progress: { lateCount: 1 } };
+
+    expect(getWorkerRank(lateWorker, 'offShift')).toBe(getWorkerRank(lateWorker, 'late'));
+  });
+
+  it('ranks any other worker who is off shift after those on a break', () => {
+    expect(getWorkerRank(worker, 'offShift')).toBeGreaterThan(getWorkerRank(worker, 'onBreak'));
   });
 });

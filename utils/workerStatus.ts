@@ -13,7 +13,7 @@ export const WORKER_TONES: Record<WorkerBadge, Tone> = {
 };
 
 /** The order of the worker list: those who need the admin's attention come first. */
-export const WORKER_BADGE_ORDER: WorkerBadge[] = ['late', 'atRisk', 'stale', 'onShift', 'onBreak', 'offShift'];
+const WORKER_BADGE_ORDER: WorkerBadge[] = ['late', 'atRisk', 'stale', 'onShift', 'onBreak', 'offShift'];
 
 /** Returns `worker` updated with `position`, unless the position belongs to another shift, a break or the past. */
 export function applyPosition(worker: MapWorker, position: PositionEvent | undefined): MapWorker {
@@ -38,4 +38,10 @@ export function getWorkerBadge(worker: MapWorker, nowMs: number): WorkerBadge {
 
 export function getBadgeStatus(badge: WorkerBadge): WorkerStatus {
   return badge === 'late' || badge === 'atRisk' ? 'onShift' : badge;
+}
+
+/** Returns the sort key of the worker list. A worker who is off shift with a late stop ranks as late. */
+export function getWorkerRank({ progress }: MapWorker, badge: WorkerBadge): number {
+  const isLateOffShift = badge === 'offShift' && progress !== undefined && progress.lateCount > 0;
+  return WORKER_BADGE_ORDER.indexOf(isLateOffShift ? 'late' : badge);
 }
