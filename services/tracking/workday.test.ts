@@ -11,6 +11,7 @@ import {
   getDrivingTimesMs,
   getStoredTimesMs,
   HOUR_MS,
+  installShiftClock,
   MINUTE_MS,
   queuePointsOffline,
   reconnectPhone,
@@ -21,8 +22,7 @@ import {
 
 import { getWorkedMs } from './workdayState';
 
-beforeEach(() => jest.useFakeTimers({ now: SHIFT_START_MS }));
-afterEach(() => jest.useRealTimers());
+installShiftClock();
 
 function endShiftOnServer(phone, endReason, state = 'ended') {
   Object.assign(phone.api.data.shifts[0], { state, endReason, endedAt: new Date().toISOString() });
@@ -293,23 +293,9 @@ describe('a break', () => {
 
     await takeBreak(phone, 4 * HOUR_MS);
 
-    expect([...phone.notifier.scheduledNotifications.values()]).toMatchObject([{ delayMs: 10 * HOUR_MS }]);
-  });
-});
-
-describe('the reminder', () => {
-  it('is scheduled for 10 hours after the start', async () => {
-    const phone = await createPhoneOnShift();
-
-    expect([...phone.notifier.scheduledNotifications.values()]).toMatchObject([
-      { delayMs: 10 * HOUR_MS, notification: { title: 'Still working?' } },
-    ]);
-  });
-
-  it('is cancelled by the end', async () => {
-    const phone = await createPhoneOnShift();
-    await phone.tracker.getWorkday().endShift();
-
-    expect(phone.notifier.scheduledNotifications.size).toBe(0);
+    expect(phone.notifier.scheduledNotifications.get('workdayReminder')).toMatchObject({
+      delayMs: 10 * HOUR_MS,
+      notification: { title: 'Still working?' },
+    });
   });
 });

@@ -1,23 +1,23 @@
 import type { LocationFix } from '../location';
 import type { PointEvent, ShiftCommand, StopAction } from './outboxEntry';
 import type { QueuedPhoto } from './photoQueue';
+import { listReminders } from './reminders';
 import { sampleFixes } from './sampleFixes';
 import type { TrackerSnapshot } from './trackerSnapshot';
 import { openWorkdayComponents, type WorkdayComponents, type WorkdayOptions } from './workdayComponents';
-import { applyAutoEnd, getRecordingInterval, isRecording, updateShift } from './workdayState';
+import { applyAutoEnd, getRecordingInterval, isRecording, type LocalShift, updateShift } from './workdayState';
 
 export type DetachReason = 'signedOut' | 'memberRemoved';
 
 /** One member's workday on this phone. A command resolves once it is stored, and never waits for the network. */
 export class Workday {
-  /** Changes with the shift, and also when the server or a clock correction moves its start. */
-  private observedStartedAtMs: number | undefined;
+  private observedShift: LocalShift | null;
 
   private constructor(
     private readonly options: WorkdayOptions,
     private readonly components: WorkdayComponents,
   ) {
-    this.observedStartedAtMs = components.log.state.shift?.startedAtMs;
+    this.observedShift = components.log.state.shift;
     components.log.subscribe(() => this.handleStateChange());
   }
 
@@ -133,13 +133,13 @@ export class Workday {
     await this.uploadPhotosIfDue();
   }
 
-  /** Brings the location task, the reminder and the server into agreement with the stored shift. */
+  /** Brings the location task, the reminders and the server into agreement with the stored shift. */
   async reconcile(): Promise<void> {
     const { store, log, locationUpdates, notifications } = this.components;
     await this.enforceLimits();
     await locationUpdates.refreshAccess();
     await locationUpdates.synchronize({ isRestartForced: true });
-    await notifications.updateReminder(log.state.shift);
+    await notifications.updateReminders(listReminders(log.state.shift));
     await log.outbox.loadBacklog();
     await store.flushWrites();
     this.options.onChange();
@@ -166,9 +166,9 @@ export class Workday {
     uploader.retryLoop.stop();
     photoQueue.retryLoop.stop();
     await locationUpdates.close();
-    await notifications.updateReminder(null);
-    if (log.state.shift) await notifications.showSharingStopped(reason);
     await store.flushWrites();
+    await notifications.updateReminders(listReminders(null));
+    if (log.state.shift) await notifications.showSharingStopped(reason);
     if (reason === 'memberRemoved') {
       await photoQueue.deleteAllPhotos();
       await store.deleteAllDocuments();
@@ -223,12 +223,15 @@ export class Workday {
   private handleStateChange(): void {
     const { log, locationUpdates, notifications } = this.components;
     const { shift, endedShift } = log.state;
+    const previousShift = this.observedShift;
+    this.observedShift = shift;
     this.options.onChange();
-    if (shift?.startedAtMs === this.observedStartedAtMs) return;
 
-    this.observedStartedAtMs = shift?.startedAtMs;
-    void notifications.updateReminder(shift);
-    if (!shift && endedShift && endedShift.reason !== 'endedHere') {
+    const reminders = listReminders(shift);
+    if (JSON.stringify(reminders) !== JSON.stringify(listReminders(previousShift))) {
+      void notifications.updateReminders(reminders);
+    }
+    if (previousShift && !shift && endedShift && endedShift.reason !== 'endedHere') {
       void locationUpdates.synchronize();
       void notifications.showSharingStopped(endedShift.reason);
     }

@@ -1,42 +1,32 @@
-import { millisecondsInHour } from 'date-fns/constants';
+import { Mutex } from 'async-mutex';
 
 import { showUndeliveredNotifications } from '../notifications';
+import type { Reminder } from './reminders';
 import { hasElapsed, type Throttles } from './throttles';
 import type { TrackerDependencies } from './trackerDependencies';
-import type { LocalShift, WorkdayEndReason } from './workdayState';
+import type { WorkdayEndReason } from './workdayState';
 
-const REMINDER_ID = 'workdayReminder';
-const REMINDER_DELAY_MS = 10 * millisecondsInHour;
 const POLL_INTERVAL_MS = 120_000;
 
 type SharingStopReason = Exclude<WorkdayEndReason, 'endedHere'> | 'signedOut';
 
 /** The notifications of a workday. No method rejects: tracking continues without them. */
 export class WorkdayNotifications {
+  /** Scheduling takes longer than cancelling, so without it a cancelled reminder could stay scheduled. */
+  private readonly reminderMutex = new Mutex();
+
   constructor(
     private readonly dependencies: TrackerDependencies,
     private readonly throttles: Throttles,
   ) {}
 
-  /** Schedules the 10-hour reminder of `shift`, or cancels it when there is no shift. */
-  async updateReminder(shift: LocalShift | null): Promise<void> {
-    const { notifier, i18n, serverClock, crashReporter } = this.dependencies;
-    try {
-      if (!shift) return await notifier.cancelNotification(REMINDER_ID);
-      const delayMs = shift.startedAtMs + REMINDER_DELAY_MS - serverClock.getNowMs();
-      if (delayMs <= 0) return;
-      await notifier.scheduleNotification(
-        {
-          id: REMINDER_ID,
-          title: i18n.t('workday:notifications.reminder.title'),
-          body: i18n.t('workday:notifications.reminder.body'),
-          target: { type: 'workdayReminder' },
-        },
-        delayMs,
-      );
-    } catch (error) {
-      crashReporter.recordError(error, 'updateReminder');
-    }
+  updateReminders(reminders: Reminder[]): Promise<void> {
+    const { crashReporter } = this.dependencies;
+    return this.reminderMutex.runExclusive(async () => {
+      for (const reminder of reminders) {
+        await this.updateReminder(reminder).catch((error) => crashReporter.recordError(error, 'updateReminder'));
+      }
+    });
   }
 
   async showSharingStopped(reason: SharingStopReason): Promise<void> {
@@ -58,5 +48,15 @@ export class WorkdayNotifications {
     await this.throttles.updateValues({ notificationsPolledAtMs: Date.now() });
     // The server keeps a notification until it is acknowledged, so the next poll repeats a failed one.
     await showUndeliveredNotifications({ apiClient, keyValueStorage, notifier }).catch(() => undefined);
+  }
+
+  private async updateReminder({ id, textKey, dueAtMs }: Reminder): Promise<void> {
+    const { notifier, i18n, serverClock } = this.dependencies;
+    if (dueAtMs === null) return notifier.cancelNotification(id);
+    const delayMs = dueAtMs - serverClock.getNowMs();
+    if (delayMs <= 0) return;
+    const title = i18n.t(`workday:notifications.${textKey}.title`);
+    const body = i18n.t(`workday:notifications.${textKey}.body`);
+    await notifier.scheduleNotification({ id, title, body, target: { type: 'workdayReminder' } }, delayMs);
   }
 }
