@@ -55,7 +55,13 @@ module.exports = defineConfig([
   {
     files: ['**/*.js'],
     languageOptions: {
-      globals: { __dirname: 'readonly', jest: 'readonly', afterAll: 'readonly', afterEach: 'readonly' },
+      globals: {
+        __dirname: 'readonly',
+        jest: 'readonly',
+        afterAll: 'readonly',
+        afterEach: 'readonly',
+        beforeEach: 'readonly',
+      },
     },
   },
   prettierConfig,

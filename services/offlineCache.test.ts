@@ -27,8 +27,6 @@ async function loadQueries(storage, appVersion?) {
   return cache.getQueries();
 }
 
-afterEach(() => jest.useRealTimers());
-
 it('loads the queries of an earlier run', async () => {
   const queries = { history: buildQuery(1) };
 
@@ -36,7 +34,6 @@ it('loads the queries of an earlier run', async () => {
 });
 
 it('writes a burst of updates once', async () => {
-  jest.useFakeTimers();
   const storage = createFakeStorage();
   const setItem = jest.spyOn(storage, 'setItem');
   const cache = createCache(storage);
@@ -95,7 +92,6 @@ it('does not reject when storage is full', async () => {
 });
 
 it('cancels a scheduled save when it is cleared', async () => {
-  jest.useFakeTimers();
   const storage = createFakeStorage();
   const cache = createCache(storage);
   cache.updateEntries(account, { history: buildQuery(1) });

@@ -6,8 +6,7 @@ const DEVICE_NOW_MS = Date.parse('2027-01-12T08:00:00Z');
 const SERVER_TIME = '2027-01-12T09:00:00Z';
 const SERVER_NOW_MS = Date.parse(SERVER_TIME);
 
-beforeEach(() => jest.useFakeTimers({ now: DEVICE_NOW_MS }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(DEVICE_NOW_MS));
 
 async function loadClock(storage = createFakeStorage()) {
   const clock = createServerClock(storage);

@@ -29,9 +29,6 @@ async function startStore() {
   return { api, events, store };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('position events', () => {
   it('reach the store four times a second while 500 workers move', async () => {
     const { events, store } = await startStore();

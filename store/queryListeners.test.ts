@@ -19,13 +19,8 @@ async function startFailingQuery(failure = { code: 'serverUnreachable' }) {
   return { connectivity: services.connectivity, sendRequest, store };
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 afterEach(() => {
   stopListeners();
-  jest.useRealTimers();
 });
 
 it('backs off while a query keeps failing', async () => {

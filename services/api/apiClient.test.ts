@@ -125,10 +125,8 @@ describe('serverTime', () => {
   const serverTime = '2027-01-12T09:00:00Z';
   const serverTimeMs = Date.parse(serverTime);
 
-  afterEach(() => jest.useRealTimers());
-
   it('synchronizes the clock', async () => {
-    jest.useFakeTimers({ now: serverTimeMs - 3_600_000 });
+    jest.setSystemTime(serverTimeMs - 3_600_000);
     const { client, serverClock } = createClient(() => ({ status: 200, data: { serverTime } }));
 
     await client.sendRequest({ url: '/me' });
@@ -137,7 +135,7 @@ describe('serverTime', () => {
   });
 
   it('does not set the clock back when the app was suspended for an hour during the request', async () => {
-    jest.useFakeTimers({ now: serverTimeMs });
+    jest.setSystemTime(serverTimeMs);
     const { client, serverClock } = createClient(() => {
       jest.setSystemTime(serverTimeMs + 3_600_000);
       return { status: 200, data: { serverTime } };

@@ -44,13 +44,11 @@ function measureRetryDelayMs() {
 beforeEach(() => {
   sockets = [];
   globalThis.WebSocket = FakeSocket;
-  jest.useFakeTimers();
   jest.spyOn(Math, 'random').mockReturnValue(1);
 });
 
 afterEach(() => {
   jest.restoreAllMocks();
-  jest.useRealTimers();
 });
 
 it('sends the token as the first message and not in the URL', async () => {

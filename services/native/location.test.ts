@@ -11,6 +11,7 @@ import {
   buildFix,
   getStoredTimesMs,
   getUploadedBatches,
+  installShiftClock,
   MINUTE_MS,
   SHIFT_START_MS,
   waitUntilIdle,
@@ -68,8 +69,9 @@ function getBackgroundPermission() {
   return { granted: system.prompts.includes('background') && system.answer === 'always' };
 }
 
+installShiftClock();
+
 beforeEach(async () => {
-  jest.useFakeTimers({ now: SHIFT_START_MS });
   await AsyncStorage.clear();
   system = { answer: 'always', isPrecise: true, prompts: [], task: null, northM: 0 };
 
@@ -93,8 +95,6 @@ beforeEach(async () => {
     system.task = null;
   });
 });
-
-afterEach(() => jest.useRealTimers());
 
 /** Evaluates the bundle, as the system does for a launch and for a background event. */
 function launchRuntime(serverData) {

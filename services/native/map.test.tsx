@@ -71,11 +71,8 @@ function buildMarker(props = {}) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.clearAllMocks();
 });
-
-afterEach(() => jest.useRealTimers());
 
 describe('View', () => {
   it('uses Google Maps when the iOS key is configured', async () => {

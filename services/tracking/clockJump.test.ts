@@ -7,6 +7,7 @@ import {
   getDrivingTimesMs,
   getStoredTimesMs,
   HOUR_MS,
+  installShiftClock,
   MINUTE_MS,
   queuePointsOffline,
   reconnectPhone,
@@ -18,8 +19,7 @@ import { createTestAdapters } from '@/dev/testing/testServices';
 
 import { getWorkedMs } from './workdayState';
 
-beforeEach(() => jest.useFakeTimers({ now: SHIFT_START_MS }));
-afterEach(() => jest.useRealTimers());
+installShiftClock();
 
 function changeDeviceClock({ api }, changeMs) {
   advanceClock(changeMs);

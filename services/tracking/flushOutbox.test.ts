@@ -12,17 +12,16 @@ import {
   getDrivingTimesMs,
   getStoredTimesMs,
   getUploadedBatches,
+  installShiftClock,
   MINUTE_MS,
   queuePointsOffline,
   reconnectPhone,
   restartPhone,
-  SHIFT_START_MS,
   waitUntilIdle,
 } from '@/dev/testing/testPhone';
 import { createTestAdapters } from '@/dev/testing/testServices';
 
-beforeEach(() => jest.useFakeTimers({ now: SHIFT_START_MS }));
-afterEach(() => jest.useRealTimers());
+installShiftClock();
 
 const INTERNAL_ERROR = new ProblemError(500, 'internalError');
 const storeBatch = shiftRoutes.find(({ path }) => path === '/points/batch').handleRequest;

@@ -6,14 +6,13 @@ import {
   createWorkerPhone,
   driveNorth,
   getUploadedBatches,
+  installShiftClock,
   MINUTE_MS,
-  SHIFT_START_MS,
 } from '@/dev/testing/testPhone';
 
 import { getInterruptionCause } from './interruption';
 
-beforeEach(() => jest.useFakeTimers({ now: SHIFT_START_MS }));
-afterEach(() => jest.useRealTimers());
+installShiftClock();
 
 function getCurrentCause({ tracker }) {
   return getInterruptionCause(tracker.getSnapshot(), Date.now());

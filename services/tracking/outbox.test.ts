@@ -9,6 +9,7 @@ import {
   getDrivingTimesMs,
   getStoredTimesMs,
   HOUR_MS,
+  installShiftClock,
   MINUTE_MS,
   queuePointsOffline,
   reconnectPhone,
@@ -17,8 +18,7 @@ import {
   waitUntilIdle,
 } from '@/dev/testing/testPhone';
 
-beforeEach(() => jest.useFakeTimers({ now: SHIFT_START_MS }));
-afterEach(() => jest.useRealTimers());
+installShiftClock();
 
 function countStoredBytes(items) {
   return [...items].reduce((byteCount, [key, value]) => byteCount + key.length + value.length, 0);

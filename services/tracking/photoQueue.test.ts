@@ -4,15 +4,14 @@ import { defineRoute, ProblemError } from '@/dev/api/route';
 import {
   createPhoneOnShift,
   driveNorth,
+  installShiftClock,
   MINUTE_MS,
   reconnectPhone,
   restartPhone,
-  SHIFT_START_MS,
   waitUntilIdle,
 } from '@/dev/testing/testPhone';
 
-beforeEach(() => jest.useFakeTimers({ now: SHIFT_START_MS }));
-afterEach(() => jest.useRealTimers());
+installShiftClock();
 
 async function createPhoneWithStops() {
   const phone = await createPhoneOnShift();

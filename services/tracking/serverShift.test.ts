@@ -6,18 +6,17 @@ import {
   createWorkerPhone,
   getDrivingTimesMs,
   getStoredTimesMs,
+  installShiftClock,
   MINUTE_MS,
   queuePointsOffline,
   reconnectPhone,
   restartPhone,
-  SHIFT_START_MS,
   waitUntilIdle,
 } from '@/dev/testing/testPhone';
 
 const TAP_TIME = '2027-01-12T09:01:00.000Z';
 
-beforeEach(() => jest.useFakeTimers({ now: SHIFT_START_MS }));
-afterEach(() => jest.useRealTimers());
+installShiftClock();
 
 function restartWithoutOutbox(phone) {
   const storedItems = [...phone.keyValueStorage.items].filter(([key]) => !key.includes('/outbox/'));

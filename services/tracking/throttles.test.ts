@@ -6,13 +6,12 @@ import {
   driveNorth,
   getDrivingTimesMs,
   getStoredTimesMs,
+  installShiftClock,
   restartPhone,
-  SHIFT_START_MS,
   waitUntilIdle,
 } from '@/dev/testing/testPhone';
 
-beforeEach(() => jest.useFakeTimers({ now: SHIFT_START_MS }));
-afterEach(() => jest.useRealTimers());
+installShiftClock();
 
 describe('a task in a new runtime, 3 s after the previous one,', () => {
   async function runNextTask(previousRun) {

@@ -8,15 +8,14 @@ import {
   getDrivingTimesMs,
   getStoredTimesMs,
   HOUR_MS,
+  installShiftClock,
   queuePointsOffline,
   reconnectPhone,
   restartPhone,
-  SHIFT_START_MS,
 } from '@/dev/testing/testPhone';
 import { createTestAdapters } from '@/dev/testing/testServices';
 
-beforeEach(() => jest.useFakeTimers({ now: SHIFT_START_MS }));
-afterEach(() => jest.useRealTimers());
+installShiftClock();
 
 describe('a 401', () => {
   async function expireSessionWithBacklog() {
