@@ -65,6 +65,7 @@ export const account = {
     sessions: 'Your sign-in on every phone',
     worker: 'Your locations, photos and notes at {{company}}',
     admin: 'Your access to {{company}}',
+    noCompany: 'Your locations, photos and notes from any past workdays',
     workerNote: 'The company keeps the hours and distances of past workdays, without your name.',
     lastAdminNote: "If you're its only administrator, the company is deleted too. We'll ask you first.",
     subscriptionNote: "Deleting your account doesn't cancel a subscription. Cancel it in your store account.",

@@ -28,6 +28,7 @@ export const alerts = {
     shiftClosed: "{{name}}'s workday ended",
     arrival: '{{name}} arrived',
     late: '{{name}} is late',
+    wasLate: '{{name}} was running late',
     arrivedLate: '{{name}} was late',
     arrivedOnTime: '{{name}} was on time after all',
     latePredicted: '{{name}} may be late',

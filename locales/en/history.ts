@@ -29,7 +29,11 @@ export const history = {
     inactivity: 'ended automatically, no signal for 3 hours',
     maxDuration: 'ended automatically after 14 hours',
   },
-  empty: { title: 'No workday on this date', message: 'Use the arrows or tap the date to see another day.' },
+  empty: {
+    title: 'No workday on this date',
+    message: 'Use the arrows or tap the date to see another day.',
+    action: 'See another worker',
+  },
   noWorkers: {
     title: 'No trips yet',
     message: 'Trips appear here once your workers start their workday.',

@@ -4,6 +4,7 @@ export const imports = {
   source: {
     heading: { places: 'Bring in your customer list', stops: "Plan everyone's day at once" },
     explanation: "Use the spreadsheet you already have. You'll check every row before anything is saved.",
+    oneOffAddresses: "New addresses aren't added to Places. Import regular customers there.",
     chooseFile: 'Choose a CSV or XLSX file',
     paste: 'Or paste rows',
     pasteHint: {
@@ -46,6 +47,8 @@ export const imports = {
       stops_one: 'Import {{count}} stop and notify',
       stops_other: 'Import {{count}} stops and notify',
     },
+    overdue_one: '{{count}} due time has already passed, so its stop will be late.',
+    overdue_other: '{{count}} due times have already passed, so their stops will be late.',
     nothingReady: 'No rows are ready yet',
     confirmTitle_one: 'Leave out {{count}} row?',
     confirmTitle_other: 'Leave out {{count}} rows?',
@@ -101,6 +104,7 @@ export const imports = {
   },
   row: {
     ready: 'This row is ready to import.',
+    overdue: '{{time}} has already passed',
     candidates: 'Is it one of these?',
     pin: 'Pin it on the map',
     movePin: 'Check it on the map',

@@ -41,7 +41,7 @@ export const team = {
       action: 'Remove from team',
       title: 'Remove {{name}}?',
       message:
-        'Their workday ends now and they lose access. Their past trips stay for as long as your plan keeps history.',
+        "Their workday ends now and they lose access. Today's open stops stay in Routes for you to move, and later routes are cancelled. Past trips are kept.",
       confirm: 'Remove',
       done: '{{name}} was removed',
     },

@@ -74,6 +74,7 @@ export const timesheets = {
     start: 'Start',
     end: 'End',
     nextDay: 'Next day',
+    endInFuture: "That end time hasn't come yet.",
     duration: 'Duration',
     durationWithBreaks: 'Including breaks',
     previous: 'Before this change',

@@ -10,7 +10,13 @@ export const ui = {
   selectDate: 'Select a date',
   selectDates: 'Select dates',
   selectRange: 'Select the first and last day',
-  selectTime: 'Select time',
+  time: {
+    hour: 'Hour',
+    minutes: 'Minutes',
+    useKeyboard: 'Use keyboard',
+    useClock: 'Use clock',
+    invalid: 'Enter a time from 00:00 to 23:59',
+  },
   discard: {
     title: 'Discard changes?',
     message: "Your changes haven't been saved and will be lost.",

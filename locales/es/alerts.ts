@@ -21,11 +21,11 @@ export const alerts: typeof english = {
   },
   locked: {
     title: 'Las alertas de llegada y retraso vienen con Pro',
-    message: 'El plan gratis muestra el inicio y el fin de cada jornada.',
+    message: 'El plan Gratis muestra el inicio y el fin de cada jornada.',
     action: 'Ver planes',
   },
   permission: {
-    title: 'Las notificaciones están desactivadas',
+    title: 'Notificaciones desactivadas',
     message: 'Actívalas para enterarte al momento de llegadas y retrasos.',
     request: 'Activar notificaciones',
     openSettings: 'Abrir Ajustes',
@@ -36,6 +36,7 @@ export const alerts: typeof english = {
     shiftClosed: 'Se cerró la jornada de {{name}}',
     arrival: '{{name}} llegó',
     late: '{{name}} va con retraso',
+    wasLate: '{{name}} iba con retraso',
     arrivedLate: '{{name}} llegó tarde',
     arrivedOnTime: '{{name}} sí llegó a tiempo',
     latePredicted: '{{name}} podría retrasarse',

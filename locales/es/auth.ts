@@ -5,7 +5,7 @@ export const auth: typeof english = {
     headline: 'Tu equipo en la calle, en vivo',
     liveMap: 'Mira todos los repartos en un mapa',
     alerts: 'Descubre quién llegó y quién va tarde',
-    privacy: 'La ubicación se comparte solo en la jornada',
+    privacy: 'Ubicación solo durante la jornada',
     start: 'Comenzar',
     invited: 'Te invitaron a unirte a tu equipo',
     workday: 'Inicia tu jornada con un toque',
@@ -27,7 +27,7 @@ export const auth: typeof english = {
     sendCode: 'Enviar código',
     or: 'o',
     withProvider: 'Continuar con {{provider}}',
-    agreement: 'Al continuar aceptas los términos y la política de privacidad.',
+    agreement: 'Al continuar aceptas los términos y\u00a0la\u00a0política\u00a0de\u00a0privacidad.',
   },
   code: {
     title: 'Escribe tu código',
@@ -59,8 +59,8 @@ export const auth: typeof english = {
   },
   join: {
     title: 'Únete a tu equipo',
-    heading: 'Escribe tu código de invitación',
-    message: 'Pide el código de 6 caracteres a tu administrador.',
+    heading: 'Tu código de invitación',
+    message: 'Escribe el código de 6 caracteres que te envió tu administrador, o pega su mensaje.',
     linkHeading: 'Tu invitación está lista',
     linkMessage: 'Este código vino con tu enlace. Únete solo si sabes quién lo envió.',
     label: 'Código de invitación',

@@ -2,7 +2,7 @@ import type { errors as english } from '../en/errors';
 
 export const errors: typeof english = {
   unknown: 'Algo salió mal. Inténtalo de nuevo.',
-  serverUnreachable: 'Sin conexión con el servidor. Revisa tu conexión e inténtalo de nuevo.',
+  serverUnreachable: 'El servidor no responde. Revisa tu conexión e inténtalo de nuevo.',
   tokenUnavailable: 'Desbloquea tu teléfono e inténtalo de nuevo.',
   invalidRequest: 'Uno de los datos no es válido. Revísalo e inténtalo de nuevo.',
   signInCodeInvalid: 'Ese código no es correcto. Revisa el correo e inténtalo de nuevo.',

@@ -11,14 +11,14 @@ export const help: typeof english = {
       'Los teléfonos pausan apps para ahorrar batería. Si un marcador se pone gris a menudo, revisa esto en ese teléfono.',
     android: {
       name: 'Android',
-      location: 'En Permisos, pon Ubicación en "Permitir todo el tiempo" y deja activa la ubicación precisa.',
-      battery: 'En Batería, elige "Sin restricciones".',
+      location: 'En Permisos, pon Ubicación en “Permitir todo el tiempo” y deja activa la ubicación precisa.',
+      battery: 'En Batería, elige “Sin restricciones”.',
       system:
         'En Samsung, Xiaomi, Huawei y Oppo, permite el inicio automático y saca a Jornada de las apps suspendidas.',
     },
     ios: {
       name: 'iPhone',
-      location: 'En Ubicación, elige "Siempre" y deja activa la ubicación precisa.',
+      location: 'En Ubicación, elige “Siempre” y deja activa la ubicación precisa.',
       battery: 'Deja activo Actualizar en segundo plano y, si puedes, apaga el modo de ahorro de batería.',
       system: 'No cierres Jornada desde el selector de apps durante la jornada.',
     },

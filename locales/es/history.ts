@@ -36,7 +36,11 @@ export const history: typeof english = {
     inactivity: 'cierre automático tras 3 horas sin señal',
     maxDuration: 'cierre automático a las 14 horas',
   },
-  empty: { title: 'No hubo jornada en esta fecha', message: 'Usa las flechas o toca la fecha para ver otro día.' },
+  empty: {
+    title: 'No hubo jornada en esta fecha',
+    message: 'Usa las flechas o toca la fecha para ver otro día.',
+    action: 'Ver otro trabajador',
+  },
   noWorkers: {
     title: 'Aún no hay recorridos',
     message: 'Aparecerán aquí cuando tu equipo empiece su jornada.',

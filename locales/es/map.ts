@@ -88,7 +88,7 @@ export const map: typeof english = {
     mockLocation: 'El teléfono de {{name}} informa ubicaciones de otra app y no del GPS, por eso no se registran.',
     lowBattery: 'A {{name}} casi no le quedaba batería. Puede que el teléfono se haya apagado.',
     backgroundPermissionMissing:
-      'El teléfono de {{name}} solo permite la ubicación con la app abierta. Pídele que elija «Siempre» en Ajustes.',
+      'El teléfono de {{name}} solo permite la ubicación con la app abierta. Pídele que elija “Siempre” en Ajustes.',
     weakSignal:
       'El teléfono de {{name}} tiene conexión, pero no buena señal GPS. Puede estar bajo techo o bajo tierra.',
     noConnection:
@@ -107,10 +107,10 @@ export const map: typeof english = {
     route: 'Ruta de hoy',
     noRoute: 'No hay paradas para hoy',
     routesLocked: 'Las rutas vienen con Pro',
-    routesLockedCaption: 'Planifica paradas y entérate de los retrasos',
+    routesLockedCaption: 'Paradas y alertas de retraso',
     history: 'Historial',
     assignRoute: 'Asignar ruta',
-    removed: 'Esta persona ya no está en tu equipo',
+    removed: 'Ya no está en tu equipo',
     removedMessage: 'Sus recorridos siguen en el historial.',
   },
 };

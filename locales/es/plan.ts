@@ -42,7 +42,7 @@ export const plan: typeof english = {
   locked: {
     places: {
       title: 'Entérate cuando llegan',
-      message: 'Los lugares y las zonas requieren Pro o Enterprise.',
+      message: 'Los lugares requieren Pro o Enterprise.',
       first: 'Guarda clientes, depósitos y zonas',
       second: 'Recibe una alerta en cada llegada',
       third: 'Importa tu planilla de clientes',
@@ -56,8 +56,8 @@ export const plan: typeof english = {
     },
     timesheets: {
       title: 'Horas listas para la nómina',
-      message: 'Las planillas de horas requieren Pro o Enterprise.',
-      first: 'Horas, pausas y distancia por trabajador',
+      message: 'Las planillas requieren Pro o Enterprise.',
+      first: 'Horas y distancia de cada uno',
       second: 'Corrige un inicio o un fin olvidado',
       third: 'Comparte en XLSX o CSV',
     },

@@ -43,7 +43,7 @@ export const team: typeof english = {
       action: 'Quitar del equipo',
       title: '¿Quitar a {{name}}?',
       message:
-        'Su jornada termina ahora y pierde el acceso. Sus recorridos se conservan mientras tu plan guarde el historial.',
+        'Su jornada termina ahora y pierde el acceso. Sus paradas de hoy quedan en Rutas para que las reasignes y sus rutas futuras se cancelan. Su historial se conserva.',
       confirm: 'Quitar',
       done: 'Quitaste a {{name}}',
     },

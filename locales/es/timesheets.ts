@@ -63,7 +63,7 @@ export const timesheets: typeof english = {
     title: '¿A qué hora terminaste?',
     time: 'Hora de fin',
     hint: 'Para sumar tiempo o cambiar el inicio, habla con tu administrador.',
-    outOfRange: 'Elige una hora después de las {{from}} y antes de las {{to}}',
+    outOfRange: 'Elige una hora entre las {{from}} y las {{to}}',
     submit: 'Guardar hora de fin',
     confirmTitle: '¿Terminar esta jornada a las {{time}}?',
     confirmMessage:
@@ -77,6 +77,7 @@ export const timesheets: typeof english = {
     start: 'Inicio',
     end: 'Fin',
     nextDay: 'Día siguiente',
+    endInFuture: 'Esa hora de fin aún no llegó.',
     duration: 'Duración',
     durationWithBreaks: 'Con pausas',
     previous: 'Antes del cambio',

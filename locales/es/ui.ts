@@ -12,7 +12,13 @@ export const ui: typeof en = {
   selectDate: 'Elige una fecha',
   selectDates: 'Elige las fechas',
   selectRange: 'Elige el primer y el último día',
-  selectTime: 'Elige la hora',
+  time: {
+    hour: 'Hora',
+    minutes: 'Minutos',
+    useKeyboard: 'Usar teclado',
+    useClock: 'Usar reloj',
+    invalid: 'Escribe una hora entre 00:00 y 23:59',
+  },
   discard: {
     title: '¿Descartar los cambios?',
     message: 'Tus cambios no se guardaron y se perderán.',
