@@ -10,7 +10,6 @@ const sharedColors = {
   headerAction: 'rgba(255, 255, 255, 0.16)',
   headerCircle: 'rgba(255, 255, 255, 0.08)',
   dangerFill: '#dc2626',
-  warningFill: '#fbbf24',
   proText: '#4338ca',
   track: '#06b6d4',
   pin: '#047857',
@@ -47,8 +46,12 @@ export type ColorName =
   | 'border'
   | 'text'
   | 'textSecondary'
+  | 'placeholder'
+  | 'warningFill'
   /** The label of the primary and start buttons. */
   | 'onPrimary'
+  /** An opaque tint, for the pickers, which draw a selection in overlapping layers. */
+  | 'selection'
   /** The tab bar and controls that float over a map. */
   | 'floating'
   | 'backdrop';
@@ -71,12 +74,15 @@ export const darkTheme: Theme = {
     border: '#334155',
     text: '#ffffff',
     textSecondary: '#94a3b8',
+    placeholder: '#94a3b8',
     accent: '#38bdf8',
     success: '#34d399',
     warning: '#fbbf24',
+    warningFill: '#fbbf24',
     danger: '#f87171',
     neutral: '#94a3b8',
     onPrimary: '#0f172a',
+    selection: '#0c4a6e',
     floating: '#0f172a',
     backdrop: 'rgba(2, 6, 23, 0.72)',
   },
@@ -98,12 +104,15 @@ export const lightTheme: Theme = {
     border: '#e2e8f0',
     text: '#0f172a',
     textSecondary: '#475569',
+    placeholder: '#64748b',
     accent: '#0369a1',
     success: '#047857',
     warning: '#92400e',
+    warningFill: '#f59e0b',
     danger: '#b91c1c',
     neutral: '#475569',
     onPrimary: '#ffffff',
+    selection: '#d0ecfd',
     floating: '#ffffff',
     backdrop: 'rgba(15, 23, 42, 0.5)',
   },

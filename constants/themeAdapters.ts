@@ -26,15 +26,17 @@ export function createNavigationTheme({ isDark, colors }: Theme): NavigationThem
 /** Maps the tokens to Material roles, which Paper's components and the date and time pickers read. */
 export function createPaperTheme({ isDark, colors }: Theme, isMotionReduced: boolean): MD3Theme {
   const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+  const fonts = configureFonts({ config: { fontFamily: fontFamilies.medium, fontWeight: 'normal', letterSpacing: 0 } });
   return {
     ...baseTheme,
     animation: { scale: isMotionReduced ? 0 : 1 },
-    fonts: configureFonts({ config: { fontFamily: fontFamilies.medium, fontWeight: 'normal', letterSpacing: 0 } }),
+    // The calendar draws its days in bodySmall.
+    fonts: { ...fonts, bodySmall: { ...fonts.bodySmall, fontSize: 14, lineHeight: 21 } },
     colors: {
       ...baseTheme.colors,
       primary: colors.accent,
       onPrimary: colors.onPrimary,
-      primaryContainer: getTint(colors.accent),
+      primaryContainer: colors.selection,
       onPrimaryContainer: colors.text,
       secondary: colors.accent,
       onSecondary: colors.onPrimary,
@@ -49,7 +51,8 @@ export function createPaperTheme({ isDark, colors }: Theme, isMotionReduced: boo
       surface: colors.surface,
       onSurface: colors.text,
       surfaceVariant: colors.border,
-      onSurfaceVariant: colors.textSecondary,
+      // The calendar draws the month in it at 70% opacity, where textSecondary has too little contrast.
+      onSurfaceVariant: colors.text,
       outline: colors.border,
       outlineVariant: colors.border,
       error: colors.danger,

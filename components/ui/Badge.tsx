@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getTextTint, radii, type Tone } from '@/constants/theme';
+import { getTextTint, getToneFill, radii, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Text } from './Text';
@@ -14,7 +14,7 @@ interface BadgeProps {
 export function Badge({ label, tone = 'neutral' }: BadgeProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={[styles.badge, { backgroundColor: getTextTint(colors[tone]) }]}>
+    <View style={[styles.badge, { backgroundColor: getTextTint(getToneFill(colors, tone)) }]}>
       <Text variant="captionStrong" color={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {label}
       </Text>

@@ -16,6 +16,8 @@ interface CodeInputProps {
   onComplete: (code: string) => void;
   label: string;
   kind: CodeKind;
+  /** Finds the code in a pasted message. Without a result, the text's first characters are the code. */
+  extractCode?: (text: string) => string | undefined;
   error?: string;
   disabled?: boolean;
 }
@@ -35,13 +37,14 @@ const keyboardProps: Record<CodeKind, TextInputProps> = {
 };
 
 /** Six cells drawn under one transparent input, so that paste and one-time-code autofill work. */
-export function CodeInput({ value, onChange, onComplete, label, kind, error, disabled }: CodeInputProps): ReactElement {
+export function CodeInput(props: CodeInputProps): ReactElement {
+  const { value, onChange, onComplete, label, kind, extractCode, error, disabled } = props;
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
 
   // The input has no maxLength, which would truncate a pasted "123 456" before its space is removed.
   function handleChangeText(text: string): void {
-    const code = text.toUpperCase().replace(ignoredCharacters[kind], '').slice(0, CODE_LENGTH);
+    const code = extractCode?.(text) ?? text.toUpperCase().replace(ignoredCharacters[kind], '').slice(0, CODE_LENGTH);
     // A disabled input stays editable, because `editable={false}` would close the keyboard between attempts.
     if (disabled || code === value) {
       return;

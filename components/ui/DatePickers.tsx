@@ -2,15 +2,17 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Calendar } from 'react-native-paper-dates';
+import { Calendar, en, es, registerTranslation } from 'react-native-paper-dates';
 
 import { spacing } from '@/constants/theme';
 import { fromDeviceDate, toDeviceDate } from '@/utils/dates';
 
 import { Button } from './Button';
 import { Card } from './Card';
-import './pickerTranslations';
 import { Sheet } from './Sheet';
+
+registerTranslation('en', en);
+registerTranslation('es', es);
 
 /** Every date is a calendar date in the form `yyyy-MM-dd`, so the phone's time zone has no effect on it. */
 interface PickerProps {

@@ -9,6 +9,7 @@ import { Button } from './Button';
 import { CenteredMessage } from './CenteredMessage';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { useIsShort } from './useIsShort';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -19,9 +20,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
+  const isShort = useIsShort();
   return (
-    <View style={styles.container}>
-      <IconTile isRound icon={icon} tone={tone} size={76} />
+    <View style={[styles.container, isShort && styles.compact]}>
+      <IconTile isRound icon={icon} tone={tone} size={isShort ? 56 : 76} />
       <CenteredMessage title={title} message={message} />
       {action && <Button {...action} style={styles.action} />}
     </View>
@@ -49,5 +51,6 @@ export function ErrorState({ message, onRetry }: ErrorStateProps): ReactElement 
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.lg },
+  compact: { gap: spacing.gap, paddingVertical: spacing.sm },
   action: { paddingHorizontal: spacing.xl },
 });

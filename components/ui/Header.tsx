@@ -12,6 +12,7 @@ import { Gradient } from './Gradient';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useIsShort } from './useIsShort';
 
 export interface HeaderAction {
   icon: IconName;
@@ -36,9 +37,13 @@ export function Header({ title, overline, onBack, actions = [] }: HeaderProps): 
   const { colors, gradients } = useTheme();
   const { top } = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const padding = useIsShort() ? 6 : spacing.gap;
 
   return (
-    <Gradient colors={gradients.header} style={[styles.container, { paddingTop: top + spacing.gap }]}>
+    <Gradient
+      colors={gradients.header}
+      style={[styles.container, { paddingTop: top + padding, paddingBottom: padding + 6 }]}
+    >
       {isFocused && <StatusBar style="light" />}
       <View style={styles.decoration}>
         <View style={[styles.largeCircle, { backgroundColor: colors.headerCircle }]} />
@@ -68,7 +73,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingBottom: 18,
     borderBottomLeftRadius: radii.header,
     borderBottomRightRadius: radii.header,
     overflow: 'hidden',

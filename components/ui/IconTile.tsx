@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getTint, type Tone } from '@/constants/theme';
+import { getTint, getToneFill, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -17,7 +17,12 @@ export function IconTile({ icon, tone = 'accent', size = 40, isRound = false }: 
   const { colors } = useTheme();
   const borderRadius = size * (isRound ? 0.5 : 0.3);
   return (
-    <View style={[styles.tile, { width: size, height: size, borderRadius, backgroundColor: getTint(colors[tone]) }]}>
+    <View
+      style={[
+        styles.tile,
+        { width: size, height: size, borderRadius, backgroundColor: getTint(getToneFill(colors, tone)) },
+      ]}
+    >
       <Icon name={icon} size={size / 2} color={tone} />
     </View>
   );

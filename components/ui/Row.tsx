@@ -2,7 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
+import { Caption } from './Caption';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -13,12 +15,14 @@ export interface RowProps extends Pick<TouchableProps, 'role' | 'aria-label' | '
   titleColor?: ColorName;
   /** Rendered at the end of the title's line, which leaves the full width to the caption and `children`. */
   titleAccessory?: ReactNode;
+  /** Rendered at the end of the row, or as its `titleAccessory` in a narrow window. */
+  badge?: ReactNode;
   /** The line limit of the caption. 0 removes it. */
   captionLineCount?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
-  /** Defaults to true for a row with `onPress` and no `trailing`. */
+  /** Defaults to true for a row with `onPress` and neither `trailing` nor `badge`. */
   showChevron?: boolean;
   /** Rendered below the caption. */
   children?: ReactNode;
@@ -30,14 +34,16 @@ export function Row({
   caption,
   titleColor,
   titleAccessory,
+  badge,
   captionLineCount = 3,
   leading,
   trailing,
   onPress,
-  showChevron = onPress !== undefined && !trailing,
+  showChevron = onPress !== undefined && !trailing && !badge,
   children,
   ...controlProps
 }: RowProps): ReactElement {
+  const isNarrow = useIsNarrow();
   const content = (
     <>
       {leading}
@@ -47,14 +53,12 @@ export function Row({
             {title}
           </Text>
           {titleAccessory}
+          {isNarrow && badge}
         </View>
-        {caption ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={captionLineCount}>
-            {caption}
-          </Text>
-        ) : null}
+        {caption ? <Caption numberOfLines={captionLineCount}>{caption}</Caption> : null}
         {children}
       </View>
+      {!isNarrow && badge}
       {trailing}
       {showChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </>

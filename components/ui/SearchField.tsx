@@ -15,7 +15,6 @@ interface SearchFieldProps extends InputTextProps {
   isLoading?: boolean;
   autoFocus?: boolean;
   maxLength?: number;
-  onFocus?: () => void;
 }
 
 export function SearchField({ isLoading = false, ...inputProps }: SearchFieldProps): ReactElement {
@@ -37,7 +36,7 @@ export function SearchField({ isLoading = false, ...inputProps }: SearchFieldPro
         autoCorrect={false}
         enterKeyHint="search"
         maxFontSizeMultiplier={1.5}
-        placeholderTextColor={colors.textSecondary}
+        placeholderTextColor={colors.placeholder}
         cursorColor={colors.accent}
         style={[styles.input, { color: colors.text }]}
         {...inputProps}

@@ -34,7 +34,7 @@ export function SelectField(props: SelectFieldProps): ReactElement {
         ]}
       >
         {icon && <Icon name={icon} color="accent" />}
-        <Text color={value ? 'text' : 'textSecondary'} numberOfLines={2} style={styles.value}>
+        <Text color={value ? 'text' : 'placeholder'} numberOfLines={2} style={styles.value}>
           {text}
         </Text>
         <Icon name="chevron-down" size={18} color="textSecondary" />

@@ -82,7 +82,7 @@ function SheetPanel({ onDismiss, title, subtitle, footer, scroll = true, childre
         <View collapsable={false}>
           <View style={[styles.handle, { backgroundColor: colors.border }]} />
           <View style={styles.header}>
-            <Text role="heading" variant="cardTitle" numberOfLines={2} style={styles.fill}>
+            <Text role="heading" variant="cardTitle" numberOfLines={2} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" color="textSecondary" label={t('close')} onPress={onDismiss} />
@@ -101,7 +101,7 @@ function SheetPanel({ onDismiss, title, subtitle, footer, scroll = true, childre
       ) : (
         <View style={[styles.fill, styles.content]}>{children}</View>
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View> : null}
     </Animated.View>
   );
 }
@@ -118,8 +118,14 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
   },
   handle: { alignSelf: 'center', width: 40, height: 5, marginTop: spacing.sm, borderRadius: 3 },
-  header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: spacing.gutter },
+  header: { flexDirection: 'row', alignItems: 'flex-start', padding: spacing.sm, paddingLeft: spacing.gutter },
+  title: { flex: 1, paddingVertical: spacing.sm },
   subtitle: { marginTop: -spacing.gap, marginBottom: spacing.lg, marginHorizontal: spacing.gutter },
   content: { gap: spacing.gap, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gap },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.gap },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.gap,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });

@@ -40,7 +40,7 @@ export function TabBar({ state, descriptors, navigation, insets, icons }: TabBar
     >
       <LinearGradient
         colors={[applyOpacity(colors.background, 0), colors.background]}
-        locations={[0.2, 0.7]}
+        locations={[0, 0.3]}
         style={styles.fade}
       />
       <View role="tablist" style={styles.tabs}>

@@ -20,7 +20,7 @@ export function TextField({ label, error, hint, style, onFocus, onBlur, ...input
     <Field label={label} error={error} hint={hint}>
       <TextInput
         aria-label={label}
-        placeholderTextColor={colors.textSecondary}
+        placeholderTextColor={colors.placeholder}
         cursorColor={colors.accent}
         maxFontSizeMultiplier={2}
         onFocus={(event) => {

@@ -18,16 +18,17 @@ export function TimeField({ onChange, ...fieldProps }: TimeFieldProps): ReactEle
   return (
     <>
       <SelectField {...fieldProps} icon="time-outline" onPress={() => setIsPickerVisible(true)} />
-      <TimePicker
-        visible={isPickerVisible}
-        label={fieldProps.label}
-        value={fieldProps.value ?? INITIAL_PICKER_TIME}
-        onDismiss={() => setIsPickerVisible(false)}
-        onConfirm={(time) => {
-          setIsPickerVisible(false);
-          onChange(time);
-        }}
-      />
+      {isPickerVisible && (
+        <TimePicker
+          label={fieldProps.label}
+          value={fieldProps.value ?? INITIAL_PICKER_TIME}
+          onDismiss={() => setIsPickerVisible(false)}
+          onConfirm={(time) => {
+            setIsPickerVisible(false);
+            onChange(time);
+          }}
+        />
+      )}
     </>
   );
 }

@@ -1,42 +1,72 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TimePickerModal } from 'react-native-paper-dates';
+import { TimePicker as ClockFace } from 'react-native-paper-dates';
 
-import './pickerTranslations';
+import { Button, ButtonRow } from './Button';
+import { FieldError } from './Field';
+import { Sheet } from './Sheet';
+import { type ClockTime, formatTimePart, TimeInputs } from './TimeInputs';
 
 interface TimePickerProps {
-  visible: boolean;
+  label: string;
   /** A wall-clock time in the form `HH:mm`. */
   value: string;
-  label?: string;
   onConfirm: (time: string) => void;
   onDismiss: () => void;
 }
 
-function formatClockTime(hours: number, minutes: number): string {
-  // The clock face reports midnight as 24.
-  return [hours % 24, minutes].map((part) => String(part).padStart(2, '0')).join(':');
+function parseClockTime(text: string): ClockTime {
+  const [hours, minutes] = text.split(':').map(Number);
+  return { hours, minutes };
 }
 
-export function TimePicker({ visible, value, label, onConfirm, onDismiss }: TimePickerProps): ReactElement | null {
-  const { t, i18n } = useTranslation('ui');
-  if (!visible) {
-    return null;
-  }
-  const [hours, minutes] = value.split(':').map(Number);
+/** A sheet with a clock face, and a keyboard mode that is also the way in for screen readers. */
+export function TimePicker({ label, value, onConfirm, onDismiss }: TimePickerProps): ReactElement {
+  const { t } = useTranslation('ui');
+  const [time, setTime] = useState(parseClockTime(value));
+  const [focusedPart, setFocusedPart] = useState<keyof ClockTime>('hours');
+  const [isTyping, setIsTyping] = useState(false);
+  const isValid = time.hours < 24 && time.minutes < 60;
+
   return (
-    <TimePickerModal
+    <Sheet
       visible
-      use24HourClock
-      locale={i18n.language}
-      hours={hours}
-      minutes={minutes}
-      inputFontSize={44}
-      label={label ?? t('selectTime')}
-      cancelLabel={t('cancel')}
-      confirmLabel={t('done')}
-      onConfirm={(time) => onConfirm(formatClockTime(time.hours, time.minutes))}
+      title={label}
       onDismiss={onDismiss}
-    />
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            icon={isTyping ? 'time-outline' : 'keypad-outline'}
+            label={t(isTyping ? 'time.useClock' : 'time.useKeyboard')}
+            disabled={!isValid}
+            onPress={() => setIsTyping(!isTyping)}
+          />
+          <Button
+            label={t('done')}
+            disabled={!isValid}
+            onPress={() => onConfirm(`${formatTimePart(time.hours)}:${formatTimePart(time.minutes)}`)}
+          />
+        </ButtonRow>
+      }
+    >
+      {isTyping ? (
+        <TimeInputs time={time} onChange={setTime} />
+      ) : (
+        <ClockFace
+          {...time}
+          use24HourClock
+          inputType="picker"
+          inputFontSize={44}
+          focused={focusedPart}
+          onFocusInput={setFocusedPart}
+          onChange={({ hours, minutes, focused }) => {
+            setTime({ hours, minutes });
+            if (focused) setFocusedPart(focused);
+          }}
+        />
+      )}
+      {!isValid && <FieldError message={t('time.invalid')} />}
+    </Sheet>
   );
 }

@@ -11,18 +11,12 @@ import type { IconName } from './Icon';
 import { BaseLayer, OverlayStackProvider } from './OverlayStack';
 import { ToastProvider } from './ToastProvider';
 
-/** The Ionicons equivalent of each Material icon that the date and time pickers request. */
+/** The Ionicons equivalent of each Material icon that the calendar requests. */
 const ioniconsByMaterialName: Record<string, IconName> = {
-  calendar: 'calendar-outline',
-  'calendar-blank': 'calendar-outline',
   'chevron-left': 'chevron-back',
   'chevron-right': 'chevron-forward',
-  'clock-outline': 'time-outline',
-  close: 'close',
-  'keyboard-outline': 'keypad-outline',
   'menu-down': 'chevron-down',
   'menu-up': 'chevron-up',
-  'pencil-outline': 'create-outline',
 };
 
 const paperSettings: ProviderProps['settings'] = {
