@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
 import { StopRow } from '@/components/stops/StopRow';
 import { Banner, EmptyState, GroupedList, Screen, SkeletonRows } from '@/components/ui';
-import { NextStopCard } from '@/components/workday/NextStopCard';
-import { selectNextStop } from '@/components/workday/selectNextStop';
 import { SharingFacts } from '@/components/workday/SharingFacts';
 import { TodayHeader } from '@/components/workday/TodayHeader';
 import { UpcomingStopsLink } from '@/components/workday/UpcomingStopsLink';
@@ -31,7 +29,6 @@ export function TodayScreen({ navigation, route }: ScreenProps<'Today'>): ReactE
   const { stops: loadedStops, query } = useWorkerStops(date);
   const refreshProps = usePullToRefresh(() => Promise.all([query.refetch(), tracker.synchronizeWithServer()]));
   const stops = loadedStops ?? [];
-  const nextStop = hasShift ? selectNextStop(stops) : undefined;
   const upcomingDate = route.params?.upcomingDate ?? date;
 
   function openStop(stop: Stop): void {
@@ -74,11 +71,7 @@ export function TodayScreen({ navigation, route }: ScreenProps<'Today'>): ReactE
         )}
         header={
           <>
-            <WorkdayPanel stops={stops} />
-            {nextStop && <NextStopCard stop={nextStop} onOpen={() => openStop(nextStop)} />}
-            {hasShift && !nextStop && stops.length > 0 && (
-              <Banner tone="success" title={t('stops.allFinishedTitle')} message={t('stops.allFinishedMessage')} />
-            )}
+            <WorkdayPanel stops={stops} onOpenStop={openStop} />
             <ConnectionBanner query={query} />
           </>
         }

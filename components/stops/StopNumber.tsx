@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName, Text } from '@/components/ui';
-import { getTextTint } from '@/constants/theme';
+import { getTextTint, getToneFill } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { StopState } from '@/types/api.gen';
 import { getStopTone, type StopStatusFields } from '@/utils/stops';
@@ -24,7 +24,7 @@ export function StopNumber({ number, stop, size = 30 }: StopNumberProps): ReactE
     <View
       style={[
         styles.circle,
-        { width: size, height: size, borderRadius: size / 2, backgroundColor: getTextTint(colors[tone]) },
+        { width: size, height: size, borderRadius: size / 2, backgroundColor: getTextTint(getToneFill(colors, tone)) },
       ]}
     >
       {icon ? (

@@ -24,7 +24,7 @@ export function StopRow({ stop, number, onPress, variant = 'status' }: StopRowPr
   const rowProps = { title: stop.place.name, leading: <StopNumber number={number} stop={stop} />, onPress };
 
   if (variant === 'status') {
-    return <Row {...rowProps} caption={statusCaption} trailing={<StopStateBadge stop={stop} />} />;
+    return <Row {...rowProps} caption={statusCaption} badge={<StopStateBadge stop={stop} />} />;
   }
   return (
     <Row

@@ -3,18 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { StopStateBadge } from '@/components/stops/StopStateBadge';
 import { useStopCaption } from '@/components/stops/useStopCaption';
-import { Badge, Button, ButtonRow, Icon, Row, SectionLabel, Text } from '@/components/ui';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { Badge, Button, ButtonRow, Caption, Icon, Row, SectionLabel, Text } from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Stop } from '@/types/api.gen';
 import { joinCaption } from '@/utils/format';
 import { getStopStatus } from '@/utils/stops';
 
 import { StopCard } from './StopCard';
+import { useHasJustChanged } from './useHasJustChanged';
 import { useStopActions } from './useStopActions';
 import { useTravelCaption } from './useTravelCaption';
-
-const DOUBLE_TAP_INTERVAL_MS = 600;
 
 export function NextStopCard({ stop, onOpen }: { stop: Stop; onOpen: () => void }): ReactElement {
   const { t } = useTranslation('workday');
@@ -25,8 +23,7 @@ export function NextStopCard({ stop, onOpen }: { stop: Stop; onOpen: () => void 
   const status = getStopStatus(stop);
   const isOnSchedule = status === 'pending';
   const instructions = stop.instructions || stop.place.accessNotes;
-  // The card advances as soon as a stop is done, so a double tap would also finish the following one.
-  const hasJustAdvanced = useDebouncedValue(stop.id, DOUBLE_TAP_INTERVAL_MS) !== stop.id;
+  const hasJustAdvanced = useHasJustChanged(stop.id);
 
   return (
     <>
@@ -50,11 +47,7 @@ export function NextStopCard({ stop, onOpen }: { stop: Stop; onOpen: () => void 
             </>
           }
         >
-          {!isOnSchedule && (
-            <Text variant="caption" color="textSecondary">
-              {scheduleCaption}
-            </Text>
-          )}
+          {!isOnSchedule && <Caption>{scheduleCaption}</Caption>}
           {instructions ? (
             <Text variant="label" color="accent" numberOfLines={2}>
               {instructions}

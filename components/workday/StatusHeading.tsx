@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type IconName, IconTile, Text } from '@/components/ui';
+import { Caption, type IconName, IconTile, Text, useAnnouncement } from '@/components/ui';
 import { spacing, type Tone } from '@/constants/theme';
 
 export interface WorkdayStatus {
@@ -13,16 +13,15 @@ export interface WorkdayStatus {
 
 /** The tracking indicator. */
 export function StatusHeading({ icon, tone, title, caption }: WorkdayStatus): ReactElement {
+  useAnnouncement(title);
   return (
     <View style={styles.container}>
       <IconTile icon={icon} tone={tone} size={48} />
       <View style={styles.texts}>
-        <Text role="heading" aria-live="polite" variant="cardTitle">
+        <Text role="heading" variant="cardTitle">
           {title}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {caption}
-        </Text>
+        <Caption>{caption}</Caption>
       </View>
     </View>
   );

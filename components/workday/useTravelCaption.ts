@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { getArrivalEstimate } from '@/components/stops/getArrivalEstimate';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useTrackerSelector } from '@/hooks/useTrackerSelector';
@@ -16,14 +17,13 @@ export function useTravelCaption(stop: Stop): string | undefined {
   const position = useTrackerSelector(({ shift }) => shift?.lastPoint);
   if (!position) return undefined;
 
-  const { estimatedArrivalAt, place } = stop;
+  const { place } = stop;
   const distanceM = calculateDistanceM(position, place);
   if (distanceM <= place.radiusM) return t('nearby');
 
-  // A cached estimate falls into the past while the phone is offline.
-  const hasEstimate = estimatedArrivalAt !== undefined && Date.parse(estimatedArrivalAt) > nowMs;
+  const estimate = getArrivalEstimate(stop, nowMs);
   return joinCaption(
     formatDistance(distanceM),
-    hasEstimate && getStopStatus(stop) === 'pending' && t('estimate', { time: formatTime(estimatedArrivalAt) }),
+    estimate && getStopStatus(stop) === 'pending' && t('estimate', { time: formatTime(estimate) }),
   );
 }
