@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
+import { EmptyHistory } from '@/components/history/EmptyHistory';
 import { HistoryOverlays } from '@/components/history/HistoryOverlays';
 import { HistoryTopBar } from '@/components/history/HistoryTopBar';
 import { ReplayControls } from '@/components/history/ReplayControls';
@@ -18,6 +19,7 @@ import { getErrorCode } from '@/services/api/apiError';
 import { useGetHistoryQuery } from '@/store/historyApi';
 import { useGetMapQuery } from '@/store/mapApi';
 import type { ScreenProps } from '@/types/navigation';
+import { getFirstName } from '@/utils/names';
 import { getReplayRange } from '@/utils/timeline';
 import { getDayCoordinates } from '@/utils/track';
 
@@ -58,6 +60,18 @@ export function HistoryScreen({ navigation, route: { params } }: ScreenProps<'Hi
   const loadedHistory = historyQuery.data;
   const focus = useMemo(() => (loadedHistory ? getDayCoordinates(loadedHistory) : []), [loadedHistory]);
 
+  const displayName = (history ?? workers?.find((worker) => worker.membershipId === membershipId))?.displayName ?? '';
+  // Memoized, because a replay renders this screen on every frame.
+  const otherFirstNames = useMemo(
+    () =>
+      new Set(
+        workers
+          ?.filter((worker) => worker.membershipId !== membershipId)
+          .map((worker) => getFirstName(worker.displayName)),
+      ),
+    [workers, membershipId],
+  );
+
   function renderDrawer(): ReactElement {
     if (!membershipId) {
       if (!workers) return <DrawerPlaceholder query={mapQuery} />;
@@ -67,7 +81,7 @@ export function HistoryScreen({ navigation, route: { params } }: ScreenProps<'Hi
           icon="people"
           title={t('noWorkers.title')}
           message={t('noWorkers.message')}
-          action={{ label: t('noWorkers.action'), onPress }}
+          action={{ label: t('noWorkers.action'), icon: 'person-add', onPress }}
         />
       );
     }
@@ -84,9 +98,11 @@ export function HistoryScreen({ navigation, route: { params } }: ScreenProps<'Hi
     if (!history) return <DrawerPlaceholder query={historyQuery} />;
     if (history.shifts.length === 0 && history.stops.length === 0) {
       return (
-        <DrawerMessage icon="calendar-clear" title={t('empty.title')} message={t('empty.message')}>
-          <ConnectionBanner query={historyQuery} />
-        </DrawerMessage>
+        <EmptyHistory
+          membershipId={membershipId}
+          onWorkerChange={otherFirstNames.size > 0 ? (id) => navigation.setParams({ membershipId: id }) : undefined}
+          banner={<ConnectionBanner query={historyQuery} />}
+        />
       );
     }
     return (
@@ -95,7 +111,12 @@ export function HistoryScreen({ navigation, route: { params } }: ScreenProps<'Hi
           {range && <ReplayControls replay={replay} range={range} />}
           <ConnectionBanner query={historyQuery} />
         </View>
-        <Timeline key={trackKey} history={history} onSelectTime={range && showTime} />
+        <Timeline
+          key={trackKey}
+          history={history}
+          showsFullName={otherFirstNames.has(getFirstName(displayName))}
+          onSelectTime={range && showTime}
+        />
       </>
     );
   }
@@ -104,14 +125,14 @@ export function HistoryScreen({ navigation, route: { params } }: ScreenProps<'Hi
     <MapLayout
       drawerRef={drawerRef}
       mapLabel={t('mapLabel')}
-      mapFraction={0.45}
+      drawerPercent={62}
       focus={focus}
       focusKey={loadedHistory?.shifts.at(0)?.id ?? loadedHistory?.stops.at(0)?.id}
       fitLabel={t('showTrack')}
       topBar={
         <HistoryTopBar
           membershipId={membershipId}
-          displayName={(history ?? workers?.find((worker) => worker.membershipId === membershipId))?.displayName}
+          displayName={displayName}
           date={date}
           onChange={(changes) => navigation.setParams(changes)}
           onBack={() => navigation.goBack()}

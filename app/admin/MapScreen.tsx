@@ -53,7 +53,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
   useBackPress(isFocused && isSearching, toggleSearch);
 
   function renderDrawer(): ReactElement {
-    if (!snapshot) return <DrawerPlaceholder query={mapQuery} />;
+    if (!snapshot) return <DrawerPlaceholder isCompact query={mapQuery} />;
     const banner = <ConnectionBanner query={mapQuery} />;
     if (workers.length > 0)
       return <WorkerList filter={filter} nowMs={nowMs} banner={banner} onPressWorker={openWorker} />;
@@ -62,6 +62,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
     const key = isInviting ? 'emptyCompany' : 'pendingInvite';
     return (
       <DrawerMessage
+        isCompact
         icon="people"
         title={t(`${key}.title`)}
         message={t(`${key}.message`)}
@@ -82,7 +83,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
       <MapLayout
         drawerRef={drawerRef}
         mapLabel={t('label')}
-        mapFraction={0.52}
+        drawerPercent={50}
         focus={pinCoordinates.length > 0 ? pinCoordinates : (snapshot?.places ?? [])}
         focusKey={`${filter.status} ${filter.query ?? ''} ${pinCoordinates.length > 0}`}
         fitLabel={t('showEveryone')}

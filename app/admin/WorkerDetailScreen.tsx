@@ -58,7 +58,7 @@ export function WorkerDetailScreen({ navigation, route }: ScreenProps<'WorkerDet
   return (
     <MapLayout
       mapLabel={t('detail.mapLabel')}
-      mapFraction={0.37}
+      drawerPercent={68}
       focus={focus}
       focusKey={[membershipId, history !== undefined, stops !== undefined].join()}
       fitLabel={t('detail.recenter')}

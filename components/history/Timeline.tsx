@@ -8,6 +8,7 @@ import { SectionLabel, Statistics } from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServerNow } from '@/hooks/useServerNow';
 import type { History } from '@/types/api.gen';
+import { joinCaption } from '@/utils/format';
 import { sumShifts } from '@/utils/shiftTotals';
 import { buildTimeline, type TimelineEntry } from '@/utils/timeline';
 
@@ -34,11 +35,13 @@ function DayStatistics({ history }: { history: History }): ReactElement {
 
 interface TimelineProps {
   history: History;
+  /** For a worker whose first name, which is all that the top bar shows, is also another worker's. */
+  showsFullName: boolean;
   onSelectTime?: (timeMs: number) => void;
 }
 
 /** Memoized, so that the frames of a replay do not render it. */
-export const Timeline = memo(function Timeline({ history, onSelectTime }: TimelineProps): ReactElement {
+export const Timeline = memo(function Timeline({ history, showsFullName, onSelectTime }: TimelineProps): ReactElement {
   const { t } = useTranslation('history');
   return (
     <BottomSheetFlatList<TimelineEntry>
@@ -51,7 +54,7 @@ export const Timeline = memo(function Timeline({ history, onSelectTime }: Timeli
       ListHeaderComponent={
         <View style={drawerStyles.stack}>
           <DayStatistics history={history} />
-          <SectionLabel>{t('timeline')}</SectionLabel>
+          <SectionLabel>{joinCaption(t('timeline'), showsFullName && history.displayName)}</SectionLabel>
         </View>
       }
     />

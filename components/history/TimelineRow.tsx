@@ -68,7 +68,7 @@ function StopTimelineRow({ stop, onPress }: { stop: Stop; onPress?: () => void }
             <IconTile icon={STOP_ICONS[state]} tone={getStopTone(stop)} />
           )
         }
-        trailing={renderBadge()}
+        badge={renderBadge()}
         onPress={onPress}
       />
       <StopReport stop={stop} indent={52} />

@@ -3,38 +3,54 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, IconTile, Row, SkeletonRows, type EmptyState } from '@/components/ui';
+import { Button, EmptyState, IconTile, Row, SkeletonRows } from '@/components/ui';
 import { useErrorText } from '@/hooks/useErrorText';
 
 import { drawerStyles } from './MapDrawer';
 
-type DrawerMessageProps = ComponentProps<typeof EmptyState> & { children?: ReactNode };
+interface DrawerMessageProps extends ComponentProps<typeof EmptyState> {
+  /** Puts the icon beside the text, which keeps the action visible in the low drawer of the Admin map. */
+  isCompact?: boolean;
+  children?: ReactNode;
+}
 
-/** An empty state that is short enough to keep its action visible in a drawer on a small phone. */
-export function DrawerMessage({ icon, tone, title, message, action, children }: DrawerMessageProps): ReactElement {
+/** The empty state of a drawer. */
+export function DrawerMessage({ isCompact = false, children, ...stateProps }: DrawerMessageProps): ReactElement {
+  const { icon, tone, title, message, action } = stateProps;
   return (
     <BottomSheetScrollView contentContainerStyle={[drawerStyles.list, drawerStyles.stack]}>
-      <Row title={title} caption={message} leading={<IconTile isRound icon={icon} tone={tone} size={60} />} />
-      {action && <Button {...action} />}
+      {isCompact ? (
+        <View>
+          <Row title={title} caption={message} leading={<IconTile isRound icon={icon} tone={tone} size={60} />} />
+          {action && <Button {...action} />}
+        </View>
+      ) : (
+        <EmptyState {...stateProps} />
+      )}
       {children}
     </BottomSheetScrollView>
   );
 }
 
+interface DrawerPlaceholderProps extends Pick<DrawerMessageProps, 'isCompact'> {
+  query: { error?: unknown; refetch: () => unknown };
+}
+
 /** The content of a drawer whose `query` has no data yet: a skeleton, or its error with a retry action. */
-export function DrawerPlaceholder({ query }: { query: { error?: unknown; refetch: () => unknown } }): ReactElement {
+export function DrawerPlaceholder({ query, isCompact }: DrawerPlaceholderProps): ReactElement {
   const { t } = useTranslation('ui');
   const getErrorText = useErrorText();
 
   if (!query.error) {
     return (
       <View style={drawerStyles.list}>
-        <SkeletonRows variant="plain" count={3} />
+        <SkeletonRows variant="plain" count={isCompact ? 4 : 6} />
       </View>
     );
   }
   return (
     <DrawerMessage
+      isCompact={isCompact}
       icon="cloud-offline-outline"
       tone="danger"
       title={t('loadFailed')}

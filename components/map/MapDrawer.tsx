@@ -1,6 +1,15 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useCallback,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,19 +28,29 @@ export interface MapDrawerHandle {
 
 interface MapDrawerProps {
   ref?: Ref<MapDrawerHandle>;
-  heights: Record<DrawerPosition, number>;
+  /** In points, or as a percentage of the area below `topInset`. Its identity must be stable between renders. */
+  heights: Record<DrawerPosition, number | string>;
+  topInset?: number;
   /** The last value of `onPositionChange`. Changing it does not move the drawer; `moveDrawer` does. */
   position: DrawerPosition;
   onPositionChange: (position: DrawerPosition) => void;
   children: ReactNode;
 }
 
-export function MapDrawer({ ref, heights, position, onPositionChange, children }: MapDrawerProps): ReactElement {
+export function MapDrawer({
+  ref,
+  heights,
+  topInset,
+  position,
+  onPositionChange,
+  children,
+}: MapDrawerProps): ReactElement {
   const { t } = useTranslation('map');
   const { colors, shadows } = useTheme();
   const isFocused = useIsFocused();
   const sheetRef = useRef<BottomSheet>(null);
   const [initialIndex] = useState(POSITIONS.indexOf(position));
+  const snapPoints = useMemo(() => POSITIONS.map((name) => heights[name]), [heights]);
 
   const moveDrawer = useCallback(
     (target: DrawerPosition) => sheetRef.current?.snapToIndex(POSITIONS.indexOf(target)),
@@ -44,7 +63,8 @@ export function MapDrawer({ ref, heights, position, onPositionChange, children }
     <BottomSheet
       ref={sheetRef}
       index={initialIndex}
-      snapPoints={POSITIONS.map((name) => heights[name])}
+      snapPoints={snapPoints}
+      topInset={topInset}
       enableDynamicSizing={false}
       animateOnMount={false}
       animationConfigs={ANIMATION_CONFIG}

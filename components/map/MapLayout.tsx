@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { LinearGradient } from 'expo-linear-gradient';
+import { type ReactElement, type ReactNode, type Ref, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset } from '@/components/ui';
-import { sizes, spacing } from '@/constants/theme';
+import { applyOpacity, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppMap } from './AppMap';
@@ -23,8 +24,8 @@ interface MapLayoutProps extends MapFocusProps {
   overlays: ReactNode;
   /** A row of floating controls. */
   topBar: ReactNode;
-  /** The share of the window's height above the drawer in its default position. */
-  mapFraction: number;
+  /** The share of the area below `topBar` that the drawer covers in its default position. */
+  drawerPercent: number;
   /** A row of buttons, pinned below the drawer. */
   footer?: ReactNode;
   /** The content of the drawer. A list must be one of `@gorhom/bottom-sheet`'s. */
@@ -37,7 +38,7 @@ export function MapLayout({
   mapLabel,
   overlays,
   topBar,
-  mapFraction,
+  drawerPercent,
   footer,
   children,
   ...focusProps
@@ -50,13 +51,18 @@ export function MapLayout({
   const [measuredAreaHeight, setMeasuredAreaHeight] = useState<number>();
   const [topBarHeight, setTopBarHeight] = useState<number>(sizes.touchTarget);
   const [drawerPosition, setDrawerPosition] = useState<DrawerPosition>('default');
+  // Heights in points would follow a resize one render after the drawer's own measurement, and move it twice.
+  const drawerHeights = useMemo(
+    () => ({ collapsed: COLLAPSED_DRAWER_HEIGHT, default: `${drawerPercent}%`, expanded: '100%' }),
+    [drawerPercent],
+  );
 
   // A hidden screen has a height of 0, at which the drawer would lose its position.
   const isHidden = measuredAreaHeight === 0;
   const areaHeight = measuredAreaHeight || windowHeight - bottomInset - (footer ? FOOTER_HEIGHT : 0);
   const mapTop = topInset + topBarHeight;
-  const defaultHeight = Math.max(2 * COLLAPSED_DRAWER_HEIGHT, Math.round(areaHeight - windowHeight * mapFraction));
-  const expandedHeight = Math.max(defaultHeight + 1, areaHeight - mapTop - spacing.gap);
+  const drawerTop = mapTop + spacing.gap;
+  const defaultHeight = Math.round(((areaHeight - drawerTop) * drawerPercent) / 100);
   const mapBottom = drawerPosition === 'collapsed' ? COLLAPSED_DRAWER_HEIGHT : defaultHeight;
 
   return (
@@ -79,12 +85,16 @@ export function MapLayout({
         {!isHidden && (
           <MapDrawer
             ref={drawerRef}
-            heights={{ collapsed: COLLAPSED_DRAWER_HEIGHT, default: defaultHeight, expanded: expandedHeight }}
+            heights={drawerHeights}
+            topInset={drawerTop}
             position={drawerPosition}
             onPositionChange={(position) => navigation.isFocused() && setDrawerPosition(position)}
           >
             {children}
           </MapDrawer>
+        )}
+        {footer === undefined && (
+          <LinearGradient colors={[applyOpacity(colors.background, 0), colors.background]} style={styles.fade} />
         )}
       </View>
       {footer !== undefined && <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>}
@@ -103,5 +113,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: spacing.gap, pointerEvents: 'none' },
   footer: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.gap, borderTopWidth: StyleSheet.hairlineWidth },
 });

@@ -41,7 +41,7 @@ export function MapTopBar({ counts, hasLoadFailed, isSearching, onToggleSearch }
             {company.name}
           </Text>
           <View style={styles.status}>
-            <View style={[styles.dot, { backgroundColor: isLive ? colors.success : colors.warning }]} />
+            <View style={[styles.dot, { backgroundColor: isLive ? colors.success : colors.warningFill }]} />
             <Text
               variant="caption"
               color="textSecondary"

@@ -24,10 +24,11 @@ interface StopMarkerProps {
   /** Absent for a stop that is not saved yet. */
   stop?: Pick<Stop, 'state'>;
   isNext?: boolean;
-  onPress?: () => void;
+  /** Draws a smaller disc, which covers less of the track. */
+  isSmall?: boolean;
 }
 
-export function StopMarker({ coordinate, number, label, stop, isNext, onPress }: StopMarkerProps): ReactElement {
+export function StopMarker({ coordinate, number, label, stop, isNext, isSmall }: StopMarkerProps): ReactElement {
   const { map } = useServices();
   const { tone, icon } = APPEARANCES[stop?.state ?? 'draft'];
   const color = MARKER_COLORS[isNext && tone === 'neutral' ? 'warning' : tone];
@@ -36,14 +37,13 @@ export function StopMarker({ coordinate, number, label, stop, isNext, onPress }:
       coordinate={coordinate}
       width={sizes.touchTarget}
       height={sizes.touchTarget}
-      contentKey={`${icon ?? number} ${color}`}
+      contentKey={`${icon ?? number} ${color} ${isSmall}`}
       zIndex={isNext ? MARKER_Z_INDEXES.nextStop : MARKER_Z_INDEXES.stop}
       label={label}
-      onPress={onPress}
     >
-      <MarkerDisc color={color}>
+      <MarkerDisc color={color} size={isSmall ? 20 : 30}>
         {icon ? (
-          <Icon name={icon} size={17} color="onBrand" />
+          <Icon name={icon} size={isSmall ? 12 : 17} color="onBrand" />
         ) : (
           <Text variant="captionStrong" color="onBrand" allowFontScaling={false}>
             {number}

@@ -4,6 +4,9 @@ import type { Stop } from '@/types/api.gen';
 
 import { StopMarker } from './StopMarker';
 
+/** With more stops, full-size markers of the done ones hide the track and each other. */
+const MAX_FULL_SIZE_STOP_COUNT = 8;
+
 export const StopMarkers = memo(function StopMarkers({
   stops,
   nextStopId,
@@ -19,6 +22,7 @@ export const StopMarkers = memo(function StopMarkers({
       label={stop.place.name}
       stop={stop}
       isNext={stop.id === nextStopId}
+      isSmall={stop.state === 'done' && stops.length > MAX_FULL_SIZE_STOP_COUNT}
     />
   ));
 });

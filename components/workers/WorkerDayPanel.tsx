@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { drawerStyles } from '@/components/map/MapDrawer';
 import { ReportedStopRow } from '@/components/stops/ReportedStopRow';
-import { Banner, Button, SectionLabel } from '@/components/ui';
+import { Banner, SectionLabel } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { WorkerDay } from '@/hooks/useWorkerDay';
@@ -35,15 +35,10 @@ export function WorkerDayPanel({ worker, day, nowMs, banner }: WorkerDayPanelPro
   const collapsibleStops = listCollapsibleStops(stops);
   const cause = worker.interruptionCause;
 
-  const expandButton = collapsibleStops.length > 0 && (
-    <Button
-      variant="text"
-      size="small"
-      label={isExpanded ? t('detail.hideEarlier') : t('detail.showEarlier', { count: collapsibleStops.length })}
-      style={styles.expandButton}
-      onPress={() => setIsExpanded(!isExpanded)}
-    />
-  );
+  const expandAction = {
+    label: isExpanded ? t('detail.hideEarlier') : t('detail.showEarlier', { count: collapsibleStops.length }),
+    onPress: () => setIsExpanded(!isExpanded),
+  };
 
   return (
     <>
@@ -69,7 +64,9 @@ export function WorkerDayPanel({ worker, day, nowMs, banner }: WorkerDayPanelPro
               />
             )}
             <WorkerStatistics worker={worker} day={day} nowMs={nowMs} />
-            <SectionLabel trailing={expandButton}>{t('detail.route')}</SectionLabel>
+            <SectionLabel action={collapsibleStops.length > 0 ? expandAction : undefined}>
+              {t('detail.route')}
+            </SectionLabel>
           </View>
         }
         ListEmptyComponent={<StopListPlaceholder day={day} />}
@@ -80,6 +77,4 @@ export function WorkerDayPanel({ worker, day, nowMs, banner }: WorkerDayPanelPro
 
 const styles = StyleSheet.create({
   listHeader: { marginBottom: spacing.xs },
-  // Keeps the height of the label's line, and aligns the button's text with the badges below it.
-  expandButton: { marginVertical: -spacing.gap, marginRight: -spacing.gap },
 });

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useWorkerPosition } from '@/hooks/useLiveWorkers';
 import type { MapWorker } from '@/types/api.gen';
 import { applyPosition, getWorkerBadge, getWorkerStatus } from '@/utils/workerStatus';
@@ -24,7 +23,6 @@ export const WorkerRow = memo(function WorkerRow({
 }: WorkerRowProps): ReactElement {
   const { t } = useTranslation('map');
   const formatters = useFormatters();
-  const isNarrow = useIsNarrow();
   const worker = applyPosition(storedWorker, useWorkerPosition(storedWorker.membershipId));
   const badge = getWorkerBadge(worker, nowMs);
   const caption = describeWorker(worker, nowMs, t, formatters);
@@ -35,9 +33,7 @@ export const WorkerRow = memo(function WorkerRow({
       caption={caption}
       aria-label={`${worker.displayName}, ${t(`status.${badge}`)}, ${caption}`}
       leading={<WorkerAvatar name={worker.displayName} status={getWorkerStatus(worker, nowMs)} />}
-      titleAccessory={isNarrow && <WorkerStatusBadge badge={badge} />}
-      trailing={!isNarrow && <WorkerStatusBadge badge={badge} />}
-      showChevron={false}
+      badge={<WorkerStatusBadge badge={badge} />}
       onPress={() => onPress(worker.membershipId)}
     />
   );

@@ -45,7 +45,8 @@ export function describeWorker(worker: MapWorker, nowMs: number, t: TFunction<'m
 
   switch (getWorkerBadge(worker, nowMs)) {
     case 'offShift':
-      return progressText ?? t('caption.notSharing');
+      if (!progress) return t('caption.notSharing');
+      return joinCaption(progressText, progress.lateCount > 0 && t('caption.lateStops', { count: progress.lateCount }));
     case 'onBreak':
       return t('caption.breakSince', { time: formatters.formatTime(worker.breakStartedAt ?? nowMs) });
     case 'stale':
