@@ -40,6 +40,14 @@ async function saveRoute(page) {
   await expect(page.getByText('Route saved. Mateo was notified.')).toBeVisible();
 }
 
+async function typeDueTime(page, digits) {
+  await tapButton(page, /^Due time of/);
+  await tapButton(page, 'Use keyboard');
+  await expect(page.getByRole('textbox', { name: 'Hour' })).toBeFocused();
+  await page.keyboard.type(digits);
+  await tapButton(page, 'Done');
+}
+
 async function dragStop(page, name, targetName) {
   const devTools = await page.context().newCDPSession(page);
   const sendTouch = (type, ...touchPoints) => devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
@@ -62,11 +70,6 @@ async function dragStop(page, name, targetName) {
   }
   await expect.poll(async () => (await getHandleBox(targetName)).y, 'the target row moves').not.toBe(target.y);
   await sendTouch('touchEnd');
-}
-
-async function replaceText(textbox, text) {
-  await textbox.click();
-  await textbox.fill(text);
 }
 
 test('an owner plans a route and the worker sees it without reloading', async ({ company, openPlanner, openPhone }) => {
@@ -95,11 +98,7 @@ test('a due time typed in the picker is saved in the company time zone', async (
   await planItinerary(company.admin, company.mateo, company.shops.slice(0, 1));
   const page = await openPlanner();
 
-  await tapButton(page, /^Due time of/);
-  await tapButton(page, 'toggle keyboard');
-  await replaceText(page.getByRole('textbox').first(), '14');
-  await replaceText(page.getByRole('textbox').last(), '05');
-  await tapButton(page, 'Done');
+  await typeDueTime(page, '1405');
   await saveRoute(page);
 
   const { stops } = await getItinerary(company.admin, company.mateo);
@@ -178,15 +177,55 @@ test.describe('reuse', () => {
   });
 });
 
-test('choosing another date in the planner asks before it discards the draft', async ({ openPlanner }) => {
+test("a removed worker's open stops can be moved to another worker", async ({ company, openPlanner }) => {
+  await planItinerary(company.admin, company.mateo, company.shops.slice(0, 2));
+  await company.admin.delete(`/members/${company.mateo.membershipId}`);
+  const page = await openPlanner();
+
+  await tapButton(page, /^Move to/);
+  await page.getByRole('radio', { name: 'Lucía Pereira' }).click();
+  await tapButton(page, 'Move 2 stops');
+
+  await expect(page.getByText('Removed from team')).toBeHidden();
+  expect(await company.listPlaceNames(company.lucia)).toEqual([PHARMACY, BAKERY]);
+});
+
+test('the planner flags a due time that has already passed', async ({ openPlanner }) => {
   const page = await openPlanner();
   await addStops(page, [PHARMACY]);
 
-  await tapButton(page, 'Choose another date');
-  await page.getByTestId('react-native-paper-dates-day-2027-0-15').click();
-  await tapButton(page, 'Done');
-  await tapButton(page, 'Discard');
+  await typeDueTime(page, '0615');
 
-  await expect(page.getByText('Fri 15 Jan · Mateo Silva')).toBeVisible();
-  await expect(page.getByText('No stops yet')).toBeVisible();
+  await expect(page.getByText('Time already passed')).toBeVisible();
+});
+
+test.describe('choosing another date in the planner', () => {
+  async function chooseFriday(page) {
+    await tapButton(page, 'Choose another date');
+    await page.getByTestId('react-native-paper-dates-day-2027-0-15').click();
+    await tapButton(page, 'Done');
+  }
+
+  test('moves a route that was never saved', async ({ company, openPlanner }) => {
+    const page = await openPlanner();
+    await addStops(page, [PHARMACY]);
+
+    await chooseFriday(page);
+    await saveRoute(page);
+
+    expect(await company.listPlaceNames(company.mateo, FRIDAY)).toEqual([PHARMACY]);
+    expect(await company.listPlaceNames(company.mateo)).toEqual([]);
+  });
+
+  test('asks before it discards the edits of a saved route', async ({ company, openPlanner }) => {
+    await planItinerary(company.admin, company.mateo, company.shops.slice(0, 1));
+    const page = await openPlanner();
+    await addStops(page, [BAKERY]);
+
+    await chooseFriday(page);
+    await tapButton(page, 'Discard');
+
+    await expect(page.getByText('Fri 15 Jan · Mateo Silva')).toBeVisible();
+    await expect(page.getByText('No stops yet')).toBeVisible();
+  });
 });

@@ -6,6 +6,7 @@ import { QueryPlaceholder } from '@/components/connection/QueryPlaceholder';
 import { LockedFeature } from '@/components/plan/LockedFeature';
 import { DateStepper } from '@/components/routes/DateStepper';
 import { ItineraryRow } from '@/components/routes/ItineraryRow';
+import { RemovedWorkerRow } from '@/components/routes/RemovedWorkerRow';
 import { RouteTotals } from '@/components/routes/RouteTotals';
 import {
   EmptyState,
@@ -67,6 +68,21 @@ function ItineraryBrowser({ navigation }: ScreenProps<'Routes'>): ReactElement {
     actions.unshift({ icon: 'today-outline', label: t('list.goToToday'), onPress: () => setSelectedDate(undefined) });
   }
 
+  function renderOverview(): ReactElement | null {
+    if (hasRoutes) return <RouteTotals itineraries={itineraries} />;
+    if (itineraries.length === 0 || date < today) return null;
+    return (
+      <RowGroup>
+        <Row
+          leading={<IconTile icon="document-text" />}
+          title={t('list.importTitle')}
+          caption={t('list.importCaption')}
+          onPress={importStops}
+        />
+      </RowGroup>
+    );
+  }
+
   function renderEmptyList(): ReactElement {
     if (!query.currentData) return <QueryPlaceholder query={query} />;
     if (itineraries.length > 0) {
@@ -97,41 +113,36 @@ function ItineraryBrowser({ navigation }: ScreenProps<'Routes'>): ReactElement {
         header={
           <>
             <DateStepper date={date} onChange={setSelectedDate} />
-            {hasRoutes && <RouteTotals itineraries={itineraries} />}
-            {itineraries.length > 0 && !hasRoutes && date >= today && (
-              <RowGroup>
-                <Row
-                  leading={<IconTile icon="document-text" />}
-                  title={t('list.importTitle')}
-                  caption={t('list.importCaption')}
-                  onPress={importStops}
-                />
-              </RowGroup>
-            )}
             {(itineraries.length > MAX_WORKER_COUNT_WITHOUT_SEARCH || searchText !== '') && (
               <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('list.search')} />
             )}
+            {searchText === '' && renderOverview()}
           </>
         }
         sections={[
+          { key: 'unassigned', title: t('list.unassigned'), data: matches.filter(({ isRemoved }) => isRemoved) },
           {
             key: 'planned',
             title: t('list.planned'),
             data: matches
-              .filter(({ progress }) => progress)
+              .filter(({ progress, isRemoved }) => progress && !isRemoved)
               .sort((first, second) => getUrgency(second) - getUrgency(first)),
           },
           { key: 'unplanned', title: t('list.unplanned'), data: matches.filter(({ progress }) => !progress) },
         ]}
         getKey={({ membershipId }) => membershipId}
-        renderRow={(itinerary) => (
-          <ItineraryRow
-            itinerary={itinerary}
-            canPlan={date >= today}
-            hasStarted={date <= today}
-            onPress={() => navigation.navigate('RoutePlanner', { membershipId: itinerary.membershipId, date })}
-          />
-        )}
+        renderRow={(itinerary) =>
+          itinerary.isRemoved ? (
+            <RemovedWorkerRow itinerary={itinerary} date={date} />
+          ) : (
+            <ItineraryRow
+              itinerary={itinerary}
+              canPlan={date >= today}
+              hasStarted={date <= today}
+              onPress={() => navigation.navigate('RoutePlanner', { membershipId: itinerary.membershipId, date })}
+            />
+          )
+        }
         empty={renderEmptyList()}
       />
     </Screen>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconTile, Row, RowGroup, Text } from '@/components/ui';
+import { IconTile, Row, RowGroup, Text, useAnnouncement } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { ImportKind, ImportResult } from '@/types/api.gen';
@@ -13,13 +13,15 @@ export function ImportResultView({ kind, result }: { kind: ImportKind; result: I
   const { notifiedWorkerCount, savedDistanceM, duplicateRowCount } = result;
   const createdCount = kind === 'stops' ? result.createdStopCount : result.createdPlaceCount;
   const hasDetails = notifiedWorkerCount > 0 || savedDistanceM > 0 || duplicateRowCount > 0;
+  const headline = createdCount > 0 ? t(`result.${kind}`, { count: createdCount }) : t('result.nothingNew');
+  useAnnouncement(headline);
 
   return (
     <View style={styles.container}>
       <View style={styles.headline}>
         <IconTile isRound icon="checkmark-done" tone="success" size={88} />
         <Text role="alert" variant="title" align="center">
-          {createdCount > 0 ? t(`result.${kind}`, { count: createdCount }) : t('result.nothingNew')}
+          {headline}
         </Text>
       </View>
       {hasDetails && (

@@ -2,7 +2,9 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorBanner } from '@/components/connection/ErrorBanner';
-import { Button, GroupedList, playHaptic, Screen, useConfirm, useDiscardConfirmation } from '@/components/ui';
+import { Banner, Button, GroupedList, playHaptic, Screen, useConfirm, useDiscardConfirmation } from '@/components/ui';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useServerNow } from '@/hooks/useServerNow';
 import { useWorkers } from '@/hooks/useWorkers';
 import { useConfirmImportMutation } from '@/store/importsApi';
 import type { ImportResult } from '@/types/api.gen';
@@ -28,6 +30,8 @@ const SECTION_STATUSES = ['invalid', 'skipped', 'ready'] as const;
 export function ImportReview({ header, loaded, previewer, initialDate, onImported }: ImportReviewProps): ReactElement {
   const { kind } = loaded.request.options;
   const { t } = useTranslation('imports');
+  const { formatTime, getDate } = useFormatters();
+  const nowMs = useServerNow(60_000);
   const workers = useWorkers();
   const confirmAction = useConfirm();
   const [confirmImport, confirmation] = useConfirmImportMutation();
@@ -42,6 +46,9 @@ export function ImportReview({ header, loaded, previewer, initialDate, onImporte
   );
   const filterRows = (status: CorrectedRow['status']): CorrectedRow[] => rows.filter((row) => row.status === status);
   const readyCount = filterRows('ready').length;
+  const isOverdue = ({ status, dueTime }: CorrectedRow): boolean =>
+    status === 'ready' && dueTime !== undefined && schedule.date === getDate(nowMs) && dueTime < formatTime(nowMs);
+  const overdueCount = kind === 'stops' ? rows.filter(isOverdue).length : 0;
   const openRow = rows.find(({ rowNumber }) => rowNumber === openRowNumber);
 
   function correctRows(targetRows: CorrectedRow[], correction: RowCorrection): void {
@@ -76,6 +83,7 @@ export function ImportReview({ header, loaded, previewer, initialDate, onImporte
       header={header}
       footer={
         <>
+          {overdueCount > 0 && <Banner message={t('preview.overdue', { count: overdueCount })} />}
           <ErrorBanner error={previewer.error ?? confirmation.error} />
           <Button
             icon={kind === 'stops' ? 'paper-plane' : 'checkmark'}
@@ -106,6 +114,7 @@ export function ImportReview({ header, loaded, previewer, initialDate, onImporte
         renderRow={(row) => (
           <ImportRowItem
             row={row}
+            isOverdue={overdueCount > 0 && isOverdue(row)}
             workerName={workers.find(({ membershipId }) => membershipId === row.membershipId)?.displayName}
             onPress={() => setOpenRowNumber(row.rowNumber)}
           />

@@ -11,6 +11,8 @@ import { useRowErrorText } from './useRowErrorText';
 interface ImportRowItemProps {
   row: CorrectedRow;
   workerName?: string;
+  /** Whether the due time of a ready row has already passed. */
+  isOverdue: boolean;
   onPress: () => void;
 }
 
@@ -20,7 +22,7 @@ const STATUS_TILES: Record<CorrectedRow['status'], { icon: IconName; tone: Tone 
   skipped: { icon: 'remove', tone: 'neutral' },
 };
 
-export function ImportRowItem({ row, workerName, onPress }: ImportRowItemProps): ReactElement {
+export function ImportRowItem({ row, workerName, isOverdue, onPress }: ImportRowItemProps): ReactElement {
   const { t } = useTranslation('imports');
   const errorText = useRowErrorText(row.errors);
   return (
@@ -32,9 +34,9 @@ export function ImportRowItem({ row, workerName, onPress }: ImportRowItemProps):
       titleAccessory={row.dueTime !== undefined && <Text variant="bodyStrong">{row.dueTime}</Text>}
       onPress={onPress}
     >
-      {row.status === 'invalid' && (
+      {(row.status === 'invalid' || isOverdue) && (
         <Text variant="label" color="warning">
-          {errorText}
+          {isOverdue ? t('row.overdue', { time: row.dueTime }) : errorText}
         </Text>
       )}
     </Row>

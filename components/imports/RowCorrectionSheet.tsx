@@ -31,6 +31,16 @@ export function RowCorrectionSheet({ kind, row, rows, onCorrect, onDismiss }: Ro
   const isSkipped = row.status === 'skipped';
   const applyCorrection = (correction: RowCorrection): void => onCorrect([row], correction);
 
+  // The map is tall, and would push a field with an error out of view.
+  const isLocationLast = hasError(row.original, 'workerMissing', 'workerUnknown', 'workerAmbiguous', 'dueTimeInvalid');
+  const locationField = (
+    <RowLocationField
+      row={row}
+      fallbackCenter={rows.find(({ status }) => status === 'ready')?.location}
+      onChange={(location) => applyCorrection({ location })}
+    />
+  );
+
   function toggleSkipped(): void {
     applyCorrection({ isSkipped: !isSkipped });
     onDismiss();
@@ -77,11 +87,7 @@ export function RowCorrectionSheet({ kind, row, rows, onCorrect, onDismiss }: Ro
           onPress={() => applyCorrection({ radiusM: DEFAULT_RADIUS_M })}
         />
       )}
-      <RowLocationField
-        row={row}
-        fallbackCenter={rows.find(({ status }) => status === 'ready')?.location}
-        onChange={(location) => applyCorrection({ location })}
-      />
+      {!isLocationLast && locationField}
       {kind === 'stops' && (
         <>
           <WorkerField
@@ -110,6 +116,7 @@ export function RowCorrectionSheet({ kind, row, rows, onCorrect, onDismiss }: Ro
       {hasError(row, 'dueTimeInvalid') && (
         <Button variant="text" label={t('row.estimateTime')} onPress={() => applyCorrection({ dueTime: null })} />
       )}
+      {isLocationLast && locationField}
     </Sheet>
   );
 }

@@ -7,11 +7,16 @@ import { Button, ButtonRow, Card, EmptyState, GroupedList, Screen } from '@/comp
 import type { Itinerary } from '@/types/api.gen';
 
 import { CopySheet } from './CopySheet';
-import { PlannerHeader } from './PlannerHeader';
 import { RouteMap } from './RouteMap';
 
+interface PastRouteProps {
+  itinerary: Itinerary;
+  header: ReactNode;
+  banner: ReactNode;
+}
+
 /** The outcome of an itinerary whose date has passed. It can be copied but not edited. */
-export function PastRoute({ itinerary, banner }: { itinerary: Itinerary; banner: ReactNode }): ReactElement {
+export function PastRoute({ itinerary, header, banner }: PastRouteProps): ReactElement {
   const { t } = useTranslation('routes');
   const navigation = useNavigation();
   const [isCopying, setIsCopying] = useState(false);
@@ -21,7 +26,7 @@ export function PastRoute({ itinerary, banner }: { itinerary: Itinerary; banner:
   return (
     <Screen
       scroll={false}
-      header={<PlannerHeader itinerary={itinerary} />}
+      header={header}
       banner={banner}
       footer={
         hasStops && (

@@ -7,6 +7,7 @@ import { Card, Icon, playHaptic, Row, TimePicker } from '@/components/ui';
 import { inputLimits } from '@/constants/inputLimits.gen';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useServerNow } from '@/hooks/useServerNow';
 import { toTimestamp } from '@/utils/dates';
 import { isDueOutOfOrder, moveStop, type PlannedStop } from '@/utils/plannedStops';
 
@@ -28,11 +29,17 @@ const STOP_LIMIT = inputLimits.StopInputList.maxItems;
 export function PlannedStopList({ draft, stopError, scrollableRef, onAddStop }: PlannedStopListProps): ReactElement {
   const { t } = useTranslation('routes');
   const { timeZone, formatTime } = useFormatters();
+  const nowMs = useServerNow(60_000);
   const { itinerary, stops, setStops, updateStop } = draft;
   const [editedKey, setEditedKey] = useState<string>();
   const [rescheduledStop, setRescheduledStop] = useState<PlannedStop>();
   const editedStop = stops.find(({ key }) => key === editedKey);
   const isFull = stops.length >= STOP_LIMIT;
+
+  /** Only an unsaved due time counts; a saved stop shows its status instead. */
+  function isOverdue(stop: PlannedStop): boolean {
+    return draft.isUpcoming(stop) && stop.dueAt !== draft.findSavedStop(stop)?.dueAt && Date.parse(stop.dueAt) < nowMs;
+  }
 
   return (
     <Card padded={false}>
@@ -54,6 +61,7 @@ export function PlannedStopList({ draft, stopError, scrollableRef, onAddStop }: 
             savedStop={draft.findSavedStop(stop)}
             number={index + 1}
             isDueOutOfOrder={draft.isUpcoming(stop) && isDueOutOfOrder(stops, index)}
+            isOverdue={isOverdue(stop)}
             error={stopError?.key === stop.key ? stopError.message : undefined}
             onPress={() => setEditedKey(stop.key)}
             onDueTimePress={() => setRescheduledStop(stop)}
@@ -81,7 +89,6 @@ export function PlannedStopList({ draft, stopError, scrollableRef, onAddStop }: 
       )}
       {rescheduledStop && (
         <TimePicker
-          visible
           label={t('stopEditor.dueTime')}
           value={formatTime(rescheduledStop.dueAt)}
           onDismiss={() => setRescheduledStop(undefined)}

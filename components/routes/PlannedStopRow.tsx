@@ -18,13 +18,14 @@ interface PlannedStopRowProps {
   savedStop?: Stop;
   number: number;
   isDueOutOfOrder: boolean;
+  isOverdue: boolean;
   error?: string;
   onPress: () => void;
   onDueTimePress: () => void;
 }
 
 export function PlannedStopRow(props: PlannedStopRowProps): ReactElement {
-  const { stop, savedStop, number, isDueOutOfOrder, error, onPress, onDueTimePress } = props;
+  const { stop, savedStop, number, isDueOutOfOrder, isOverdue, error, onPress, onDueTimePress } = props;
   const { t } = useTranslation('routes');
   const { colors } = useTheme();
   const { formatTime } = useFormatters();
@@ -57,6 +58,11 @@ export function PlannedStopRow(props: PlannedStopRowProps): ReactElement {
                 </Text>
               </View>
             )}
+            {isOverdue && (
+              <Text variant="captionStrong" color="warning">
+                {t('planner.overdue')}
+              </Text>
+            )}
             <FieldError message={error} />
           </Row>
         </View>
@@ -65,7 +71,11 @@ export function PlannedStopRow(props: PlannedStopRowProps): ReactElement {
           onPress={onDueTimePress}
           style={[styles.dueTime, { backgroundColor: colors.background }]}
         >
-          <Text variant="bodyStrong" color={isDueOutOfOrder ? 'warning' : 'text'} maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="bodyStrong"
+            color={isDueOutOfOrder || isOverdue ? 'warning' : 'text'}
+            maxFontSizeMultiplier={1.3}
+          >
             {time}
           </Text>
         </Touchable>

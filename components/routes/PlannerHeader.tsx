@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DatePicker, Header, type HeaderAction, useDiscardConfirmation } from '@/components/ui';
+import { DatePicker, Header, type HeaderAction } from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useToday } from '@/hooks/useToday';
 import type { ItineraryKey } from '@/store/itinerariesApi';
-import type { ScreenProps } from '@/types/navigation';
 import { joinCaption } from '@/utils/format';
 import { getFirstName } from '@/utils/names';
 
@@ -15,21 +14,19 @@ import { useWorkerName } from './useWorkerName';
 
 interface PlannerHeaderProps {
   itinerary: ItineraryKey;
-  /** Makes a change of date ask before it discards the draft. */
-  isDirty?: boolean;
+  onDateChange: (date: string) => void;
   /** Without it, the header has no reuse action. */
   onReuse?: () => void;
 }
 
-export function PlannerHeader({ itinerary, isDirty = false, onReuse }: PlannerHeaderProps): ReactElement {
+export function PlannerHeader({ itinerary, onDateChange, onReuse }: PlannerHeaderProps): ReactElement {
   const { membershipId, date } = itinerary;
   const { t } = useTranslation('routes');
-  const navigation = useNavigation<ScreenProps<'RoutePlanner'>['navigation']>();
+  const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const today = useToday();
   const isNarrow = useIsNarrow();
   const workerName = useWorkerName(membershipId);
-  const confirmDiscard = useDiscardConfirmation(isDirty);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
 
   const actions: HeaderAction[] = [
@@ -39,7 +36,7 @@ export function PlannerHeader({ itinerary, isDirty = false, onReuse }: PlannerHe
 
   function openDate(pickedDate: string): void {
     setIsPickerVisible(false);
-    if (pickedDate !== date) confirmDiscard(() => navigation.setParams({ date: pickedDate }));
+    if (pickedDate !== date) onDateChange(pickedDate);
   }
 
   return (

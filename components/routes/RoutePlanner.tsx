@@ -8,6 +8,7 @@ import { Banner, Button, EmptyState, Screen, useDiscardGuard } from '@/component
 import { spacing } from '@/constants/theme';
 import type { Itinerary } from '@/types/api.gen';
 import { getFirstName } from '@/utils/names';
+import type { PlannedStop } from '@/utils/plannedStops';
 
 import { AddStopsSheet } from './AddStopsSheet';
 import { ConflictDialog } from './ConflictDialog';
@@ -18,22 +19,27 @@ import { ReuseSheet } from './ReuseSheet';
 import { RouteSummaryCard } from './RouteSummaryCard';
 import { UndoBar } from './UndoBar';
 import { useBestOrder } from './useBestOrder';
+import { type OpenDate, useDateChange } from './useDateChange';
 import { useRouteDraft } from './useRouteDraft';
 import { useSaveRoute } from './useSaveRoute';
 import { useWorkerName } from './useWorkerName';
 
 interface RoutePlannerProps {
   itinerary: Itinerary;
+  movedStops: PlannedStop[];
   banner: ReactNode;
+  openDate: OpenDate;
   reloadItinerary: () => Promise<unknown>;
 }
 
-export function RoutePlanner({ itinerary, banner, reloadItinerary }: RoutePlannerProps): ReactElement {
+export function RoutePlanner(props: RoutePlannerProps): ReactElement {
+  const { itinerary, movedStops, banner, openDate, reloadItinerary } = props;
   const { t } = useTranslation('routes');
   const navigation = useNavigation();
   const workerName = useWorkerName(itinerary.membershipId);
   const scrollRef = useAnimatedRef<ComponentRef<typeof ScrollView>>();
-  const draft = useRouteDraft(itinerary);
+  const draft = useRouteDraft(itinerary, movedStops);
+  const changeDate = useDateChange(draft, openDate);
   const bestOrder = useBestOrder(draft);
   const { isSaving, failure, clearFailure, saveRoute } = useSaveRoute(draft, reloadItinerary);
   const allowLeave = useDiscardGuard(draft.isDirty);
@@ -70,7 +76,7 @@ export function RoutePlanner({ itinerary, banner, reloadItinerary }: RoutePlanne
       header={
         <PlannerHeader
           itinerary={itinerary}
-          isDirty={draft.isDirty}
+          onDateChange={changeDate}
           onReuse={hasStops ? () => setOpenSheet('reuse') : undefined}
         />
       }

@@ -15,9 +15,9 @@ export function RouteTotals({ itineraries }: { itineraries: ItinerarySummary[] }
   return (
     <Statistics
       items={[
-        { label: t('list.totals.routes'), value: String(progresses.length) },
+        { label: t('list.totals.routes', { count: progresses.length }), value: String(progresses.length) },
         { label: t('list.totals.done'), value: `${sumCounts('doneCount')} / ${sumCounts('stopCount')}` },
-        { label: t('list.totals.problems'), value: String(problemCount) },
+        { label: t('list.totals.problems', { count: problemCount }), value: String(problemCount) },
       ]}
     />
   );

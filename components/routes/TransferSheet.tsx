@@ -69,14 +69,10 @@ export function TransferSheet({ itinerary, onDismiss }: { itinerary: Itinerary; 
         onChange={target.field.onChange}
       />
       <SectionLabel
-        trailing={
-          <Button
-            variant="text"
-            size="small"
-            label={t(isAllSelected ? 'transfer.selectNone' : 'transfer.selectAll')}
-            onPress={() => selection.field.onChange(isAllSelected ? [] : openStopIds)}
-          />
-        }
+        action={{
+          label: t(isAllSelected ? 'transfer.selectNone' : 'transfer.selectAll'),
+          onPress: () => selection.field.onChange(isAllSelected ? [] : openStopIds),
+        }}
       >
         {t('stopCount', { count: openStops.length })}
       </SectionLabel>

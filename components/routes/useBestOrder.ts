@@ -26,6 +26,7 @@ export interface BestOrder {
 }
 
 const MIN_REPORTED_DELAY_SECONDS = 60;
+const MIN_REPORTED_DISTANCE_M = 10;
 
 export function useBestOrder({ itinerary, stops, isUpcoming, setStops }: RouteDraft): BestOrder {
   const { t } = useTranslation('routes');
@@ -41,8 +42,10 @@ export function useBestOrder({ itinerary, stops, isUpcoming, setStops }: RouteDr
     const distance = t(savedM >= 0 ? 'bestOrder.shorter' : 'bestOrder.longer', {
       distance: formatDistance(Math.abs(savedM)),
     });
-    if (savedSeconds < MIN_REPORTED_DELAY_SECONDS) return distance;
-    return joinCaption(t('bestOrder.lessLate', { duration: formatDuration(savedSeconds) }), distance);
+    return joinCaption(
+      savedSeconds >= MIN_REPORTED_DELAY_SECONDS && t('bestOrder.lessLate', { duration: formatDuration(savedSeconds) }),
+      Math.abs(savedM) >= MIN_REPORTED_DISTANCE_M && distance,
+    );
   }
 
   function releaseDueTime(stop: PlannedStop): PlannedStop {

@@ -38,10 +38,15 @@ export interface RouteDraft {
   discardEdits: () => void;
 }
 
-/** Follows `itinerary` until the first edit, and then keeps the edits whatever the server sends. */
-export function useRouteDraft(itinerary: Itinerary): RouteDraft {
-  const [edit, setEdit] = useState<Edit>();
+/**
+ * Follows `itinerary` until the first edit, and then keeps the edits whatever the server sends. `movedStops`, which come
+ * from another date's draft, are a first edit.
+ */
+export function useRouteDraft(itinerary: Itinerary, movedStops: PlannedStop[]): RouteDraft {
   const savedStops = useMemo(() => itinerary.stops.map(toPlannedStop), [itinerary.stops]);
+  const [edit, setEdit] = useState<Edit | undefined>(
+    movedStops.length > 0 ? { base: itinerary, stops: [...savedStops, ...movedStops] } : undefined,
+  );
   const stops = edit?.stops ?? savedStops;
   const base = edit?.base ?? itinerary;
 
