@@ -1,3 +1,5 @@
+import { buildInviteLink } from '@/utils/inviteLink';
+
 import { clearFaults, expect, injectFault, test } from './support';
 
 async function signInByEmail(page, accounts, email) {
@@ -54,6 +56,18 @@ test('a shared invite link takes a new worker through sign-in to their workday',
 
   await expect(workerPage.getByRole('button', { name: 'Start workday' })).toBeVisible();
   await expect(adminPage.getByText('mateo@example.com')).toBeVisible();
+});
+
+test('a worker joins by pasting the whole invite message', async ({ accounts, openPhone, t }) => {
+  const admin = await accounts.createCompany('free');
+  const { code } = await admin.post('/invites', { displayName: 'Mateo Silva' });
+  const values = { name: 'Mateo', company: 'Ruta Norte', code, link: buildInviteLink(code), date: 'Friday' };
+  const page = await openPhone({ session: await accounts.signIn('mateo@example.com') });
+
+  await page.getByRole('button', { name: /Join with code/ }).click();
+  await page.getByLabel('Invite code').fill(t('team:invite.message', values));
+
+  await expect(page.getByRole('button', { name: 'Start workday' })).toBeVisible();
 });
 
 test('a removed worker is told at once', async ({ accounts, openPhone }) => {

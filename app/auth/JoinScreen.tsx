@@ -5,6 +5,7 @@ import { Banner, Button, CODE_LENGTH, CodeInput, Header, Introduction, Screen } 
 import { useErrorText } from '@/hooks/useErrorText';
 import { useJoinCompanyMutation } from '@/store/companyApi';
 import type { ScreenProps } from '@/types/navigation';
+import { parseInviteLink } from '@/utils/inviteLink';
 
 export function JoinScreen({ navigation, route }: ScreenProps<'Join'>): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
@@ -25,6 +26,11 @@ export function JoinScreen({ navigation, route }: ScreenProps<'Join'>): ReactEle
   );
 }
 
+/** Messaging apps copy an invite only as a whole message. */
+function findInviteCode(message: string): string | undefined {
+  return message.split(/\s+/).map(parseInviteLink).find(Boolean);
+}
+
 /** `initialCode` is not submitted without a tap, because anyone can send a link. */
 function JoinForm({ initialCode }: { initialCode: string }): ReactElement {
   const { t } = useTranslation('auth');
@@ -38,6 +44,7 @@ function JoinForm({ initialCode }: { initialCode: string }): ReactElement {
         kind="alphanumeric"
         label={t('join.label')}
         value={code}
+        extractCode={findInviteCode}
         error={error && originalArgs?.code === code ? getErrorText(error) : undefined}
         disabled={isLoading}
         onChange={setCode}
