@@ -63,6 +63,11 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactElemen
     if (error) showError(error);
   }
 
+  // The first name of a removed worker may be that of a current one.
+  function getWorkerName({ membershipId, displayName }: Alert): string {
+    return workers.some((worker) => worker.membershipId === membershipId) ? shortenName(displayName) : displayName;
+  }
+
   function getFilterLabel(value: AlertFilter): string {
     const label = t(`filter.${value}`);
     return value === 'problems' && unreadProblemCount > 0 ? `${label} ${formatUnreadCount(unreadProblemCount)}` : label;
@@ -104,9 +109,7 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactElemen
         {...refresh}
         sections={sections}
         getKey={({ id }) => id}
-        renderRow={(alert) => (
-          <AlertRow alert={alert} workerName={shortenName(alert.displayName)} onPress={openAlert} />
-        )}
+        renderRow={(alert) => <AlertRow alert={alert} workerName={getWorkerName(alert)} onPress={openAlert} />}
         header={
           <>
             {hasNotifications && <NotificationPermissionCard />}

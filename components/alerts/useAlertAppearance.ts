@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useToday } from '@/hooks/useToday';
 import type { Alert } from '@/types/api.gen';
 import { getSecondsBetween } from '@/utils/dates';
 import { joinCaption } from '@/utils/format';
@@ -14,6 +15,7 @@ const VARIANTS = {
   shiftClosed: { icon: 'stop', tone: 'warning' },
   arrival: { icon: 'location', tone: 'accent' },
   late: { icon: 'alarm', tone: 'danger' },
+  wasLate: { icon: 'alarm', tone: 'danger' },
   arrivedLate: { icon: 'alarm', tone: 'danger' },
   arrivedOnTime: { icon: 'checkmark', tone: 'success' },
   latePredicted: { icon: 'trending-down', tone: 'warning' },
@@ -21,10 +23,14 @@ const VARIANTS = {
   trackingInterrupted: { icon: 'cloud-offline', tone: 'warning' },
 } satisfies Record<string, { icon: IconName; tone: Tone }>;
 
-function getVariant({ type, shiftEndReason = 'worker', isOnTime, reachedAt }: Alert): keyof typeof VARIANTS {
+function getVariant(
+  { type, shiftEndReason = 'worker', isOnTime, reachedAt }: Alert,
+  isFromToday: boolean,
+): keyof typeof VARIANTS {
   if (type === 'shiftEnd' && shiftEndReason !== 'worker') return 'shiftClosed';
   if (type === 'late' && isOnTime) return 'arrivedOnTime';
   if (type === 'late' && reachedAt) return 'arrivedLate';
+  if (type === 'late' && !isFromToday) return 'wasLate';
   return type;
 }
 
@@ -37,7 +43,8 @@ interface AlertAppearance {
 
 export function useAlertAppearance(alert: Alert, workerName: string): AlertAppearance {
   const { t } = useTranslation(['alerts', 'history', 'map', 'workday']);
-  const { formatDistance, formatDuration, formatTime } = useFormatters();
+  const { formatDistance, formatDuration, formatTime, getDate } = useFormatters();
+  const today = useToday();
   const { placeName, dueAt, reachedAt, isOnTime, shiftEndReason = 'worker' } = alert;
 
   function describePunctuality(): string | undefined {
@@ -73,6 +80,6 @@ export function useAlertAppearance(alert: Alert, workerName: string): AlertAppea
     }
   }
 
-  const variant = getVariant(alert);
+  const variant = getVariant(alert, getDate(alert.createdAt) >= today);
   return { ...VARIANTS[variant], title: t(`type.${variant}`, { name: workerName }), caption: getCaption() };
 }
