@@ -12,8 +12,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const { company, membership, user } = useAccount();
   const { isDeleting, confirmDeletion } = useAccountDeletion();
   const isAdmin = membership?.role === 'admin';
-  const deletedItems = [t('profile'), t('sessions')];
-  if (membership) deletedItems.push(t(membership.role, { company: company?.name }));
+  const deletedItems = [t('profile'), t('sessions'), t(membership?.role ?? 'noCompany', { company: company?.name })];
 
   return (
     <Screen

@@ -2,20 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
+import { QueryPlaceholder } from '@/components/connection/QueryPlaceholder';
 import { CurrentPlanCard } from '@/components/plan/CurrentPlanCard';
 import { PlanOffers } from '@/components/plan/PlanOffers';
 import { PrioritySupportLink } from '@/components/plan/PrioritySupportLink';
-import { ErrorState, Header, Screen, Skeleton } from '@/components/ui';
+import { Header, Screen, Skeleton, SkeletonRows } from '@/components/ui';
 import { radii } from '@/constants/theme';
 import { useCompany } from '@/hooks/useAccount';
-import { useErrorText } from '@/hooks/useErrorText';
 import { useListPlanOffersQuery, useListPlansQuery } from '@/store/billingApi';
 import type { ScreenProps } from '@/types/navigation';
 
 export function PlanScreen({ navigation }: ScreenProps<'Plan'>): ReactElement {
   const { t } = useTranslation('plan');
   const company = useCompany();
-  const getErrorText = useErrorText();
   const plansQuery = useListPlansQuery();
   const offersQuery = useListPlanOffersQuery();
 
@@ -28,9 +27,14 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>): ReactElement {
     if (plansQuery.data && offersQuery.data) {
       return <PlanOffers plans={plansQuery.data.plans} offers={offersQuery.data} />;
     }
-    const error = plansQuery.error ?? offersQuery.error;
-    if (error) return <ErrorState message={getErrorText(error)} onRetry={refetchPlans} />;
-    return <Skeleton height={320} radius={radii.card} />;
+    const skeleton = (
+      <>
+        <Skeleton height={320} radius={radii.card} />
+        <SkeletonRows count={1} />
+      </>
+    );
+    const query = { error: plansQuery.error ?? offersQuery.error, refetch: refetchPlans };
+    return <QueryPlaceholder query={query} skeleton={skeleton} />;
   }
 
   return (

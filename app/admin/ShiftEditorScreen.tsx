@@ -22,6 +22,7 @@ import { spacing } from '@/constants/theme';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServerNow } from '@/hooks/useServerNow';
+import { useServices } from '@/hooks/useServices';
 import { useTextRules } from '@/hooks/useTextRules';
 import { useWorkers } from '@/hooks/useWorkers';
 import { useAddShiftMutation, useCorrectShiftMutation } from '@/store/timesheetsApi';
@@ -42,6 +43,7 @@ export function ShiftEditorScreen({ navigation, route }: ScreenProps<'ShiftEdito
   const { membershipId, shift } = route.params;
   const { formatDate, formatDuration, formatTime, getDate, timeZone } = useFormatters();
   const { formatInterval } = useTimesheetLabels();
+  const { serverClock } = useServices();
   const getErrorText = useErrorText();
   const buildTextRules = useTextRules();
   const showToast = useToast();
@@ -67,6 +69,10 @@ export function ShiftEditorScreen({ navigation, route }: ScreenProps<'ShiftEdito
   const editTitle = t(shift?.state === 'active' ? 'shift.end' : 'shift.correct');
 
   const submitForm = handleSubmit(async ({ reason }) => {
+    if (Date.parse(times.endedAt) > serverClock.getNowMs()) {
+      setError('root', { message: t('editor.endInFuture') });
+      return;
+    }
     const input = { ...times, reason: reason.trim() };
     const { error } = await (shift
       ? correctShift({ shiftId: shift.id, ...input })

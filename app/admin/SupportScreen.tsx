@@ -17,7 +17,7 @@ export function SupportScreen({ navigation }: ScreenProps<'Support'>): ReactElem
   const showToast = useToast();
   const buildTextRules = useTextRules();
   const [createSupportTicket, { error, isLoading }] = useCreateSupportTicketMutation();
-  const { control, formState, handleSubmit } = useForm({ defaultValues: { subject: '', body: '' } });
+  const { control, formState, handleSubmit, setFocus } = useForm({ defaultValues: { subject: '', body: '' } });
   const allowLeave = useDiscardGuard(formState.isDirty);
 
   const submitForm = handleSubmit(async ({ subject, body }) => {
@@ -40,6 +40,9 @@ export function SupportScreen({ navigation }: ScreenProps<'Support'>): ReactElem
         name="subject"
         rules={buildTextRules(inputLimits.SupportSubject, t('subjectRequired'))}
         label={t('subject')}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('body')}
       />
       <FormTextField
         control={control}

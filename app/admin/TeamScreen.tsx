@@ -94,7 +94,6 @@ export function TeamScreen({ navigation, route }: ScreenProps<'Team'>): ReactEle
         empty={renderPlaceholder()}
         header={
           <>
-            <TeamSummary onInvite={() => setInviteDraft({ role: 'worker' })} />
             {(company.workerSeatCount >= MIN_SEARCHABLE_WORKER_COUNT || searchText !== '') && (
               <SearchField
                 value={searchText}
@@ -103,10 +102,12 @@ export function TeamScreen({ navigation, route }: ScreenProps<'Team'>): ReactEle
                 maxLength={inputLimits.Name.maxLength}
               />
             )}
+            {searchText === '' && <TeamSummary onInvite={() => setInviteDraft({ role: 'worker' })} />}
           </>
         }
         footer={
-          data && (
+          data &&
+          searchText === '' && (
             <>
               <RowGroup>
                 <Row

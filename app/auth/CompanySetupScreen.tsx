@@ -22,7 +22,7 @@ export function CompanySetupScreen({ navigation }: ScreenProps<'CompanySetup'>):
   const [isChoosingTimeZone, setIsChoosingTimeZone] = useState(false);
   // The server names a new user after the local part of their email, which is rarely their name.
   const hasDefaultName = user.email.startsWith(`${user.displayName}@`);
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit, setFocus } = useForm({
     defaultValues: { name: '', adminName: hasDefaultName ? '' : user.displayName, timeZone: config.deviceTimeZone },
   });
   const { value: timeZone, onChange: setTimeZone } = useController({ control, name: 'timeZone' }).field;
@@ -45,6 +45,9 @@ export function CompanySetupScreen({ navigation }: ScreenProps<'CompanySetup'>):
         label={t('setup.companyName')}
         autoCapitalize="words"
         autoFocus
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('adminName')}
       />
       <FormTextField
         control={control}
@@ -53,6 +56,7 @@ export function CompanySetupScreen({ navigation }: ScreenProps<'CompanySetup'>):
         label={t('setup.adminName')}
         autoCapitalize="words"
         autoComplete="name"
+        enterKeyHint="done"
       />
       <SelectField
         icon="globe-outline"

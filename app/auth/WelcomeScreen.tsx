@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SessionNoticeBanner } from '@/components/auth/SessionNoticeBanner';
 import { WelcomeHeader } from '@/components/auth/WelcomeHeader';
-import { Button, IconTile, Text, useBottomInset } from '@/components/ui';
+import { Button, IconTile, Text, useBottomInset, useIsShort } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
@@ -26,6 +26,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   const { t } = useTranslation('auth');
   const { WelcomeAccessory } = useServices();
   const bottomInset = useBottomInset();
+  const isShort = useIsShort();
   const hasInvite = useAppSelector((state) => state.session.pendingInviteCode !== undefined);
 
   return (
@@ -34,7 +35,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         <WelcomeHeader />
         <View style={styles.content}>
           <SessionNoticeBanner />
-          <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+          <Text role="heading" variant={isShort ? 'title' : 'display'} maxFontSizeMultiplier={1.3}>
             {t(hasInvite ? 'welcome.invited' : 'welcome.headline')}
           </Text>
           {(hasInvite ? INVITE_HIGHLIGHTS : DEFAULT_HIGHLIGHTS).map(({ key, icon, tone }) => (
@@ -55,7 +56,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1 },
-  content: { gap: spacing.gap, padding: spacing.gutter, paddingBottom: spacing.sm },
+  content: { gap: 10, padding: spacing.gutter, paddingBottom: spacing.sm },
   highlight: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   highlightText: { flex: 1 },
   footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.gap },

@@ -11,7 +11,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { WelcomeIllustration } from './WelcomeIllustration';
 
-const MIN_ILLUSTRATION_HEIGHT = 224;
+const MIN_ILLUSTRATION_HEIGHT = 216;
 
 /** Takes the height that the rest of the Welcome screen leaves. */
 export function WelcomeHeader(): ReactElement {
@@ -24,7 +24,7 @@ export function WelcomeHeader(): ReactElement {
       <WelcomeIllustration />
       <View style={[styles.brand, { marginTop: top }]}>
         <Logo size={44} />
-        <Text variant="title" color="onBrand">
+        <Text variant="title" color="onBrand" allowFontScaling={false}>
           {t('appName')}
         </Text>
       </View>

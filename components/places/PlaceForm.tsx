@@ -43,7 +43,11 @@ export function PlaceForm({ place, coordinate }: PlaceFormProps): ReactElement {
   const [updatePlace, update] = useUpdatePlaceMutation();
   const [archivePlace, archival] = useArchivePlaceMutation();
   // A cached `place` is replaced when its refetch ends; the fields that the user has edited keep their text.
-  const form = useForm({ values: getFormValues({ place, coordinate }), resetOptions: { keepDirtyValues: true } });
+  const form = useForm({
+    values: getFormValues({ place, coordinate }),
+    resetOptions: { keepDirtyValues: true },
+    shouldFocusError: false,
+  });
   const { isDirty, isSubmitting } = form.formState;
   const allowLeave = useDiscardGuard(isDirty);
 
@@ -63,9 +67,10 @@ export function PlaceForm({ place, coordinate }: PlaceFormProps): ReactElement {
     }
   }
 
-  // The form focuses an invalid text field by itself, but the map takes no focus.
-  function revealLocationError(errors: FieldErrors<PlaceFormValues>): void {
+  // The form's own handling would focus a text field, whose keyboard scrolls a location error out of view.
+  function revealFirstError(errors: FieldErrors<PlaceFormValues>): void {
     if (errors.location) scrollRef.current?.scrollTo({ y: 0 });
+    else form.setFocus(Object.keys(errors)[0] as keyof PlaceFormValues);
   }
 
   async function deletePlace({ id, name }: Place): Promise<void> {
@@ -113,7 +118,7 @@ export function PlaceForm({ place, coordinate }: PlaceFormProps): ReactElement {
             icon="checkmark"
             label={t('editor.save')}
             loading={isSubmitting}
-            onPress={() => void form.handleSubmit(savePlace, revealLocationError)()}
+            onPress={() => void form.handleSubmit(savePlace, revealFirstError)()}
           />
         </>
       }

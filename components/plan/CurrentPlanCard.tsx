@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Banner, BulletList, Card, Text } from '@/components/ui';
+import { Badge, Banner, BulletList, Caption, Card, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useCompany } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
+import { joinCaption } from '@/utils/format';
 
 import { SeatUsageBar, useSeatUsageText } from './SeatUsage';
 import { usePlanBenefits } from './usePlanBenefits';
@@ -26,9 +27,7 @@ export function CurrentPlanCard(): ReactElement {
           <Text variant="cardTitle">{t(`names.${plan}`)}</Text>
           <Badge tone="success" label={t('current')} />
         </View>
-        <Text variant="caption" color="textSecondary">
-          {seatUsageText} · {t('benefits.history', { count: limits.historyDays })}
-        </Text>
+        <Caption>{joinCaption(seatUsageText, t('benefits.history', { count: limits.historyDays }))}</Caption>
       </View>
       <SeatUsageBar />
       {isPaid && <BulletList items={benefits} />}
@@ -43,5 +42,11 @@ export function CurrentPlanCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    marginBottom: 2,
+  },
 });
