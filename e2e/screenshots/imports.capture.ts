@@ -62,3 +62,17 @@ test('import', async ({ accounts, openPhone, t }) => {
   await pressButton(page, t('imports:preview.confirm'));
   await captureWithText(page, t('imports:result.notified', { count: 1 }), 'import-result');
 });
+
+test('import of pasted rows', async ({ accounts, openPhone, t }) => {
+  const admin = await accounts.createCompany('pro');
+  await accounts.addMember(admin, 'Mateo Silva');
+  const page = await openPhone({ session: admin });
+  await page.getByRole('tab', { name: t('common:tabs.routes') }).click();
+  await pressButton(page, t('routes:list.import'));
+
+  await page.getByRole('textbox').fill(`${LINES[0]}\nMateo;Kiosco Tito;Colonia 1680;-34.9022;-56.1788;2:30;A-111`);
+  await captureScreen(page, 'import-pasted');
+  await pressButton(page, t('imports:source.preview'));
+  await page.getByRole('button', { name: 'Kiosco Tito' }).scrollIntoViewIfNeeded();
+  await captureWithText(page, t('imports:preview.overdue', { count: 1 }), 'import-overdue');
+});

@@ -31,6 +31,7 @@ test('Admin map and Worker detail', async ({ accounts, clock, openPhone, server,
   ]) {
     await page.getByRole('searchbox').fill(name);
     await pressButton(page, new RegExp(`^${name}`));
+    await expect(page.getByRole('heading', { name })).toBeInViewport();
     await captureScreen(page, `worker-detail-${state}`);
     await pressButton(page, t('map:back'));
   }

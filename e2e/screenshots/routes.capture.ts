@@ -1,4 +1,4 @@
-import { captureWithText, pressButton } from '../scenarios/pageActions';
+import { captureWithText, pressButton, pressDialogButton } from '../scenarios/pageActions';
 import { createShops, planItinerary, SHOPS } from '../scenarios/planning';
 import { captureScreen, clearFaults, expect, getTimestamp, injectFault, test } from '../support';
 
@@ -53,6 +53,21 @@ test('routes', async ({ accounts, clock, openPhone, server, t }) => {
   await captureScreen(page, 'routes-date-picker');
 });
 
+test('stops of a removed worker', async ({ accounts, openPhone, t }) => {
+  const admin = await accounts.createCompany('pro');
+  const mateo = await accounts.addMember(admin, 'Mateo Silva');
+  await accounts.addMember(admin, 'Lucía Pereira');
+  await planItinerary(admin, mateo, await createShops(admin));
+  await admin.delete(`/members/${mateo.membershipId}`);
+  const page = await openPhone({ session: admin });
+
+  await page.getByRole('tab', { name: t('common:tabs.routes') }).click();
+  await captureWithText(page, t('routes:list.removed'), 'routes-removed-worker');
+  await pressButton(page, t('routes:list.moveStops'));
+  await pressButton(page, t('routes:transfer.submit', { count: 5 }));
+  await captureWithText(page, t('routes:reuse.workerRequired'), 'routes-transfer-field-error');
+});
+
 test('route planner', async ({ accounts, openPhone, t }) => {
   const admin = await accounts.createCompany('pro');
   const mateo = await accounts.addMember(admin, 'Mateo Silva');
@@ -82,7 +97,10 @@ test('route planner', async ({ accounts, openPhone, t }) => {
 
   await pressButton(page, `${t('routes:stopEditor.dueTime')}:`);
   await captureScreen(page, 'planner-time-picker');
-  await pressButton(page, t('ui:cancel'));
+  await pressButton(page, t('ui:time.useKeyboard'));
+  await page.getByRole('textbox', { name: t('ui:time.hour'), exact: true }).fill('25');
+  await captureWithText(page, t('ui:time.invalid'), 'planner-time-keyboard');
+  await pressDialogButton(page, t('ui:close'));
   await pressButton(page, t('ui:close'));
 
   await pressButton(page, t('routes:dueTimes.title'));

@@ -93,6 +93,10 @@ test('Timesheets', async ({ accounts, clock, openPhone, server, t }) => {
   await captureWithText(page, t('errors:serverUnreachable'), 'timesheets-export-error');
   await pressDialogButton(page, t('ui:close'));
 
+  await pressButton(page, /Valeria Ramos/);
+  await captureWithText(page, t('timesheets:noShiftsAdmin'), 'member-timesheet-empty');
+  await pressButton(page, t('ui:back'));
+
   await pressButton(page, /Mateo Silva/);
   await captureWithText(page, t('timesheets:totals.breaks'), 'member-timesheet');
   await page.getByRole('button', { name: /08:02 – 15:40/ }).scrollIntoViewIfNeeded();
