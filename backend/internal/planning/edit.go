@@ -40,11 +40,9 @@ func (s *Service) editItineraries(
 		}
 		return s.saveEdits(ctx, tx, caller, edited)
 	})
-	if err != nil {
-		return err
-	}
+	// A commit whose response is lost may have succeeded, so the edit is announced also after an error.
 	s.AnnounceItineraries(listKeys(edited)...)
-	return nil
+	return err
 }
 
 // lockItineraries locks the itineraries of keys. Their dates must be supported, and assigneeIDs must be active workers.

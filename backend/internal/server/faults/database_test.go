@@ -149,6 +149,22 @@ func TestLostCommitResponseOfRemovalStillClosesWebSocket(t *testing.T) {
 	assert.Equal(t, realtime.CloseUnauthenticated, events.WaitForClose())
 }
 
+func TestLostCommitResponseOfEditStillUpdatesWorkerItinerary(t *testing.T) {
+	t.Parallel()
+	s := servertest.New(t)
+	replica, database := startProxiedReplica(s, nil)
+	admin := replica.CreateCompany(api.PlanPro)
+	worker := admin.AddWorker("Ana").ConnectTo(s)
+	input := api.ItineraryInput{Stops: []api.StopInput{servertest.NewStopInput(admin.CreatePlace("Bakery", 0), "10:00")}}
+	events := worker.SubscribeEvents()
+
+	database.setFilter(dropCommitResponses(1))
+	admin.Put(servertest.GetItineraryPath(worker, servertest.Today), input).RequireError(api.ErrorCodeServiceUnavailable)
+
+	events.WaitForChange(api.ChangeTypeItineraryChanged)
+	assert.Len(t, worker.GetItinerary(worker, servertest.Today).Stops, 1)
+}
+
 func TestLostCommitResponseOfFailedStopAnnouncesOneAlert(t *testing.T) {
 	t.Parallel()
 	s := servertest.New(t)
