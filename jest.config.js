@@ -1,3 +1,7 @@
+// Here the date at `fakeTimers.now` differs from the test company's and from UTC's, so code that reads the device's
+// date by mistake fails on every machine.
+process.env.TZ = 'Pacific/Auckland';
+
 // Prefixes of the packages that publish untranspiled source or ES modules only.
 const TRANSFORMED_PACKAGES = [
   'react-native',
