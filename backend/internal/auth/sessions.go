@@ -24,7 +24,8 @@ const (
 	sessionRenewalInterval = 24 * time.Hour
 )
 
-var lookupOptions = batcher.Options{WorkerCount: 2, QueueSize: 8192, MaxGroupSize: 500, Timeout: 10 * time.Second}
+// A lookup waits for no lock and no commit, so a second worker would only halve the groups.
+var lookupOptions = batcher.Options{WorkerCount: 1, QueueSize: 8192, MaxGroupSize: 500, Timeout: 10 * time.Second}
 
 // Sessions issues session tokens and checks them against the database. Concurrent checks share one query.
 type Sessions struct {

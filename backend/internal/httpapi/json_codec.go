@@ -1,7 +1,7 @@
 package httpapi
 
 import (
-	gojson "github.com/goccy/go-json"
+	"github.com/goccy/go-json"
 	"github.com/oapi-codegen/runtime"
 )
 
@@ -11,11 +11,11 @@ func init() {
 }
 
 // jsonCodec decodes request bodies with go-json, which is over twice as fast as encoding/json. It encodes with
-// encoding/json, because go-json's encoder is no faster on a small response and doubles the request's stack.
+// encoding/json, because go-json's encoder doubles the stack of each connection's goroutine.
 type jsonCodec struct {
 	runtime.StdJSONCodec
 }
 
 func (jsonCodec) Unmarshal(data []byte, target any) error {
-	return gojson.Unmarshal(data, target)
+	return json.Unmarshal(data, target)
 }

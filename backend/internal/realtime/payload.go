@@ -15,7 +15,7 @@ const (
 // encodePayloads packs events, in order and one a line, into as few NOTIFY payloads as possible.
 func encodePayloads(events []Event) ([]string, error) {
 	var payloads []string
-	var payload []byte
+	payload := make([]byte, 0, maxPayloadBytes)
 	for _, event := range events {
 		line, err := encodeLine(event)
 		if err != nil {
