@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -50,7 +50,10 @@ function PlaceBrowser({ navigation }: ScreenProps<'Places'>): ReactElement {
   const refresh = usePullToRefresh(result.refetch);
 
   const addPlace = (): void => navigation.navigate('PlaceEditor');
-  const editPlace = ({ id }: { id: string }): void => navigation.navigate('PlaceEditor', { placeId: id });
+  const editPlace = useCallback(
+    ({ id }: { id: string }) => navigation.navigate('PlaceEditor', { placeId: id }),
+    [navigation],
+  );
   const importPlaces = (): void => navigation.navigate('Import', { kind: 'places' });
 
   function renderEmptyList(): ReactElement {
@@ -126,7 +129,7 @@ function PlaceBrowser({ navigation }: ScreenProps<'Places'>): ReactElement {
           {...refresh}
           sections={[{ key: 'places', data: places }]}
           getKey={(place) => place.id}
-          renderRow={(place) => <PlaceRow place={place} onPress={() => editPlace(place)} />}
+          renderRow={(place) => <PlaceRow place={place} onPress={editPlace} />}
           empty={renderEmptyList()}
           footer={result.isFetchingNextPage && <SkeletonRows count={2} />}
           onEndReached={loadNextPage}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, IconTile, Row } from '@/components/ui';
@@ -6,7 +6,13 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { Place } from '@/types/api.gen';
 import { joinCaption } from '@/utils/format';
 
-export function PlaceRow({ place, onPress }: { place: Place; onPress: () => void }): ReactElement {
+interface PlaceRowProps {
+  place: Place;
+  onPress: (place: Place) => void;
+}
+
+/** Memoized, so that a keystroke in the search field does not render the list's rows. */
+export const PlaceRow = memo(function PlaceRow({ place, onPress }: PlaceRowProps): ReactElement {
   const { t } = useTranslation('places');
   const { formatDistance } = useFormatters();
   return (
@@ -16,7 +22,7 @@ export function PlaceRow({ place, onPress }: { place: Place; onPress: () => void
       captionLineCount={2}
       leading={<IconTile icon="location" />}
       titleAccessory={place.alertOnArrival && <Badge label={t('alertOn')} tone="accent" />}
-      onPress={onPress}
+      onPress={() => onPress(place)}
     />
   );
-}
+});
