@@ -9,7 +9,7 @@ import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServerNow } from '@/hooks/useServerNow';
 import { toTimestamp } from '@/utils/dates';
-import { isDueOutOfOrder, moveStop, type PlannedStop } from '@/utils/plannedStops';
+import { moveStop, type PlannedStop } from '@/utils/plannedStops';
 
 import { PlannedStopRow } from './PlannedStopRow';
 import { StopEditorSheet } from './StopEditorSheet';
@@ -60,7 +60,7 @@ export function PlannedStopList({ draft, stopError, scrollableRef, onAddStop }: 
             stop={stop}
             savedStop={draft.findSavedStop(stop)}
             number={index + 1}
-            isDueOutOfOrder={draft.isUpcoming(stop) && isDueOutOfOrder(stops, index)}
+            isDueOutOfOrder={draft.isOutOfOrder(stop)}
             isOverdue={isOverdue(stop)}
             error={stopError?.key === stop.key ? stopError.message : undefined}
             onPress={() => setEditedKey(stop.key)}

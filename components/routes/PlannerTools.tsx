@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, IconTile, Row, RowGroup, SectionLabel } from '@/components/ui';
-import { isDueOutOfOrder } from '@/utils/plannedStops';
 
 import { BestOrderSheet } from './BestOrderSheet';
 import { DueTimesSheet } from './DueTimesSheet';
@@ -27,9 +26,7 @@ export function PlannerTools({ draft, bestOrder, onReuse }: PlannerToolsProps): 
 
   return (
     <>
-      {stops.some((stop, index) => isUpcoming(stop) && isDueOutOfOrder(stops, index)) && (
-        <Banner message={t('planner.timesOutOfOrder')} />
-      )}
+      {stops.some(draft.isOutOfOrder) && <Banner message={t('planner.timesOutOfOrder')} />}
       <SectionLabel>{t('planner.tools')}</SectionLabel>
       <RowGroup>
         {firstUpcomingStop && (

@@ -69,7 +69,11 @@ export function useBestOrder({ itinerary, stops, isUpcoming, setStops }: RouteDr
     } else {
       playHaptic('success');
       const orderedStops = sortSuggestedDueTimes(order.stopIndexes.map((stopIndex) => candidates[stopIndex]));
-      setStops(orderedStops, { title: t('bestOrder.applied'), detail: describeSaving(order) });
+      setStops(orderedStops, {
+        title: t('bestOrder.applied'),
+        detail: describeSaving(order),
+        isOnSchedule: order.after.lateStopCount === 0,
+      });
     }
   }
 

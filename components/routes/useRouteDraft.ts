@@ -1,13 +1,15 @@
 import { useMemo, useState } from 'react';
 
 import type { Itinerary, Stop } from '@/types/api.gen';
-import { isSamePlan, mergeStops, type PlannedStop, toPlannedStop } from '@/utils/plannedStops';
+import { isDueOutOfOrder, isSamePlan, mergeStops, type PlannedStop, toPlannedStop } from '@/utils/plannedStops';
 import { isStopUpcoming } from '@/utils/stops';
 
 /** Describes a change that can be undone. */
 export interface ChangeNotice {
   title: string;
   detail?: string;
+  /** The server found that the new order reaches every stop on time, even if its due times do not ascend. */
+  isOnSchedule?: boolean;
 }
 
 interface Edit {
@@ -30,6 +32,8 @@ export interface RouteDraft {
   findSavedStop: (stop: PlannedStop) => Stop | undefined;
   /** Whether the worker has yet to arrive at `stop`. */
   isUpcoming: (stop: PlannedStop) => boolean;
+  /** Whether to warn that `stop` is due before the one above it. */
+  isOutOfOrder: (stop: PlannedStop) => boolean;
   /** With `notice`, the change can be undone. */
   setStops: (stops: PlannedStop[], notice?: ChangeNotice) => void;
   updateStop: (key: string, changes: Partial<PlannedStop>) => void;
@@ -54,6 +58,10 @@ export function useRouteDraft(itinerary: Itinerary, movedStops: PlannedStop[]): 
     return itinerary.stops.find((savedStop) => savedStop.id === id);
   }
 
+  function isUpcoming(stop: PlannedStop): boolean {
+    return isStopUpcoming(findSavedStop(stop) ?? { state: 'pending' });
+  }
+
   function applyEdit(nextEdit: Edit): void {
     setEdit(isSamePlan(nextEdit.stops, nextEdit.base.stops.map(toPlannedStop)) ? undefined : nextEdit);
   }
@@ -65,7 +73,9 @@ export function useRouteDraft(itinerary: Itinerary, movedStops: PlannedStop[]): 
     baseVersion: base.version,
     notice: edit?.lastChange?.notice,
     findSavedStop,
-    isUpcoming: (stop) => isStopUpcoming(findSavedStop(stop) ?? { state: 'pending' }),
+    isUpcoming,
+    isOutOfOrder: (stop) =>
+      !edit?.lastChange?.notice.isOnSchedule && isUpcoming(stop) && isDueOutOfOrder(stops, stops.indexOf(stop)),
     setStops: (nextStops, notice) =>
       applyEdit({ base, stops: nextStops, lastChange: notice && { notice, previousStops: stops } }),
     updateStop: (key, changes) =>
