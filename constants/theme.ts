@@ -43,6 +43,8 @@ export type ColorName =
   | Tone
   | 'background'
   | 'surface'
+  /** A recessed area inside a card. */
+  | 'inset'
   | 'border'
   | 'text'
   | 'textSecondary'
@@ -71,6 +73,7 @@ export const darkTheme: Theme = {
     ...sharedColors,
     background: '#0f172a',
     surface: '#1e293b',
+    inset: '#0f172a',
     border: '#334155',
     text: '#ffffff',
     textSecondary: '#94a3b8',
@@ -101,6 +104,7 @@ export const lightTheme: Theme = {
     ...sharedColors,
     background: '#f8fafc',
     surface: '#ffffff',
+    inset: '#f1f5f9',
     border: '#e2e8f0',
     text: '#0f172a',
     textSecondary: '#475569',
@@ -131,7 +135,7 @@ export const radii = { badge: 8, input: 12, button: 16, card: 20, sheet: 24, hea
 
 export const sizes = { touchTarget: 44, button: 52, largeButton: 72, pin: 42, tabBar: 68 } as const;
 
-export const motion = { durationMs: 240, pressScale: 0.98 } as const;
+export const motion = { durationMs: 240, pressScale: 0.98, doubleTapIntervalMs: 600 } as const;
 
 /** Each weight is its own font family, so styles never set `fontWeight`. */
 export const fontFamilies = {

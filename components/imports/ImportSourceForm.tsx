@@ -111,7 +111,7 @@ export function ImportSourceForm({
         onChangeText={onPastedTextChange}
         style={styles.pasteInput}
       />
-      {kind === 'stops' && <Banner tone="neutral" message={t('source.oneOffAddresses')} />}
+      {kind === 'stops' && <Banner tone="accent" message={t('source.oneOffAddresses')} />}
     </Screen>
   );
 }

@@ -21,7 +21,7 @@ export function DrawerMessage({ isCompact = false, children, ...stateProps }: Dr
     <BottomSheetScrollView contentContainerStyle={[drawerStyles.list, drawerStyles.stack]}>
       {isCompact ? (
         <View>
-          <Row title={title} caption={message} leading={<IconTile isRound icon={icon} tone={tone} size={60} />} />
+          <Row title={title} caption={message} leading={<IconTile isRound icon={icon} tone={tone} size={48} />} />
           {action && <Button {...action} />}
         </View>
       ) : (

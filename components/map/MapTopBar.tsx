@@ -46,7 +46,7 @@ export function MapTopBar({ counts, hasLoadFailed, isSearching, onToggleSearch }
               variant="caption"
               color="textSecondary"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.1}
               style={styles.texts}
             >
               {joinCaption(

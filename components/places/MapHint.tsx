@@ -11,7 +11,7 @@ export function MapHint({ text }: { text: string }): ReactElement {
   return (
     <View style={styles.container}>
       <View style={[styles.hint, { backgroundColor: colors.floating, borderColor: colors.border }]}>
-        <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.1}>
           {text}
         </Text>
       </View>

@@ -69,7 +69,7 @@ export function PlannedStopRow(props: PlannedStopRowProps): ReactElement {
         <Touchable
           aria-label={t('planner.dueTimeOf', { name, time })}
           onPress={onDueTimePress}
-          style={[styles.dueTime, { backgroundColor: colors.background }]}
+          style={[styles.dueTime, { backgroundColor: colors.inset }]}
         >
           <Text
             variant="bodyStrong"

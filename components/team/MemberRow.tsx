@@ -44,7 +44,7 @@ export function MemberRow({ member, isCurrentUser, nowMs, onPress }: MemberRowPr
       leading={<IconTile isRound icon="mail-outline" tone="warning" size={44} />}
       title={displayName}
       caption={caption}
-      trailing={
+      badge={
         isExpired ? <Badge tone="danger" label={t('invite.expired')} /> : <Badge tone="warning" label={inviteCode} />
       }
       onPress={onPress}

@@ -37,7 +37,7 @@ export function DailyHoursChart({ dates, shifts }: { dates: string[]; shifts: Sh
     <View accessible role="img" aria-label={t('totals.chart')} style={styles.chart}>
       <View style={[styles.row, { gap }]}>
         {dates.map((date) => (
-          <View key={date} style={[styles.track, { backgroundColor: colors.background }]}>
+          <View key={date} style={[styles.track, { backgroundColor: colors.inset }]}>
             <Gradient colors={gradients.primary} style={{ height: getBarHeight(date) }} />
           </View>
         ))}

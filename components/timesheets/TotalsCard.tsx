@@ -27,7 +27,9 @@ export function TotalsCard({ timesheet, period }: { timesheet: MemberTimesheet; 
   return (
     <Card>
       <View accessible style={styles.headline}>
-        <Text variant="display">{formatDuration(workedSeconds)}</Text>
+        <Text variant="display" numberOfLines={1} adjustsFontSizeToFit style={styles.workedTime}>
+          {formatDuration(workedSeconds)}
+        </Text>
         <View>
           <Text variant="label" color="textSecondary" align="right">
             {t('shiftCount', { count: shiftCount })}
@@ -49,4 +51,5 @@ export function TotalsCard({ timesheet, period }: { timesheet: MemberTimesheet; 
 
 const styles = StyleSheet.create({
   headline: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.gap },
+  workedTime: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View, type ViewProps } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { type ColorName, radii, sizes, spacing, type TextVariant } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -42,6 +42,9 @@ const appearances: Record<ButtonVariant, ButtonAppearance> = {
   dangerText: { content: 'danger' },
 };
 
+/** With larger text a button omits its icon, so that two still fit side by side. */
+const MAX_FONT_SCALE_WITH_ICON = 1.2;
+
 const disabledAppearance: ButtonAppearance = { content: 'textSecondary', fill: 'border' };
 
 const metrics: Record<ButtonSize, { minHeight: number; borderRadius: number; iconSize: number; text: TextVariant }> = {
@@ -57,6 +60,8 @@ export function Button(props: ButtonProps): ReactElement {
   const hasNeutralFill = disabled === true && !loading && appearances[variant].gradient !== undefined;
   const { content, gradient, fill, border } = hasNeutralFill ? disabledAppearance : appearances[variant];
   const { minHeight, borderRadius, iconSize, text } = metrics[size];
+  const { fontScale } = useWindowDimensions();
+  const isIconVisible = !loading && fontScale <= MAX_FONT_SCALE_WITH_ICON;
 
   return (
     <Touchable
@@ -76,7 +81,7 @@ export function Button(props: ButtonProps): ReactElement {
     >
       {gradient && <Gradient colors={gradients[gradient]} style={[StyleSheet.absoluteFill, { borderRadius }]} />}
       {loading && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {icon && !loading && <Icon name={icon} size={iconSize} color={content} />}
+      {icon && isIconVisible && <Icon name={icon} size={iconSize} color={content} />}
       <Text variant={text} color={content} align="center" style={styles.label}>
         {label}
       </Text>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { radii, spacing, type Tone } from '@/constants/theme';
+import { getToneFill, radii, spacing, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 type CardProps = ViewProps & {
@@ -18,7 +18,7 @@ export function Card({ padded = true, tone, style, ...viewProps }: CardProps): R
       style={[
         styles.card,
         padded && styles.padded,
-        { backgroundColor: colors.surface, borderColor: colors[tone ?? 'border'] },
+        { backgroundColor: colors.surface, borderColor: tone ? getToneFill(colors, tone) : colors.border },
         style,
       ]}
       {...viewProps}

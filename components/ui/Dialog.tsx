@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing, type Tone } from '@/constants/theme';
@@ -8,7 +8,6 @@ import { Card } from './Card';
 import { CenteredMessage } from './CenteredMessage';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { Overlay } from './Overlay';
 
 interface DialogProps {
@@ -18,7 +17,7 @@ interface DialogProps {
   message?: string;
   icon?: IconName;
   tone?: Tone;
-  /** Fields and buttons, stacked below the message. */
+  /** Buttons, which stay in view while a long message scrolls. */
   children?: ReactNode;
 }
 
@@ -35,13 +34,11 @@ export function Dialog({ visible, onDismiss, title, message, icon, tone, childre
         padded={false}
         style={[styles.card, { marginBottom: bottom + spacing.gap }]}
       >
-        <KeyboardAwareScrollView bounces={false} contentContainerStyle={styles.content}>
-          <View style={styles.summary}>
-            {icon && <IconTile isRound icon={icon} tone={tone} size={56} />}
-            <CenteredMessage title={title} message={message} />
-          </View>
-          {children}
-        </KeyboardAwareScrollView>
+        <ScrollView bounces={false} contentContainerStyle={styles.summary}>
+          {icon && <IconTile isRound icon={icon} tone={tone} size={56} />}
+          <CenteredMessage title={title} message={message} />
+        </ScrollView>
+        <View style={styles.buttons}>{children}</View>
       </Card>
     </Overlay>
   );
@@ -50,6 +47,12 @@ export function Dialog({ visible, onDismiss, title, message, icon, tone, childre
 const styles = StyleSheet.create({
   overlay: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xl },
   card: { flexShrink: 1, width: '100%', maxWidth: 400, borderRadius: radii.sheet },
-  content: { gap: 10, padding: spacing.gutter },
-  summary: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  summary: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.gutter,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.sm,
+  },
+  buttons: { gap: 10, padding: spacing.gutter, paddingTop: 10 },
 });

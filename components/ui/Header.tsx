@@ -29,8 +29,7 @@ interface HeaderProps {
 }
 
 // The header does not scroll, so larger text would take the space of the content.
-const MAX_OVERLINE_SCALE = 1.3;
-const MAX_TITLE_SCALE = 1.1;
+const MAX_FONT_SCALE = 1.1;
 
 export function Header({ title, overline, onBack, actions = [] }: HeaderProps): ReactElement {
   const { t } = useTranslation('ui');
@@ -52,11 +51,11 @@ export function Header({ title, overline, onBack, actions = [] }: HeaderProps): 
       {onBack && <IconButton variant="header" icon="arrow-back" label={t('back')} onPress={onBack} />}
       <View style={[styles.titles, onBack && styles.titlesAfterBack]}>
         {overline ? (
-          <Text variant="overline" color="onBrand" numberOfLines={1} maxFontSizeMultiplier={MAX_OVERLINE_SCALE}>
+          <Text variant="overline" color="onBrand" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {overline}
           </Text>
         ) : null}
-        <Text role="heading" variant="title" color="onBrand" numberOfLines={2} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+        <Text role="heading" variant="title" color="onBrand" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {title}
         </Text>
       </View>

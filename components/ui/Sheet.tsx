@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
   },
   handle: { alignSelf: 'center', width: 40, height: 5, marginTop: spacing.sm, borderRadius: 3 },
   header: { flexDirection: 'row', alignItems: 'flex-start', padding: spacing.sm, paddingLeft: spacing.gutter },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flex: 1, marginVertical: spacing.sm },
   subtitle: { marginTop: -spacing.gap, marginBottom: spacing.lg, marginHorizontal: spacing.gutter },
   content: { gap: spacing.gap, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gap },
   footer: {

@@ -16,7 +16,7 @@ export function Statistics({ items, variant = 'card' }: StatisticsProps): ReactE
   const { colors } = useTheme();
   const variantStyles = {
     card: { backgroundColor: colors.surface, borderColor: colors.border, borderWidth: 1 },
-    inset: { backgroundColor: colors.background },
+    inset: { backgroundColor: colors.inset },
   };
   // In four columns on a small phone, larger labels break in the middle of a word.
   const maxFontScale = items.length > 3 ? 1.1 : 1.3;

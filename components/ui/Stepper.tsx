@@ -30,7 +30,7 @@ export function Stepper(props: StepperProps): ReactElement {
     floating: { backgroundColor: colors.floating, boxShadow: shadows.floating },
   };
   const labelText = (
-    <Text variant="bodyStrong" align="center" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+    <Text variant="bodyStrong" align="center" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3}>
       {label}
     </Text>
   );

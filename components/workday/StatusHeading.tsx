@@ -18,7 +18,7 @@ export function StatusHeading({ icon, tone, title, caption }: WorkdayStatus): Re
     <View style={styles.container}>
       <IconTile icon={icon} tone={tone} size={48} />
       <View style={styles.texts}>
-        <Text role="heading" variant="cardTitle">
+        <Text role="heading" variant="cardTitle" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </Text>
         <Caption>{caption}</Caption>

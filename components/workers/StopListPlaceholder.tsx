@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, IconTile, Row, SkeletonRows } from '@/components/ui';
+import { IconTile, Row, SkeletonRows } from '@/components/ui';
 import { useFeature } from '@/hooks/useAccount';
 import { useErrorText } from '@/hooks/useErrorText';
 import type { WorkerDay } from '@/hooks/useWorkerDay';
@@ -23,7 +23,15 @@ export function StopListPlaceholder({ day }: { day: WorkerDay }): ReactElement {
       />
     );
   }
-  if (!day.stops && day.error) return <Banner tone="neutral" message={getErrorText(day.error)} />;
+  if (!day.stops && day.error) {
+    return (
+      <Row
+        title={t('detail.routeLoadFailed')}
+        caption={getErrorText(day.error)}
+        leading={<IconTile icon="cloud-offline-outline" tone="danger" />}
+      />
+    );
+  }
   if (!day.stops) return <SkeletonRows variant="plain" count={2} />;
   return (
     <Row
