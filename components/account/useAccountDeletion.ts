@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useErrorToast } from '@/components/connection/useErrorToast';
 import { useConfirm } from '@/components/ui';
+import { motion } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -21,7 +22,9 @@ export function useAccountDeletion(): { isDeleting: boolean; confirmDeletion: ()
   const [deleteAccount] = useDeleteAccountMutation();
   const [isDeleting, setIsDeleting] = useState(false);
 
-  function confirmCompanyDeletion(): Promise<boolean> {
+  async function confirmCompanyDeletion(): Promise<boolean> {
+    // The buttons of both dialogs overlap, so a double tap could otherwise confirm both.
+    await new Promise((resolve) => setTimeout(resolve, motion.doubleTapIntervalMs));
     return confirmAction({
       title: t('companyTitle', { company: company?.name }),
       message: t('companyMessage'),
