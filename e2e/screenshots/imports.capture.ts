@@ -70,7 +70,7 @@ test('import of pasted rows', async ({ accounts, openPhone, t }) => {
   await page.getByRole('tab', { name: t('common:tabs.routes') }).click();
   await pressButton(page, t('routes:list.import'));
 
-  await page.getByRole('textbox').fill(`${LINES[0]}\nMateo;Kiosco Tito;Colonia 1680;-34.9022;-56.1788;2:30;A-111`);
+  await page.getByRole('textbox').fill(`${LINES[0]}\nMateo;Kiosco Tito;Colonia 1680;-34.9022;-56.1788;6:30;A-111`);
   await captureScreen(page, 'import-pasted');
   await pressButton(page, t('imports:source.preview'));
   await page.getByRole('button', { name: 'Kiosco Tito' }).scrollIntoViewIfNeeded();

@@ -58,7 +58,7 @@ export const auth = {
   join: {
     title: 'Join your team',
     heading: 'Enter your invite code',
-    message: 'Ask your administrator for the 6-character code.',
+    message: 'Type the 6-character code from your administrator, or paste their message.',
     linkHeading: 'Your invite is ready',
     linkMessage: 'This code came with your link. Join only if you know who sent it.',
     label: 'Invite code',

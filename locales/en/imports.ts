@@ -99,7 +99,7 @@ export const imports = {
     workerMissing: 'No worker is named',
     workerUnknown: 'No worker is called “{{value}}”',
     workerAmbiguous: 'Several workers match “{{value}}”',
-    dueTimeInvalid: "“{{value}}” isn't a time",
+    dueTimeInvalid: 'Write “{{value}}” like 14:30 or 2:30 PM',
     stopLimitExceeded: "This worker's route is full",
   },
   row: {

@@ -101,6 +101,7 @@ export const map = {
     battery: 'Battery',
     route: "Today's route",
     noRoute: 'No stops planned for today',
+    routeLoadFailed: "Couldn't load the route",
     routesLocked: 'Routes come with Pro',
     routesLockedCaption: 'Plan stops and get late alerts',
     history: 'History',

@@ -41,7 +41,7 @@ export const team = {
       action: 'Remove from team',
       title: 'Remove {{name}}?',
       message:
-        "Their workday ends now and they lose access. Today's open stops stay in Routes for you to move, and later routes are cancelled. Past trips are kept.",
+        "Their workday ends now, and anything their phone hasn't sent is lost. Today's open stops stay in Routes for you to move; later routes are cancelled.",
       confirm: 'Remove',
       done: '{{name}} was removed',
     },

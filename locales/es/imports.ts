@@ -103,7 +103,7 @@ export const imports: typeof english = {
     workerMissing: 'Falta el trabajador',
     workerUnknown: 'Nadie se llama “{{value}}”',
     workerAmbiguous: 'Varios trabajadores coinciden con “{{value}}”',
-    dueTimeInvalid: '“{{value}}” no es una hora',
+    dueTimeInvalid: 'Escribe “{{value}}” como 14:30 o 2:30 p. m.',
     stopLimitExceeded: 'La ruta de este trabajador está completa',
   },
   row: {

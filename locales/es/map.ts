@@ -33,9 +33,9 @@ export const map: typeof english = {
   filter: { label: 'Filtrar por estado', all: 'Todos' },
   picker: { title: 'Elige un trabajador', empty: 'No hay trabajadores para elegir' },
   emptyCompany: {
-    title: 'Tu equipo aparecerá aquí',
+    title: 'Aquí verás a tu equipo',
     message: 'Cada persona se ve en el mapa mientras dura su jornada.',
-    action: 'Invita a tu primer trabajador',
+    action: 'Invitar trabajador',
   },
   pendingInvite: {
     title: 'Esperando a tu equipo',
@@ -106,6 +106,7 @@ export const map: typeof english = {
     battery: 'Batería',
     route: 'Ruta de hoy',
     noRoute: 'No hay paradas para hoy',
+    routeLoadFailed: 'No se pudo cargar la ruta',
     routesLocked: 'Las rutas vienen con Pro',
     routesLockedCaption: 'Paradas y alertas de retraso',
     history: 'Historial',

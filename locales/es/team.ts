@@ -43,7 +43,7 @@ export const team: typeof english = {
       action: 'Quitar del equipo',
       title: '¿Quitar a {{name}}?',
       message:
-        'Su jornada termina ahora y pierde el acceso. Sus paradas de hoy quedan en Rutas para que las reasignes y sus rutas futuras se cancelan. Su historial se conserva.',
+        'Su jornada termina ahora y se pierde lo que su teléfono no envió. Sus paradas de hoy quedan en Rutas para reasignarlas; las futuras se cancelan.',
       confirm: 'Quitar',
       done: 'Quitaste a {{name}}',
     },
