@@ -67,7 +67,7 @@ test.describe('when a worker drives out of view', () => {
       await clock.advanceBy(120_000);
       await expect(pin).toHaveText(/2 min$/);
       await shift.uploadTrack([[clock.getNow(), offsetCoordinate(DEPOT, 0, 1500)]]);
-      await expect(page.getByText(/updated \d+ s ago/)).toBeVisible();
+      await expect(page.getByText(/updated\s\d+\ss\sago/)).toBeVisible();
       await clock.advanceBy(60_000);
       await expect(page.getByText('updated 1 min ago')).toBeVisible();
     }
@@ -110,7 +110,7 @@ test('a distant stop is at risk before its due time', async ({ accounts, clock, 
   await server.runJobs();
 
   await page.getByRole('button', { name: /^Mateo Silva, At risk/ }).click();
-  await expect(page.getByText(/^Due 09:15 · arrives about/)).toBeVisible();
+  await expect(page.getByText('Due 09:15 · arrives about')).toBeVisible();
   const { alerts } = await admin.get('/alerts?category=problems');
   expect(alerts).toMatchObject([{ type: 'latePredicted' }]);
   expect(Date.parse(alerts[0].createdAt)).toBeLessThan(Date.parse(getTimestamp('09:15')));
