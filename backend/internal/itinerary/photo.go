@@ -69,7 +69,7 @@ func DeleteCompanyPhotos(ctx context.Context, tx pgx.Tx, companyID uuid.UUID, no
 // DeletePhotosBefore deletes the photos of a company's stops before date, in bounded batches.
 func DeletePhotosBefore(ctx context.Context, db postgres.Querier, companyID uuid.UUID, date, now time.Time) error {
 	const batchSize = 1000
-	const condition = `stop_id IN (SELECT stop_id FROM stop_photos WHERE company_id = $1 AND date < $3 LIMIT $4)`
+	const condition = `stop_id = ANY (ARRAY(SELECT stop_id FROM stop_photos WHERE company_id = $1 AND date < $3 LIMIT $4))`
 	for {
 		deletedCount, err := deletePhotos(ctx, db, condition, companyID, now, date, batchSize)
 		if err != nil || deletedCount < batchSize {

@@ -9,7 +9,6 @@ import (
 
 	"jornada/api"
 	"jornada/internal/entitlement"
-	"jornada/internal/postgres"
 )
 
 // Lock returns a shift, or a notFound error, and locks it until tx ends.
@@ -28,7 +27,7 @@ func QueueLock(batch *pgx.Batch, keys []Key) map[Key]*Shift {
 		SELECT locked.*
 		FROM (SELECT * FROM unnest($1::uuid[], $2::uuid[]) AS keys (company_id, id) ORDER BY id, company_id) AS keys,
 			LATERAL (`+selectShifts+`WHERE company_id = keys.company_id AND id = keys.id FOR NO KEY UPDATE) AS locked`,
-		postgres.BuildColumns(keys, func(key Key) []any { return []any{key.CompanyID, key.ID} })...,
+		buildKeyColumns(keys)...,
 	).Query(func(rows pgx.Rows) error {
 		shifts, err := pgx.CollectRows(rows, scanShift)
 		for _, locked := range shifts {
