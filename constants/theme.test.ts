@@ -1,4 +1,4 @@
-import { avatarGradients, darkTheme, getTextTint, lightTheme } from './theme';
+import { avatarGradients, darkTheme, getTextTint, getToneFill, lightTheme } from './theme';
 
 const MIN_TEXT_CONTRAST = 4.5;
 const TONES = ['accent', 'success', 'warning', 'danger', 'neutral'];
@@ -37,10 +37,20 @@ describe.each([
     });
 
     it.each(TONES)('a %s badge has enough contrast', (tone) => {
-      const tint = blendColors(getTextTint(colors[tone]), colors[backgroundName]);
+      const tint = blendColors(getTextTint(getToneFill(colors, tone)), colors[backgroundName]);
 
       expect(calculateContrast(colors[tone], tint)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
     });
+  });
+
+  it.each([
+    ['placeholder', 'surface'],
+    ['textSecondary', 'inset'],
+    ['text', 'selection'],
+  ])('%s has enough contrast on %s', (colorName, backgroundName) => {
+    expect(calculateContrast(colors[colorName], parseChannels(colors[backgroundName]))).toBeGreaterThanOrEqual(
+      MIN_TEXT_CONTRAST,
+    );
   });
 
   it.each([...gradients.primary, ...gradients.start])('a button label has enough contrast on %s', (fill) => {

@@ -37,7 +37,7 @@ test('an uploaded point reaches the open map over the WebSocket', async ({ accou
   await expect(pin).toHaveText(/\d s$/);
 });
 
-test('the drawer is on screen after each return from Worker detail', async ({ accounts, openPhone }) => {
+test('the drawer is on screen after each move between the map and Worker detail', async ({ accounts, openPhone }) => {
   const admin = await accounts.createCompany('free');
   await accounts.addMember(admin, 'Mateo Silva');
   const page = await openPhone({ session: admin });
@@ -46,6 +46,7 @@ test('the drawer is on screen after each return from Worker detail', async ({ ac
   // The drawer's position must not depend on the order of its layout events, which differs between returns.
   for (let visitCount = 0; visitCount < 4; visitCount++) {
     await workerRow.click();
+    await expect(page.getByRole('heading', { name: 'Mateo Silva' })).toBeInViewport();
     await page.getByRole('button', { name: 'Back' }).click();
 
     await expect(workerRow).toBeInViewport();

@@ -136,3 +136,15 @@ it('offers Open Settings while notifications are denied', async () => {
 
   expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
 });
+
+it('gives the full name of a worker who is no longer in the team', async () => {
+  await renderAlerts([{ type: 'shiftStart', membershipId: 'removed', displayName: 'Mateo Rocha' }]);
+
+  expect(await screen.findByText('Mateo Rocha started work')).toBeOnTheScreen();
+});
+
+it('describes a late alert of an earlier day in the past tense', async () => {
+  await renderAlerts([{ type: 'late', ...STOP_FIELDS, createdAt: '2027-01-11T13:20:00Z' }]);
+
+  expect(await screen.findByText('Mateo was running late')).toBeOnTheScreen();
+});

@@ -42,10 +42,10 @@ const HISTORY = buildHistory({
   ],
 });
 
-function renderHistory({ date = YESTERDAY, history = HISTORY, ...options } = {}) {
+function renderHistory({ date = YESTERDAY, history = HISTORY, otherWorkerName = 'Lucía Pereira', ...options } = {}) {
   const workers = [
     buildMapWorker(),
-    buildMapWorker({ membershipId: 'membership-lucia', displayName: 'Lucía Pereira' }),
+    buildMapWorker({ membershipId: 'membership-lucia', displayName: otherWorkerName }),
   ];
   const data = {
     histories: { [`${membershipId}/${YESTERDAY}`]: history },
@@ -186,6 +186,21 @@ it('keeps the date when the admin changes the worker', async () => {
     membershipId: 'membership-lucia',
     date: YESTERDAY,
   });
+});
+
+it('offers another worker on a date without a workday', async () => {
+  const { api, user } = await renderHistory({ history: buildHistory({ shifts: [], segments: [], stops: [] }) });
+
+  await user.press(await screen.findByText('See another worker'));
+  await user.press(await screen.findByText('Lucía Pereira'));
+
+  expect(api.getRequests('get', '/history').at(-1).query.membershipId).toBe('membership-lucia');
+});
+
+it('gives the full name of a worker who shares a first name', async () => {
+  await renderHistory({ otherWorkerName: 'Mateo Rocha' });
+
+  expect(await screen.findByText('Timeline · Mateo Silva')).toBeOnTheScreen();
 });
 
 it('shows a worker their own day without any admin request', async () => {

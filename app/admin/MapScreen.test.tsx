@@ -119,6 +119,10 @@ describe('drawer', () => {
   it.each([
     [{ progress: { ...PROGRESS, predictedDelaySeconds: 840 } }, 'At risk, Stop 3 of 8 · about 14 min behind'],
     [{ progress: { ...PROGRESS, lateCount: 1 } }, 'Late, Stop 3 of 8 · 1 stop late'],
+    [
+      { status: 'offShift', progress: { ...PROGRESS, doneCount: 0, failedCount: 0, lateCount: 1 } },
+      'Off shift, 8 stops planned · 1 stop late',
+    ],
     [{ progress: { ...PROGRESS, doneCount: 8 } }, 'On shift, 8 of 8 stops done'],
     [{ currentVisit: { placeName: 'Depot', arrivedAt: '2027-01-12T13:16:00Z' } }, 'On shift, At Depot · 4 min'],
   ])('describes a worker with %j', async (overrides, expected) => {

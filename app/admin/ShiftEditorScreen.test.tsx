@@ -75,3 +75,13 @@ it('asks before discarding edits', async () => {
 
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });
+
+it('rejects an end time in the future', async () => {
+  const shift = buildShift({ startedAt: '2027-01-12T11:00:00Z', endedAt: '2027-01-12T12:00:00Z' });
+  const { user } = await renderApp({ screen: 'ShiftEditor', params: { membershipId: WORKER_MEMBERSHIP_ID, shift } });
+  await pressButton('End: 09:00');
+  await pickTime('18:00');
+  await saveShift(user, 'Forgot to end');
+
+  expect(await screen.findByText("That end time hasn't come yet.")).toBeOnTheScreen();
+});
