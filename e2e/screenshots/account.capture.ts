@@ -26,7 +26,7 @@ test('admin settings', async ({ accounts, openPhone, t }) => {
   await captureScreen(page, 'delete-account');
   await pressButton(page, t('account:deletion.action'));
   await pressDialogButton(page, t('account:deletion.confirm'));
-  await captureScreen(page, 'delete-account-last-admin');
+  await captureWithText(page, t('account:deletion.companyConfirm'), 'delete-account-last-admin');
 });
 
 test('worker profile', async ({ accounts, openPhone, t }) => {
