@@ -87,11 +87,6 @@ func GetNextStart(ctx context.Context, db postgres.Querier, current *Shift, from
 	return nextStartedAt, nil
 }
 
-// buildKeyColumns returns the arrays of company IDs and of shift IDs.
-func buildKeyColumns(keys []Key) []any {
-	return postgres.BuildColumns(keys, func(key Key) []any { return []any{key.CompanyID, key.ID} })
-}
-
 func queryByKey(ctx context.Context, db postgres.Querier, sql string, key Key) (*Shift, error) {
 	found, err := queryOptional(ctx, db, sql, key.CompanyID, key.ID)
 	if err == nil && found == nil {

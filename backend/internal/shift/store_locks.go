@@ -9,6 +9,7 @@ import (
 
 	"jornada/api"
 	"jornada/internal/entitlement"
+	"jornada/internal/postgres"
 )
 
 // Lock returns a shift, or a notFound error, and locks it until tx ends.
@@ -27,7 +28,7 @@ func QueueLock(batch *pgx.Batch, keys []Key) map[Key]*Shift {
 		SELECT locked.*
 		FROM (SELECT * FROM unnest($1::uuid[], $2::uuid[]) AS keys (company_id, id) ORDER BY id, company_id) AS keys,
 			LATERAL (`+selectShifts+`WHERE company_id = keys.company_id AND id = keys.id FOR NO KEY UPDATE) AS locked`,
-		buildKeyColumns(keys)...,
+		postgres.BuildColumns(keys, func(key Key) []any { return []any{key.CompanyID, key.ID} })...,
 	).Query(func(rows pgx.Rows) error {
 		shifts, err := pgx.CollectRows(rows, scanShift)
 		for _, locked := range shifts {

@@ -11,11 +11,10 @@ import (
 	"jornada/internal/shift"
 )
 
-// Batch sizes in shifts. Retention takes large batches, because a page holds the points of many shifts and each batch
-// rewrites it.
+// Batch sizes in shifts. A transaction of the retention job also deletes a few thousand points for each shift.
 const (
 	jobBatchSize       = 200
-	retentionBatchSize = 500
+	retentionBatchSize = 10
 )
 
 // CheckActiveShifts auto-ends the shifts that are due at now, and then reports the interruptions of the others.
@@ -28,16 +27,10 @@ func (s *Service) CheckActiveShifts(ctx context.Context, now time.Time) error {
 
 // DeleteExpiredPoints deletes the tracks of the shifts that started before their company's retention window.
 func (s *Service) DeleteExpiredPoints(ctx context.Context, now time.Time) error {
-	var cutoffs []shift.RetentionCutoff
-	err := company.VisitAll(ctx, s.pool, func(owner company.Company) error {
-		cutoffs = append(cutoffs, shift.RetentionCutoff{CompanyID: owner.ID, StartedBefore: owner.GetRetentionCutoff(now)})
-		return nil
-	})
-	if err != nil || len(cutoffs) == 0 {
-		return err
-	}
-	return s.runBatches(ctx, now, retentionBatchSize, func(tx pgx.Tx, _ *changeSet) (int, error) {
-		return shift.ExpireTracks(ctx, tx, cutoffs, retentionBatchSize)
+	return company.VisitAll(ctx, s.pool, func(owner company.Company) error {
+		return s.runBatches(ctx, now, retentionBatchSize, func(tx pgx.Tx, _ *changeSet) (int, error) {
+			return shift.ExpireTracks(ctx, tx, owner.ID, owner.GetRetentionCutoff(now), retentionBatchSize)
+		})
 	})
 }
 
