@@ -14,10 +14,14 @@ export interface ClockTime {
 interface TimePartFieldProps extends Pick<TextFieldProps, 'label' | 'autoFocus' | 'ref'> {
   value: number;
   onChange: (value: number) => void;
-  onComplete?: () => void;
+  onComplete?: (value: number) => void;
 }
 
 const DIGIT_COUNT = 2;
+
+export function isValidClockTime({ hours, minutes }: ClockTime): boolean {
+  return hours < 24 && minutes < 60;
+}
 
 export function formatTimePart(value: number): string {
   return String(value).padStart(DIGIT_COUNT, '0');
@@ -31,7 +35,7 @@ function TimePartField({ value, onChange, onComplete, ...fieldProps }: TimePartF
     const digits = text.replace(/\D/g, '');
     setTypedDigits(digits);
     if (digits !== '') onChange(Number(digits));
-    if (digits.length === DIGIT_COUNT) onComplete?.();
+    if (digits.length === DIGIT_COUNT) onComplete?.(Number(digits));
   }
 
   return (
@@ -61,7 +65,9 @@ export function TimeInputs({ time, onChange }: { time: ClockTime; onChange: (tim
         label={t('hour')}
         value={time.hours}
         onChange={(hours) => onChange({ ...time, hours })}
-        onComplete={() => minutesRef.current?.focus()}
+        onComplete={(hours) => {
+          if (isValidClockTime({ hours, minutes: 0 })) minutesRef.current?.focus();
+        }}
       />
       <TimePartField
         ref={minutesRef}

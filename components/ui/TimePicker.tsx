@@ -5,7 +5,7 @@ import { TimePicker as ClockFace } from 'react-native-paper-dates';
 import { Button, ButtonRow } from './Button';
 import { FieldError } from './Field';
 import { Sheet } from './Sheet';
-import { type ClockTime, formatTimePart, TimeInputs } from './TimeInputs';
+import { type ClockTime, formatTimePart, isValidClockTime, TimeInputs } from './TimeInputs';
 
 interface TimePickerProps {
   label: string;
@@ -26,7 +26,7 @@ export function TimePicker({ label, value, onConfirm, onDismiss }: TimePickerPro
   const [time, setTime] = useState(parseClockTime(value));
   const [focusedPart, setFocusedPart] = useState<keyof ClockTime>('hours');
   const [isTyping, setIsTyping] = useState(false);
-  const isValid = time.hours < 24 && time.minutes < 60;
+  const isValid = isValidClockTime(time);
 
   return (
     <Sheet

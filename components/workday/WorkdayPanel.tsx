@@ -23,14 +23,14 @@ interface WorkdayPanelProps {
 /** The tracking indicator, the controls of the workday and its next stop. */
 export function WorkdayPanel({ stops, onOpenStop }: WorkdayPanelProps): ReactElement {
   const { t } = useTranslation('workday');
-  const { isLoaded, isStorageFull, remoteShift, shift } = useTrackerSelector((snapshot) => snapshot);
+  const { access, isLoaded, isStorageFull, remoteShift, shift } = useTrackerSelector((snapshot) => snapshot);
   const hasJustToggledSharing = useHasJustChanged(isLoaded ? isRecording(shift) : undefined);
   const isShort = useIsShort();
   if (!isLoaded) return <Skeleton height={178} radius={radii.card} />;
 
   const nextStop = shift ? selectNextStop(stops) : undefined;
-  // In a short window the statistics would push the next stop's buttons under the tab bar.
-  const areStatisticsLast = isShort && nextStop !== undefined;
+  // In a short window, or under the permission warning, the statistics would push the stop's buttons under the tab bar.
+  const areStatisticsLast = (isShort || access?.permission === 'whileInUse') && nextStop !== undefined;
 
   return (
     <>
