@@ -44,7 +44,7 @@ type Shift struct {
 	PointCount int
 	LastPoint  *api.LocationPoint
 	Visits     []Visit
-	// IsTrackExpired means that the points were deleted. DistanceM is then final.
+	// IsTrackExpired means that the points are deleted or scheduled for deletion. DistanceM is then final.
 	IsTrackExpired bool
 
 	DeviceStatus *api.DeviceStatus

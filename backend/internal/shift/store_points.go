@@ -5,7 +5,6 @@ import (
 	"fmt"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"jornada/api"
@@ -74,49 +73,4 @@ func DeletePointsAfter(ctx context.Context, tx pgx.Tx, key Key, cutoff time.Time
 		return 0, fmt.Errorf("delete points of shift %s: %w", key.ID, err)
 	}
 	return result.RowsAffected(), nil
-}
-
-// ExpireTracks deletes the location data of at most limit ended shifts that started before cutoff, and returns their
-// number. It skips shifts that are locked already.
-func ExpireTracks(ctx context.Context, tx pgx.Tx, companyID uuid.UUID, cutoff time.Time, limit int) (int, error) {
-	rows, _ := tx.Query(ctx, `
-		SELECT id FROM shifts
-		WHERE company_id = $1 AND NOT is_track_expired AND started_at < $2 AND ended_at IS NOT NULL
-		ORDER BY started_at LIMIT $3 FOR NO KEY UPDATE SKIP LOCKED`,
-		companyID, cutoff, limit)
-	shiftIDs, err := pgx.CollectRows(rows, pgx.RowTo[uuid.UUID])
-	if err != nil {
-		return 0, fmt.Errorf("lock expired shifts: %w", err)
-	}
-	return len(shiftIDs), deleteTracks(ctx, tx, companyID, shiftIDs)
-}
-
-// DeleteMemberTracks deletes the location data of every shift of a member. Times and distances remain.
-func DeleteMemberTracks(ctx context.Context, tx pgx.Tx, companyID, membershipID uuid.UUID) error {
-	rows, _ := tx.Query(ctx, `
-		SELECT id FROM shifts WHERE company_id = $1 AND membership_id = $2 AND NOT is_track_expired
-		ORDER BY id FOR NO KEY UPDATE`,
-		companyID, membershipID)
-	shiftIDs, err := pgx.CollectRows(rows, pgx.RowTo[uuid.UUID])
-	if err != nil {
-		return fmt.Errorf("lock shifts of membership %s: %w", membershipID, err)
-	}
-	return deleteTracks(ctx, tx, companyID, shiftIDs)
-}
-
-func deleteTracks(ctx context.Context, tx pgx.Tx, companyID uuid.UUID, shiftIDs []uuid.UUID) error {
-	if len(shiftIDs) == 0 {
-		return nil
-	}
-	_, err := tx.Exec(ctx, `
-		WITH deleted AS (DELETE FROM location_points WHERE company_id = $1 AND shift_id = ANY($2))
-		UPDATE shifts
-		SET is_track_expired = true, point_count = 0, last_recorded_at = NULL, last_lat = NULL, last_lon = NULL,
-			last_accuracy_m = NULL, last_speed_mps = NULL, visits = NULL, device_status = NULL
-		WHERE company_id = $1 AND id = ANY($2)`,
-		companyID, shiftIDs)
-	if err != nil {
-		return fmt.Errorf("delete the tracks of %d shifts: %w", len(shiftIDs), err)
-	}
-	return nil
 }

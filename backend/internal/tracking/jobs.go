@@ -2,6 +2,7 @@ package tracking
 
 import (
 	"context"
+	"errors"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -11,11 +12,8 @@ import (
 	"jornada/internal/shift"
 )
 
-// Batch sizes in shifts. A transaction of the retention job also deletes a few thousand points for each shift.
-const (
-	jobBatchSize       = 200
-	retentionBatchSize = 10
-)
+// jobBatchSize is the number of shifts in one transaction.
+const jobBatchSize = 200
 
 // CheckActiveShifts auto-ends the shifts that are due at now, and then reports the interruptions of the others.
 func (s *Service) CheckActiveShifts(ctx context.Context, now time.Time) error {
@@ -27,15 +25,16 @@ func (s *Service) CheckActiveShifts(ctx context.Context, now time.Time) error {
 
 // DeleteExpiredPoints deletes the tracks of the shifts that started before their company's retention window.
 func (s *Service) DeleteExpiredPoints(ctx context.Context, now time.Time) error {
-	return company.VisitAll(ctx, s.pool, func(owner company.Company) error {
-		return s.runBatches(ctx, now, retentionBatchSize, func(tx pgx.Tx, _ *changeSet) (int, error) {
-			return shift.ExpireTracks(ctx, tx, owner.ID, owner.GetRetentionCutoff(now), retentionBatchSize)
+	expiryErr := company.VisitAll(ctx, s.pool, func(owner company.Company) error {
+		return s.runBatches(ctx, now, func(tx pgx.Tx, _ *changeSet) (int, error) {
+			return shift.ExpireTracks(ctx, tx, owner.ID, owner.GetRetentionCutoff(now), jobBatchSize)
 		})
 	})
+	return errors.Join(expiryErr, shift.DeleteScheduledPoints(ctx, s.pool))
 }
 
 func (s *Service) autoEndShifts(ctx context.Context, now time.Time) error {
-	return s.runBatches(ctx, now, jobBatchSize, func(tx pgx.Tx, changes *changeSet) (int, error) {
+	return s.runBatches(ctx, now, func(tx pgx.Tx, changes *changeSet) (int, error) {
 		shifts, err := shift.LockDueForAutoEnd(ctx, tx, now, jobBatchSize)
 		for _, due := range shifts {
 			due.ApplyAutoEnd(now)
@@ -47,7 +46,7 @@ func (s *Service) autoEndShifts(ctx context.Context, now time.Time) error {
 }
 
 func (s *Service) reportInterruptions(ctx context.Context, now time.Time) error {
-	return s.runBatches(ctx, now, jobBatchSize, func(tx pgx.Tx, changes *changeSet) (int, error) {
+	return s.runBatches(ctx, now, func(tx pgx.Tx, changes *changeSet) (int, error) {
 		shifts, err := shift.LockInterrupted(ctx, tx, now, jobBatchSize)
 		for _, interrupted := range shifts {
 			event := newShiftAlert(interrupted, api.AlertTypeTrackingInterrupted, interrupted.GetInterruptedAt())
@@ -61,11 +60,9 @@ func (s *Service) reportInterruptions(ctx context.Context, now time.Time) error 
 	})
 }
 
-// runBatches repeats processBatch, each time in its own transaction, until it processes fewer than batchSize shifts.
-func (s *Service) runBatches(
-	ctx context.Context, now time.Time, batchSize int, processBatch func(pgx.Tx, *changeSet) (int, error),
-) error {
-	for shiftCount := batchSize; shiftCount == batchSize; {
+// runBatches repeats processBatch, each time in its own transaction, until it processes fewer than jobBatchSize shifts.
+func (s *Service) runBatches(ctx context.Context, now time.Time, processBatch func(pgx.Tx, *changeSet) (int, error)) error {
+	for shiftCount := jobBatchSize; shiftCount == jobBatchSize; {
 		err := s.runTransaction(ctx, now, func(tx pgx.Tx, changes *changeSet) (err error) {
 			shiftCount, err = processBatch(tx, changes)
 			return err

@@ -1,14 +1,16 @@
 package tracking_test
 
 import (
-	"fmt"
 	"net/http"
 	"testing"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"jornada/api"
 	"jornada/internal/server/servertest"
+	"jornada/internal/shift"
 	"jornada/internal/tracking/trackingtest"
 )
 
@@ -60,16 +62,49 @@ func TestRetentionWaitsSevenDaysAfterPlanExpires(t *testing.T) {
 
 func TestRetentionProcessesMoreShiftsThanOneBatch(t *testing.T) {
 	t.Parallel()
-	day := newWorkday(t)
-	for minute := range 25 {
-		localTime := fmt.Sprintf("09:%02d", minute)
-		day.StartShift(localTime)
-		day.UploadPoints(newPoint(localTime, 0))
-	}
+	day := finishWorkday(t)
+	_, err := day.Pool.Exec(t.Context(), `
+		WITH copies AS (
+			INSERT INTO shifts (company_id, id, membership_id, started_at, ended_at, last_activity_at)
+			SELECT company_id, gen_random_uuid(), membership_id, started_at, ended_at, last_activity_at
+			FROM shifts, generate_series(1, 450)
+			RETURNING company_id, id, started_at
+		)
+		INSERT INTO location_points (company_id, shift_id, recorded_at, lat, lon, accuracy_m, uploaded_at)
+		SELECT company_id, id, started_at, 40, -3, 10, started_at FROM copies`)
+	require.NoError(t, err)
 
 	runJobsAfterDays(day, 31)
 
 	assert.Zero(t, day.CountRows("location_points"))
+}
+
+func TestRetentionKeepsSimultaneousPointsOfCompanyWithLongerWindow(t *testing.T) {
+	t.Parallel()
+	expired := trackingtest.StartWorkday(t)
+	retained := trackingtest.NewWorkdayIn(expired.CreateCompany(api.PlanEnterprise))
+	retained.StartShift("09:00")
+	expired.UploadPoints(newPoint("09:01", 0), newPoint("09:31", 300))
+	retained.UploadPoints(newPoint("09:01", 0), newPoint("09:31", 300))
+
+	runJobsAfterDays(expired, 31)
+
+	assert.Zero(t, expired.CountRows("location_points WHERE company_id = $1", expired.Admin.CompanyID))
+	assert.Equal(t, 2, retained.CountRows("location_points WHERE company_id = $1", retained.Admin.CompanyID))
+}
+
+func TestRetentionContinuesInterruptedDeletion(t *testing.T) {
+	t.Parallel()
+	day := finishWorkday(t)
+	require.NoError(t, pgx.BeginFunc(t.Context(), day.Pool, func(tx pgx.Tx) error {
+		_, err := shift.ExpireTracks(t.Context(), tx, day.Admin.CompanyID, day.Now(), 1)
+		return err
+	}))
+
+	day.RunJobs()
+
+	assert.Zero(t, day.CountRows("location_points"))
+	assert.Zero(t, day.CountRows("track_deletions"))
 }
 
 func TestRepeatedUploadDoesNotRestoreExpiredTrack(t *testing.T) {
