@@ -12,7 +12,7 @@ export const TILE_SIZE = 256;
 
 const MAX_MERCATOR_LAT = 85;
 /** Enough for a pin with its tag. */
-const MARGIN = 56;
+const MARGIN = 54;
 const MAX_EDGE_DEVIATION = 0.12;
 
 /** Returns the Web Mercator ordinate, in the same unit as a degree of longitude. */

@@ -83,7 +83,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
       <MapLayout
         drawerRef={drawerRef}
         mapLabel={t('label')}
-        drawerPercent={49}
+        drawerPercent={50}
         focus={pinCoordinates.length > 0 ? pinCoordinates : (snapshot?.places ?? [])}
         focusKey={`${filter.status} ${filter.query ?? ''} ${pinCoordinates.length > 0}`}
         fitLabel={t('showEveryone')}
